@@ -1,0 +1,37 @@
+import { z } from 'zod'
+import { email, id, instant, requiredText } from '../fields'
+
+export const userSchema = z.object({
+	id,
+	authId: z.string(),
+	/** Empty until the user gives one. It is never made from the email. */
+	name: z.string(),
+	email: z.string(),
+	tier: z.enum(['free', 'plus']),
+	breederMode: z.boolean(),
+	createdAt: instant,
+	deletionRequestedAt: instant.nullable(),
+})
+export type User = z.infer<typeof userSchema>
+
+export const userPatchSchema = z
+	.object({ name: requiredText('Name', 60), breederMode: z.boolean() })
+	.partial()
+export type UserPatch = z.infer<typeof userPatchSchema>
+
+export const codeRequestSchema = z.object({ email })
+
+export const codeVerifySchema = z.object({
+	email,
+	code: z
+		.string('Enter the six-digit code.')
+		.overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+		.regex(/^\d{6}$/, 'Enter the six-digit code.'),
+})
+
+export const signedInSchema = z.object({
+	token: z.string(),
+	deviceKey: z.string(),
+	user: userSchema,
+})
+export type SignedIn = z.infer<typeof signedInSchema>

@@ -1,0 +1,40 @@
+// A refusal with a message fit to show. Rules throw it on the phone and the server alike.
+import { z } from 'zod'
+
+export const STATUS_OF_CODE = {
+	invalid: 400,
+	trip_too_short: 400,
+	signed_out: 401,
+	wrong_code: 401,
+	upgrade_required: 402,
+	no_access: 403,
+	not_allowed: 403,
+	not_found: 404,
+	conflict: 409,
+	too_large: 413,
+	unsupported_type: 415,
+	slow_down: 429,
+	server_error: 500,
+	unavailable: 503,
+} as const
+
+export type ErrorCode = keyof typeof STATUS_OF_CODE
+
+export const errorReplySchema = z.object({
+	error: z.object({
+		code: z.enum(Object.keys(STATUS_OF_CODE) as ErrorCode[]),
+		message: z.string(),
+		field: z.string().optional(),
+	}),
+})
+
+export class Refusal extends Error {
+	readonly code: ErrorCode
+	readonly field?: string
+
+	constructor(code: ErrorCode, message: string, field?: string) {
+		super(message)
+		this.code = code
+		this.field = field
+	}
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod'
+import { calendarDate, id, instant, optionalText, requiredText } from '../fields'
+
+export const SPECIES = ['dog', 'cat', 'horse', 'rabbit', 'bird', 'other'] as const
+export type Species = (typeof SPECIES)[number]
+
+export const SEXES = ['male', 'female', 'unknown'] as const
+
+export const petSchema = z.object({
+	id,
+	ownerId: id,
+	name: z.string(),
+	species: z.enum(SPECIES),
+	breed: z.string().nullable(),
+	sex: z.enum(SEXES),
+	birthDate: calendarDate.nullable(),
+	chipNo: z.string().nullable(),
+	photoKey: z.string().nullable(),
+	sireId: id.nullable(),
+	damId: id.nullable(),
+	litterId: id.nullable(),
+	archived: z.boolean(),
+	createdAt: instant,
+	/** The caller's standing with this pet. */
+	role: z.enum(['owner', 'editor', 'viewer']),
+	/** True when the caller can add nothing: a viewer, or an archived or sold pet. */
+	readOnly: z.boolean(),
+})
+export type Pet = z.infer<typeof petSchema>
+
+const chipNumber = z
+	.string('A chip number has 15 digits.')
+	.nullable()
+	.overwrite((typed) => typed?.normalize('NFKC').replace(/[\s\p{Pd}]/gu, '') || null)
+	.refine((digits) => digits === null || /^\d{15}$/.test(digits), 'A chip number has 15 digits.')
+
+const petFields = z.object({
+	name: requiredText('Name', 40),
+	species: z.enum(SPECIES, 'Choose a species.'),
+	breed: optionalText('Breed', 80),
+	sex: z.enum(SEXES, 'Sex must be male, female or unknown.'),
+	birthDate: calendarDate.nullable(),
+	chipNo: chipNumber,
+})
+
+export const newPetSchema = petFields
+	.partial({ breed: true, sex: true, birthDate: true, chipNo: true })
+	.extend({ id: id.optional() })
+export type NewPet = z.infer<typeof newPetSchema>
+
+export const petPatchSchema = petFields.extend({ archived: z.boolean() }).partial()
+export type PetPatch = z.infer<typeof petPatchSchema>

@@ -1,0 +1,35 @@
+// The reply of `GET /changes`: the one refresh that serves every feature.
+import { z } from 'zod'
+import { userSchema } from '../accounts/schema'
+import { id } from '../fields'
+import { groupSchema } from '../groups/schema'
+import { entrySchema } from '../health/schema'
+import { petSchema } from '../pets/schema'
+import { reminderSchema } from '../reminders/schema'
+import { tripSchema } from '../trips/schema'
+
+const changedSchema = z.object({
+	/** Only ever the caller. */
+	users: z.array(userSchema),
+	pets: z.array(petSchema),
+	entries: z.array(entrySchema),
+	reminders: z.array(reminderSchema),
+	trips: z.array(tripSchema),
+	groups: z.array(groupSchema),
+})
+
+type Changed = z.infer<typeof changedSchema>
+export type SyncedKind = keyof Changed
+export type SyncedRecords = { [Kind in SyncedKind]: Changed[Kind][number] }
+
+export const changesSchema = z.object({
+	/** The device must forget what it holds: this is the first page of everything. */
+	reset: z.boolean(),
+	/** Applied before `changed`. A pet that goes takes its whole journal with it. */
+	gone: z.partialRecord(changedSchema.keyof(), z.array(id)),
+	changed: changedSchema.partial(),
+	/** Pass it back as `?since=`, for the next page and the next refresh alike. */
+	cursor: z.string(),
+	more: z.boolean(),
+})
+export type Changes = z.infer<typeof changesSchema>
