@@ -1,0 +1,86 @@
+// Arithmetic on calendar dates. It runs on UTC days, which are all 24 hours long, so no zone,
+// clock change or skipped day can disturb it. Only the `local…` functions read the device's zone.
+import type { CalendarDate } from './fields'
+
+const DAY_MS = 86_400_000
+/** The Line Islands, at UTC+14, are the first to reach each date. */
+const EARLIEST_ZONE_MS = 14 * 3_600_000
+
+const two = (value: number): string => String(value).padStart(2, '0')
+const dateAt = (utcMs: number): CalendarDate => new Date(utcMs).toISOString().slice(0, 10)
+
+const partsOf = (date: CalendarDate): [year: number, monthFromZero: number, day: number] => [
+	Number(date.slice(0, 4)),
+	Number(date.slice(5, 7)) - 1,
+	Number(date.slice(8, 10)),
+]
+
+const midnightOf = (date: CalendarDate): number => Date.UTC(...partsOf(date))
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+	dateAt(midnightOf(date) + days * DAY_MS)
+
+/** A day that the month lacks becomes its last: 31 January and a month is 28 February. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+	const [year, month, day] = partsOf(date)
+	const lastDay = Date.UTC(year, month + months + 1, 0)
+	return dateAt(Math.min(Date.UTC(year, month + months, day), lastDay))
+}
+
+export interface Interval {
+	count: number
+	unit: 'day' | 'week' | 'month' | 'year'
+}
+
+export function addInterval(date: CalendarDate, { count, unit }: Interval): CalendarDate {
+	if (unit === 'day' || unit === 'week') return addDays(date, unit === 'week' ? count * 7 : count)
+	return addMonths(date, unit === 'year' ? count * 12 : count)
+}
+
+/** Negative when `to` is the earlier. */
+export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
+	(midnightOf(to) - midnightOf(from)) / DAY_MS
+
+/** Whole months: the most that can be added to `from` without passing `to`. */
+export function monthsBetween(from: CalendarDate, to: CalendarDate): number {
+	const [fromYear, fromMonth] = partsOf(from)
+	const [toYear, toMonth] = partsOf(to)
+	const months = (toYear - fromYear) * 12 + toMonth - fromMonth
+	return addMonths(from, months) > to ? months - 1 : months
+}
+
+/**
+ * The gap as a person would name it: "1 year" rather than "365 days". Four weeks from a day in
+ * February are also a month, and are read as a month.
+ */
+export function intervalBetween(from: CalendarDate, to: CalendarDate): Interval {
+	const months = monthsBetween(from, to)
+	if (months > 0 && addMonths(from, months) === to) {
+		return months % 12 ? { count: months, unit: 'month' } : { count: months / 12, unit: 'year' }
+	}
+	const days = daysBetween(from, to)
+	return days % 7 ? { count: days, unit: 'day' } : { count: days / 7, unit: 'week' }
+}
+
+/** The Monday that starts the date's week, and names it. */
+export const mondayOf = (date: CalendarDate): CalendarDate =>
+	addDays(date, -((new Date(midnightOf(date)).getUTCDay() + 6) % 7))
+
+/** The latest date that is today somewhere. Anything after it is in the future for everyone. */
+export const latestDateOnEarth = (now: Date): CalendarDate =>
+	dateAt(now.getTime() + EARLIEST_ZONE_MS)
+
+/** The date on the device's calendar at that moment. */
+export const localDateOf = (moment: Date): CalendarDate =>
+	`${moment.getFullYear()}-${two(moment.getMonth() + 1)}-${two(moment.getDate())}`
+
+/** `HH:MM` on the device's clock at that moment. */
+export const localTimeOf = (moment: Date): string =>
+	`${two(moment.getHours())}:${two(moment.getMinutes())}`
+
+/**
+ * The moment when the device's clock shows that date and time; a time that a clock change skips
+ * falls after the change. Noon, the default, suits pickers and formatting.
+ */
+export const localMoment = (date: CalendarDate, time: string = '12:00'): Date =>
+	new Date(...partsOf(date), Number(time.slice(0, 2)), Number(time.slice(3, 5)))
