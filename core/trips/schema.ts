@@ -1,5 +1,51 @@
+// What a trip and its fixes look like on the wire, and their limits.
 import { z } from 'zod'
+import { Refusal } from '../errors'
 import { calendarDate, id, instant } from '../fields'
+
+const DAY_MS = 86_400_000
+export const MAX_TRIP_MS = DAY_MS
+export const MAX_TRIP_POINTS = 50_000
+const MAX_TRIP_PETS = 100
+
+/** An ISO 8601 instant, or milliseconds since 1970 as location services give them. */
+export type Moment = string | number
+
+export const toMillis = (moment: Moment): number =>
+	typeof moment === 'number' ? Math.round(moment) : Date.parse(moment)
+
+export const toInstant = (moment: Moment): string => new Date(toMillis(moment)).toISOString()
+
+// The lower bound also catches seconds sent in place of milliseconds.
+const isPossible = (moment: Moment): boolean =>
+	toMillis(moment) >= Date.UTC(2000, 0) && toMillis(moment) < Date.UTC(2200, 0)
+const IMPOSSIBLE_TIME = 'A time must lie between the years 2000 and 2199.'
+
+const tripTime = instant.refine(isPossible, IMPOSSIBLE_TIME)
+
+const degrees = (label: string, limit: number): z.ZodNumber => {
+	const message = `${label} must be a number from -${limit} to ${limit}.`
+	return z.number(message).min(-limit, message).max(limit, message)
+}
+
+const position = { lat: degrees('Latitude', 90), lng: degrees('Longitude', 180) }
+
+/** A position as the phone recorded it. */
+export const fixSchema = z.object({
+	...position,
+	t: z
+		.union([instant, z.number()], 'A point needs a time, in ISO 8601 form or epoch milliseconds.')
+		.refine(isPossible, IMPOSSIBLE_TIME),
+	/** Metres. Null or absent means unknown; negative means that the fix is invalid. */
+	accuracy: z.number('Accuracy must be a number of metres.').nullish(),
+	/** True on the first fix after a pause. */
+	resumed: z.boolean('Resumed must be true or false.').nullish(),
+})
+export type Fix = z.infer<typeof fixSchema>
+
+/** A fix that the filter kept. No line is drawn or counted up to a `resumed` one. */
+const pathPointSchema = z.object({ ...position, t: instant, resumed: z.boolean().optional() })
+export type PathPoint = z.infer<typeof pathPointSchema>
 
 /** A trip as lists and the refresh carry it: without its path. */
 export const tripSchema = z.object({
@@ -16,3 +62,63 @@ export const tripSchema = z.object({
 	flag: z.enum(['vehicle', 'overlap']).nullable(),
 })
 export type Trip = z.infer<typeof tripSchema>
+
+/** A trip as only its walker receives it. */
+export const tripWithPathSchema = tripSchema.extend({ path: z.array(pathPointSchema) })
+export type TripWithPath = z.infer<typeof tripWithPathSchema>
+
+const isTimeZone = (timeZone: string): boolean => {
+	try {
+		return Boolean(new Intl.DateTimeFormat('en', { timeZone }))
+	} catch {
+		return false
+	}
+}
+
+// May be empty: a walk is kept even when its pet was deleted on the way.
+const petIds = z
+	.array(id, 'Choose the pets that came along.')
+	.max(MAX_TRIP_PETS, `A trip can take at most ${MAX_TRIP_PETS} pets.`)
+	.overwrite((ids) => [...new Set(ids)])
+
+export const newTripSchema = z
+	.object({
+		id: id.optional(),
+		petIds,
+		startedAt: tripTime,
+		endedAt: tripTime,
+		timeZone: z
+			.string('That is not a time zone.')
+			.refine(isTimeZone, 'That is not a time zone. Use a name like Europe/Stockholm.')
+			.nullish(),
+		path: z
+			.array(fixSchema, 'A trip needs a path: a list of points.')
+			.max(MAX_TRIP_POINTS, 'A trip can have at most 50,000 points.'),
+	})
+	.superRefine(({ startedAt, endedAt, path }, context) => {
+		const refuse = (field: string, message: string): void =>
+			context.addIssue({ code: 'custom', path: [field], message })
+		const [start, end] = [toMillis(startedAt), toMillis(endedAt)]
+		const isOutside = ({ t }: Fix): boolean => toMillis(t) < start || toMillis(t) > end
+		if (end < start) refuse('endedAt', 'A trip cannot end before it starts.')
+		else if (end - start > MAX_TRIP_MS) refuse('endedAt', 'A trip can last at most 24 hours.')
+		else if (path.length > 1 && path.every(isOutside))
+			refuse('path', 'No point was recorded between the start and the end of the trip.')
+	})
+export type NewTrip = z.infer<typeof newTripSchema>
+
+/** A later start or an earlier end trims the trip. */
+export const tripPatchSchema = z
+	.object({ startedAt: tripTime, endedAt: tripTime, petIds })
+	.partial()
+export type TripPatch = z.infer<typeof tripPatchSchema>
+
+/** A phone's clock can be wrong, so only a start more than a day ahead counts as future. */
+export function refuseFutureStart(startedAt: Moment, now: Date | Moment): void {
+	if (toMillis(startedAt) - new Date(now).getTime() > DAY_MS)
+		throw new Refusal(
+			'invalid',
+			'This trip starts in the future. Check the date on your phone.',
+			'startedAt',
+		)
+}

@@ -1,0 +1,69 @@
+// From recorded fixes to the trip that is stored. The phone and the server both call this.
+import { Refusal } from '../errors'
+import { findDrives } from './drives'
+import { filterLeg } from './filter'
+import { pathLengthM } from './geo'
+import { type Fix, type Moment, type PathPoint, toInstant, toMillis } from './schema'
+import { isAccurate, orderFixes, type Point, splitAtPauses, toPathPoint, unpausedMs } from './track'
+
+const MIN_DISTANCE_M = 100
+const MIN_DURATION_S = 60
+
+/** A trip stopped while paused ends at the moment it was paused. */
+export type Recording = { startedAt: Moment; endedAt: Moment; path: readonly Fix[] }
+
+export type MeasuredTrip = {
+	startedAt: string
+	endedAt: string
+	path: PathPoint[]
+	/** The haversine sum of `path`, to the nearest metre. */
+	distanceM: number
+	/** Pauses are left out. */
+	durationS: number
+	vehicle: boolean
+}
+
+/** The figures of a path that is already filtered. */
+export function describePath(
+	path: readonly Point[],
+	start: number,
+	end: number,
+	durationMs: number,
+): MeasuredTrip {
+	return {
+		startedAt: toInstant(start),
+		endedAt: toInstant(end),
+		path: path.map(toPathPoint),
+		distanceM: Math.round(pathLengthM(path)),
+		durationS: Math.round(durationMs / 1000),
+		vehicle: findDrives(path).length > 0,
+	}
+}
+
+export const isLongEnough = ({ distanceM, durationS }: MeasuredTrip): boolean =>
+	distanceM >= MIN_DISTANCE_M && durationS >= MIN_DURATION_S
+
+export function refuseShortTrip(trip: MeasuredTrip): MeasuredTrip {
+	if (isLongEnough(trip)) return trip
+	throw new Refusal('trip_too_short', 'A trip must be at least 100 m and 1 minute long.')
+}
+
+/** `measureTrip` without the two minimums. */
+export function measureRecording({ startedAt, endedAt, path: fixes }: Recording): MeasuredTrip {
+	const [start, end] = [toMillis(startedAt), toMillis(endedAt)]
+	const points = orderFixes(fixes, start, end)
+	// Pauses are found first, so that one still holds when the fix that marks it is dropped.
+	const path = splitAtPauses(points)
+		.map((leg) => filterLeg(leg.filter(isAccurate)))
+		.filter((leg) => leg.length > 0)
+		.flatMap((leg, number) => leg.map((point, i) => ({ ...point, resumed: number > 0 && i === 0 })))
+	return describePath(path, start, end, unpausedMs(points, start, end))
+}
+
+/**
+ * Filters the fixes and works out the figures, or throws the `trip_too_short` Refusal. Fixes outside
+ * the start and the end are left out, so an earlier `endedAt` trims a recording that is not saved yet.
+ * Never pass a stored path back in: `trimTrip` is for those.
+ */
+export const measureTrip = (recording: Recording): MeasuredTrip =>
+	refuseShortTrip(measureRecording(recording))
