@@ -1,8 +1,31 @@
+// Component and device tests: each `*.phone.test.ts(x)` runs once as iOS and once as Android.
+const { transformIgnorePatterns } = require('jest-expo/jest-preset')
+
+const ESM_PACKAGES = ['@gorhom', '@noble', 'uuid']
+const [untransformed, ...babelItself] = transformIgnorePatterns
+
 const phone = (platform) => ({
 	preset: `jest-expo/${platform}`,
+	displayName: platform,
 	testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
+	modulePathIgnorePatterns: ['<rootDir>/(\\.cache|android|data|dist|ios)/'],
 	resolver: 'react-native-worklets/jest/resolver.js',
-	moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+	moduleNameMapper: {
+		'^@/(.*)$': '<rootDir>/$1',
+		// Metro reads this package's source; its CommonJS build cannot be made into worklets.
+		'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+	},
+	transformIgnorePatterns: [
+		untransformed.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+		...babelItself,
+	],
+	setupFiles: ['react-native-gesture-handler/jestSetup'],
+	setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.ts'],
 })
 
-module.exports = { projects: [phone('ios'), phone('android')] }
+module.exports = {
+	projects: [phone('ios'), phone('android')],
+	// The first test of a file also pays for compiling React Native.
+	testTimeout: 60_000,
+	watchman: false,
+}

@@ -1,0 +1,31 @@
+// Runs before each phone test file. Only the native halves of the libraries are replaced, so their
+// own JavaScript runs as on a phone. Every test starts with empty storage.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('../node_modules/expo-crypto/build/ExpoCrypto', () => require('./native-crypto').crypto)
+jest.mock(
+	'../node_modules/expo-crypto/build/aes/ExpoCryptoAES',
+	() => require('./native-crypto').aes,
+)
+jest.mock(
+	'../node_modules/expo-secure-store/build/ExpoSecureStore',
+	() => require('./native-keychain').keychain,
+)
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest'),
+)
+jest.mock(
+	'react-native-safe-area-context',
+	() => require('react-native-safe-area-context/jest/mock').default,
+)
+
+require('react-native-reanimated').setUpTests()
+
+beforeEach(async () => {
+	await require('@react-native-async-storage/async-storage').clear()
+	require('./native-keychain').items.clear()
+	// expo-file-system ships an in-memory native half, which jest-expo finds by itself.
+	require('../node_modules/expo-file-system/mocks/FileSystem').__resetMockFileSystem()
+})
