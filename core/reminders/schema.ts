@@ -1,20 +1,71 @@
+// A reminder, and what a form or a request may say about one.
 import { z } from 'zod'
-import { calendarDate, clockTime, id, instant } from '../fields'
+import { calendarDate, clockTime, id, instant, requiredText } from '../fields'
+import { MAX_TITLE_LENGTH } from '../health/schema'
 
 export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const
+export type Repeat = (typeof REPEATS)[number]
+
+export const DEFAULT_DUE_TIME = '09:00'
+
+export const reminderStatus = z.enum(['pending', 'done'], 'Status must be pending or done.')
 
 export const reminderSchema = z.object({
 	id,
 	petId: id,
+	/** The pet's owner, whom it alerts whoever wrote it. */
 	userId: id,
+	createdBy: id.nullable(),
 	title: z.string(),
 	dueDate: calendarDate,
 	dueTime: clockTime,
 	repeat: z.enum(REPEATS),
 	every: z.int(),
+	/** Occurrences are counted from here, so a series of the 30th comes back after February. */
+	seriesStart: calendarDate,
+	/** Where this occurrence stood before it was snoozed. */
+	snoozedFrom: calendarDate.nullable(),
+	/** A copy made by a tick that nobody has changed since, which undoing the tick removes. */
+	untouchedCopy: z.boolean(),
 	sourceEntryId: id.nullable(),
-	status: z.enum(['pending', 'done']),
+	status: reminderStatus,
+	/** The later dose that closed it. Null when it is pending, or was ticked. */
+	closedByEntryId: id.nullable(),
+	/** When it was ticked, or when the dose that closed it was recorded; and by whom. */
 	doneAt: instant.nullable(),
 	doneBy: id.nullable(),
+	doneByName: z.string().nullable(),
 })
 export type Reminder = z.infer<typeof reminderSchema>
+
+const EVERY_MESSAGE = 'Repeat every 1 to 365 days, weeks, months or years.'
+
+const reminderFields = z.object({
+	title: requiredText('Title', MAX_TITLE_LENGTH),
+	dueDate: calendarDate,
+	dueTime: clockTime,
+	repeat: z.enum(REPEATS, 'Repeat must be none, daily, weekly, monthly or yearly.'),
+	every: z.int(EVERY_MESSAGE).min(1, EVERY_MESSAGE).max(365, EVERY_MESSAGE),
+})
+
+export const newReminderSchema = reminderFields
+	.partial({ dueTime: true, repeat: true, every: true })
+	.extend({ id: id.optional(), petId: id })
+export type NewReminder = z.infer<typeof newReminderSchema>
+
+const wallClockSchema = z.object({ date: calendarDate, time: clockTime })
+export type WallClock = z.infer<typeof wallClockSchema>
+
+export const reminderPatchSchema = reminderFields
+	.extend({
+		status: reminderStatus,
+		doneAt: instant
+			.refine((at) => at >= '1970' && at < '2199', 'Enter a time between 1970 and 2198.')
+			.nullable(),
+		/** What the clock showed at the tick, as it may be sent later and from another zone. */
+		doneLocal: wallClockSchema,
+	})
+	.partial()
+export type ReminderPatch = z.infer<typeof reminderPatchSchema>
+
+export const snoozeSchema = z.object({ until: calendarDate })

@@ -1,0 +1,105 @@
+// The writes on health entries, as the phone and the server both run them.
+import { latestDateOnEarth } from '../dates'
+import { Refusal } from '../errors'
+import type { Reminder } from '../reminders/schema'
+import { carriedBy, entryChanged, firstReminderOf } from './entry-reminders'
+import {
+	findById,
+	outcomeOf,
+	requireById,
+	requireOwn,
+	requireWritable,
+	sentFields,
+	type HealthRecords,
+	type Outcome,
+	type Writer,
+} from './records'
+import { problemsOf, type EntryPatch, type HealthEntry, type NewEntry } from './schema'
+
+const WEIGHT_TITLE = 'Weight'
+
+/** The entry with the patch laid over it, or a refusal if the result makes no sense. */
+export function patchedEntry(entry: HealthEntry, patch: EntryPatch, writer: Writer): HealthEntry {
+	const merged = { ...entry, ...sentFields(patch) }
+	if (patch.date && patch.date > latestDateOnEarth(new Date(writer.at))) {
+		throw new Refusal('invalid', 'The date cannot be in the future.', 'date')
+	}
+	const [problem] = problemsOf(merged)
+	if (problem) throw new Refusal('invalid', problem.message, problem.field)
+	return { ...merged, title: merged.title || WEIGHT_TITLE }
+}
+
+export function entryFrom(
+	petId: string,
+	writer: Writer,
+	input: NewEntry & { id: string },
+): HealthEntry {
+	const blank: HealthEntry = {
+		id: input.id,
+		petId,
+		type: input.type,
+		date: input.date,
+		title: '',
+		clinic: null,
+		batch: null,
+		weightKg: null,
+		nextDue: null,
+		interval: null,
+		notes: null,
+		createdBy: writer.userId,
+		createdByName: writer.name,
+		createdAt: writer.at,
+	}
+	return patchedEntry(blank, input, writer)
+}
+
+export function createEntry(
+	records: HealthRecords,
+	writer: Writer,
+	input: NewEntry & { id: string },
+): Outcome {
+	requireWritable(records.pet)
+	if (findById(records.entries, input.id)) return outcomeOf()
+	const entry = entryFrom(records.pet.id, writer, input)
+	return entryChanged(records, undefined, entry, firstReminderOf(records, entry))
+}
+
+export function updateEntry(
+	records: HealthRecords,
+	writer: Writer,
+	id: string,
+	patch: EntryPatch,
+): Outcome {
+	const entry = requireById(records.entries, id, 'entry')
+	requireOwn(records.pet, writer, entry)
+	return entryChanged(records, entry, patchedEntry(entry, patch, writer))
+}
+
+export function deleteEntry(records: HealthRecords, writer: Writer, id: string): Outcome {
+	const entry = findById(records.entries, id)
+	if (!entry) return outcomeOf()
+	requireOwn(records.pet, writer, entry)
+	return entryChanged(records, entry, undefined)
+}
+
+/** All that undoing a delete needs. */
+export interface DeletedEntry {
+	entry: HealthEntry
+	reminders: Reminder[]
+}
+
+/** Take this before deleting an entry, and give it to `restoreEntry` to undo. */
+export const keepForUndo = (records: HealthRecords, entry: HealthEntry): DeletedEntry => ({
+	entry,
+	reminders: carriedBy(records, entry),
+})
+
+export function restoreEntry(
+	records: HealthRecords,
+	writer: Writer,
+	{ entry, reminders }: DeletedEntry,
+): Outcome {
+	requireOwn(records.pet, writer, entry)
+	if (findById(records.entries, entry.id)) return outcomeOf()
+	return entryChanged(records, undefined, entry, reminders)
+}

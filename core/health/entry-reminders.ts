@@ -1,0 +1,184 @@
+// What adding, changing or removing an entry does to the pet's reminders.
+//
+// A reminder is made only when an entry arrives or its next due date changes, so one that was
+// deleted stays deleted. A tick is never overruled by a dose, so deleting the dose leaves it ticked.
+import { reminderIdOf } from '../reminders/ids'
+import type { Reminder } from '../reminders/schema'
+import { closedBy, freshReminder, PENDING, startingOn, wasTicked } from '../reminders/states'
+import { outcomeOf, type HealthRecords, type Outcome } from './records'
+import type { HealthEntry } from './schema'
+import { closerFinder, closes, seriesKeyOf, seriesOf } from './series'
+
+/** Equal doses: the same series, date and next due date. They share one reminder. */
+export const twinsOf = (entries: readonly HealthEntry[], entry: HealthEntry): HealthEntry[] =>
+	seriesOf(
+		entries.filter(
+			({ id, date, nextDue }) =>
+				date === entry.date && nextDue === entry.nextDue && id !== entry.id,
+		),
+		entry,
+	)
+
+export function remindersOf(reminders: readonly Reminder[], entries: HealthEntry[]): Reminder[] {
+	if (!entries.length) return []
+	const ids = new Set<string | null>(entries.map(({ id }) => id))
+	return reminders.filter(({ sourceEntryId }) => ids.has(sourceEntryId))
+}
+
+/** An entry has several reminders once its own was set to repeat. This is the one in force. */
+export function currentOf(reminders: Reminder[]): Reminder | undefined {
+	const rank = (reminder: Reminder): string =>
+		`${wasTicked(reminder) ? 0 : 1}${reminder.dueDate}${reminder.id}`
+	return reminders.reduce<Reminder | undefined>(
+		(best, reminder) => (best && rank(best) > rank(reminder) ? best : reminder),
+		undefined,
+	)
+}
+
+const reissuedTo = (entry: HealthEntry, reminder: Reminder): Reminder => ({
+	...reminder,
+	id: reminderIdOf(entry.id),
+	sourceEntryId: entry.id,
+	createdBy: entry.createdBy,
+	untouchedCopy: false,
+})
+
+/** The reminder that a new entry brings, if it has a next due date. */
+export const firstReminderOf = (
+	{ pet }: HealthRecords,
+	entry: HealthEntry,
+	settings?: Partial<Reminder>,
+): Reminder[] =>
+	entry.nextDue
+		? [
+				freshReminder(pet, {
+					id: reminderIdOf(entry.id),
+					createdBy: entry.createdBy,
+					title: entry.title,
+					dueDate: entry.nextDue,
+					sourceEntryId: entry.id,
+					...settings,
+				}),
+			]
+		: []
+
+/** The reminders that go where the entry goes: its own, or a copy of the one that it shares. */
+export function carriedBy({ entries, reminders }: HealthRecords, entry: HealthEntry): Reminder[] {
+	const own = remindersOf(reminders, [entry])
+	const shared = own.length ? undefined : currentOf(remindersOf(reminders, twinsOf(entries, entry)))
+	return shared ? [reissuedTo(entry, shared)] : own
+}
+
+/** When an entry leaves its twins, one of them takes over the reminder as it stands. */
+function bequeathedBy({ entries, reminders }: HealthRecords, entry: HealthEntry): Reminder[] {
+	const held = currentOf(remindersOf(reminders, [entry]))
+	const [heir] = twinsOf(entries, entry).sort((a, b) => (a.id < b.id ? -1 : 1))
+	return held && heir ? [reissuedTo(heir, held)] : []
+}
+
+/** The reminders that stand for the entry once it is stored: its twin's, if that has any. */
+function standingFor(
+	records: HealthRecords,
+	entry: HealthEntry,
+	carried: Reminder[],
+	dueDateChanged: boolean,
+): Reminder[] {
+	if (!entry.nextDue) return []
+	const shared = remindersOf(records.reminders, twinsOf(records.entries, entry))
+	const standing = shared.length ? shared : carried
+	if (!dueDateChanged) return standing
+	const current = currentOf(standing)
+	if (!current) return firstReminderOf(records, entry)
+	const moved = { ...current, ...startingOn(entry.nextDue), ...PENDING, untouchedCopy: false }
+	return standing.map((reminder) => (reminder === current ? moved : reminder))
+}
+
+/**
+ * Closes or reopens what the change bears on: `doubtful` reminders are judged against their whole
+ * series, and the other pending ones against the `arrived` dose alone.
+ */
+function settle(
+	entries: HealthEntry[],
+	reminders: Reminder[],
+	doubtful: (reminder: Reminder) => boolean,
+	arrived: HealthEntry | undefined,
+): Reminder[] {
+	const affected = reminders.filter(
+		(each) => each.sourceEntryId && !wasTicked(each) && (doubtful(each) || !each.closedByEntryId),
+	)
+	const sourceIds = new Set(affected.map(({ sourceEntryId }) => sourceEntryId))
+	const sources = entries.filter(({ id }) => sourceIds.has(id))
+	const sourceById = new Map(sources.map((entry) => [entry.id, entry]))
+	const inDoubt = new Set(affected.filter(doubtful).map(({ sourceEntryId }) => sourceEntryId))
+	const oldest = sources.reduce(
+		(date, source) => (inDoubt.has(source.id) && source.date < date ? source.date : date),
+		'9999',
+	)
+	const recent = entries.filter(({ date }) => date >= oldest)
+	const finders = new Map<string | null, ReturnType<typeof closerFinder>>()
+	const arrivedKey = arrived && seriesKeyOf(arrived)
+
+	return affected.flatMap((reminder) => {
+		const source = sourceById.get(reminder.sourceEntryId!)
+		if (!source) return []
+		const key = seriesKeyOf(source)
+		if (doubtful(reminder)) {
+			if (!finders.has(key)) finders.set(key, closerFinder(seriesOf(recent, source)))
+			return [closedBy(reminder, finders.get(key)!(source, reminder))]
+		}
+		const closed = arrived && key && key === arrivedKey && closes(arrived, source, reminder)
+		return closed ? [closedBy(reminder, arrived)] : []
+	})
+}
+
+const isSame = (a: Reminder | undefined, b: Reminder): boolean =>
+	!!a && (Object.keys(b) as (keyof Reminder)[]).every((field) => a[field] === b[field])
+
+/** The outcome of an entry going from `before` to `after`; a new one `brings` its reminders. */
+export function entryChanged(
+	records: HealthRecords,
+	before: HealthEntry | undefined,
+	after: HealthEntry | undefined,
+	brings: Reminder[] = [],
+): Outcome {
+	const id = (before ?? after)!.id
+	const stored = { entries: after ? [after] : [], goneEntries: after ? [] : [id] }
+	const own = before ? remindersOf(records.reminders, [before]) : []
+	const renamed = (reminders: Reminder[]): Reminder[] =>
+		after && after.title !== before?.title
+			? reminders.map((reminder) => ({ ...reminder, title: after.title }))
+			: reminders
+
+	const staysPut =
+		before &&
+		after &&
+		before.date === after.date &&
+		before.nextDue === after.nextDue &&
+		seriesKeyOf(before) === seriesKeyOf(after)
+	if (staysPut) {
+		return outcomeOf({ ...stored, reminders: before.title === after.title ? [] : renamed(own) })
+	}
+
+	const carried = before ? renamed(carriedBy(records, before)) : brings
+	const dueDateChanged = !!before && before.nextDue !== after?.nextDue
+	const standing = after ? standingFor(records, after, carried, dueDateChanged) : []
+	const written = new Map(
+		[...(before ? bequeathedBy(records, before) : []), ...standing].map((each) => [each.id, each]),
+	)
+	const goneReminders = own.map((each) => each.id).filter((ownId) => !written.has(ownId))
+
+	// A twin's reminder that is merely joined has no new reason to close or reopen.
+	const doubtful = (each: Reminder): boolean =>
+		each.closedByEntryId === id ||
+		(written.has(each.id) && (each.sourceEntryId === id || dueDateChanged))
+	const entries = records.entries.filter((entry) => entry.id !== id).concat(stored.entries)
+	const reminders = records.reminders
+		.filter((each) => each.sourceEntryId !== id && !written.has(each.id))
+		.concat([...written.values()])
+	for (const each of settle(entries, reminders, doubtful, after)) written.set(each.id, each)
+
+	for (const old of records.reminders) {
+		if (isSame(written.get(old.id), old)) written.delete(old.id)
+	}
+	return outcomeOf({ ...stored, reminders: [...written.values()], goneReminders })
+}

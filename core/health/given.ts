@@ -1,0 +1,81 @@
+// "Given": one write that records a dose, closes its reminder and sets the next. Deleting the
+// dose undoes all three.
+import { addInterval } from '../dates'
+import { Refusal } from '../errors'
+import { calendarDate, type CalendarDate } from '../fields'
+import { doseIdOf } from '../reminders/ids'
+import type { Reminder } from '../reminders/schema'
+import { entryFrom } from './entries'
+import { entryChanged, firstReminderOf } from './entry-reminders'
+import {
+	findById,
+	outcomeOf,
+	requireById,
+	requireWritable,
+	type HealthRecords,
+	type Outcome,
+	type Writer,
+} from './records'
+import type { Given, HealthEntry } from './schema'
+import { intervalOf, seriesKeyOf } from './series'
+
+export type GivenDose = Given & { id: string; date: CalendarDate }
+
+/** Whether to offer "Given" on that day for a reminder that came from `source`. */
+export const canBeGiven = (source: HealthEntry | undefined, today: CalendarDate): boolean =>
+	!!source && seriesKeyOf(source) !== null && today > source.date
+
+/**
+ * The id of the dose that "Given" records, the same on every device. A pending reminder whose
+ * dose exists was reopened by an edit since, so its next dose takes the next id along.
+ */
+export function givenDoseId(entries: readonly HealthEntry[], reminder: Reminder): string {
+	let id = doseIdOf(reminder.id)
+	while (reminder.status === 'pending' && findById(entries, id)) id = doseIdOf(id)
+	return id
+}
+
+/** When the dose after one given on `date` falls due. */
+export function nextDueAfter(source: HealthEntry, date: CalendarDate): CalendarDate | null {
+	const interval = intervalOf(source)
+	return (interval && calendarDate.safeParse(addInterval(date, interval)).data) ?? null
+}
+
+export function doseFor(
+	source: HealthEntry | undefined,
+	writer: Writer,
+	given: GivenDose,
+): HealthEntry {
+	if (!source || seriesKeyOf(source) === null) {
+		throw new Refusal('invalid', 'Only a vaccine, treatment or vet visit can be recorded as given.')
+	}
+	if (!canBeGiven(source, given.date)) {
+		throw new Refusal('conflict', `${source.title} is already recorded on ${source.date}.`, 'date')
+	}
+	return entryFrom(source.petId, writer, {
+		...given,
+		type: source.type,
+		title: source.title,
+		clinic: source.clinic,
+		nextDue: given.nextDue === undefined ? nextDueAfter(source, given.date) : given.nextDue,
+		interval: intervalOf(source),
+	})
+}
+
+export function giveDose(
+	records: HealthRecords,
+	writer: Writer,
+	reminderId: string,
+	given: GivenDose,
+): Outcome {
+	requireWritable(records.pet)
+	if (findById(records.entries, given.id)) return outcomeOf()
+	const { sourceEntryId, title, dueTime, repeat, every } = requireById(
+		records.reminders,
+		reminderId,
+		'reminder',
+	)
+	const dose = doseFor(findById(records.entries, sourceEntryId), writer, given)
+	const next = firstReminderOf(records, dose, { title, dueTime, repeat, every })
+	return entryChanged(records, undefined, dose, next)
+}

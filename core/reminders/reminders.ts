@@ -1,0 +1,134 @@
+// The writes on reminders, as the phone and the server both run them.
+import { Refusal } from '../errors'
+import { calendarDate, type CalendarDate } from '../fields'
+import {
+	findById,
+	mayChange,
+	outcomeOf,
+	requireById,
+	requireOwn,
+	requireWritable,
+	sentFields,
+	type HealthRecords,
+	type Outcome,
+	type PetStanding,
+	type Writer,
+} from '../health/records'
+import { closerFinder, seriesOf } from '../health/series'
+import { nextCopyIdOf } from './ids'
+import { nextDueDate } from './repeats'
+import type { NewReminder, Reminder, ReminderPatch, WallClock } from './schema'
+import { closedBy, freshReminder, PENDING, startingOn, wasTicked } from './states'
+
+export function createReminder(
+	records: HealthRecords,
+	writer: Writer,
+	input: NewReminder & { id: string },
+): Outcome {
+	requireWritable(records.pet)
+	if (findById(records.reminders, input.id)) return outcomeOf()
+	const reminder = freshReminder(records.pet, { ...sentFields(input), createdBy: writer.userId })
+	return outcomeOf({ reminders: [reminder] })
+}
+
+/** A new date or rhythm restarts the series from this occurrence. */
+function edited(reminder: Reminder, fields: Partial<Reminder>): Reminder {
+	const changed = (Object.keys(fields) as (keyof Reminder)[]).filter(
+		(field) => fields[field] !== reminder[field],
+	)
+	if (!changed.length) return reminder
+	const next = { ...reminder, ...fields, untouchedCopy: false }
+	if (changed.includes('dueDate')) return { ...next, ...startingOn(next.dueDate) }
+	return changed.includes('repeat') || changed.includes('every')
+		? { ...next, seriesStart: next.snoozedFrom ?? next.dueDate }
+		: next
+}
+
+function ticked(
+	records: HealthRecords,
+	reminder: Reminder,
+	by: Writer,
+	local: WallClock,
+): Reminder[] {
+	const done: Reminder = {
+		...reminder,
+		status: 'done',
+		doneAt: new Date(by.at).toISOString(),
+		doneBy: by.userId,
+		doneByName: by.name,
+		untouchedCopy: false,
+	}
+	const dueDate = calendarDate.safeParse(nextDueDate(reminder, local)).data
+	const id = nextCopyIdOf(reminder.id)
+	if (!dueDate || findById(records.reminders, id)) return [done]
+	return [done, { ...reminder, ...PENDING, id, dueDate, snoozedFrom: null, untouchedCopy: true }]
+}
+
+/** Whether this user can take a tick back. A reminder closed by a dose reopens when that goes. */
+export const mayUntick = (pet: PetStanding, userId: string, reminder: Reminder): boolean =>
+	wasTicked(reminder) &&
+	(mayChange(pet, userId, reminder) || mayChange(pet, userId, { createdBy: reminder.doneBy }))
+
+function unticked(records: HealthRecords, reminder: Reminder): Outcome {
+	const source = findById(records.entries, reminder.sourceEntryId)
+	const closer = source && closerFinder(seriesOf(records.entries, source))(source, reminder)
+	const copy = findById(records.reminders, nextCopyIdOf(reminder.id))
+	return outcomeOf({
+		reminders: [closedBy(reminder, closer)],
+		goneReminders: copy?.untouchedCopy ? [copy.id] : [],
+	})
+}
+
+/**
+ * Edits, then ticks or unticks. `clockAt` reads an instant on the writer's wall clock. Of two
+ * ticks the first stands, so the second person learns who gave the dose.
+ */
+export function updateReminder(
+	records: HealthRecords,
+	writer: Writer,
+	id: string,
+	{ status, doneAt, doneLocal, ...fields }: ReminderPatch,
+	clockAt: (instant: string) => WallClock,
+): Outcome {
+	const before = requireById(records.reminders, id, 'reminder')
+	requireWritable(records.pet)
+	const reminder = edited(before, sentFields(fields))
+	if (reminder !== before) requireOwn(records.pet, writer, before)
+
+	if (status === 'done' && before.status === 'pending') {
+		const at = doneAt ?? writer.at
+		const local = doneLocal ?? clockAt(at)
+		return outcomeOf({ reminders: ticked(records, reminder, { ...writer, at }, local) })
+	}
+	if (status === 'pending' && wasTicked(before)) {
+		if (!mayUntick(records.pet, writer.userId, before)) {
+			throw new Refusal('not_allowed', 'Only the owner can undo a tick that someone else made.')
+		}
+		return unticked(records, reminder)
+	}
+	return outcomeOf({ reminders: reminder === before ? [] : [reminder] })
+}
+
+/** Moves this occurrence and leaves the series. One that is done meanwhile stays done. */
+export function snoozeReminder(
+	records: HealthRecords,
+	writer: Writer,
+	id: string,
+	until: CalendarDate,
+): Outcome {
+	const reminder = requireById(records.reminders, id, 'reminder')
+	requireOwn(records.pet, writer, reminder)
+	if (reminder.status === 'done' || reminder.dueDate === until) return outcomeOf()
+	const from = reminder.snoozedFrom ?? reminder.dueDate
+	const snoozedFrom = from === until ? null : from
+	return outcomeOf({
+		reminders: [{ ...reminder, dueDate: until, snoozedFrom, untouchedCopy: false }],
+	})
+}
+
+export function deleteReminder(records: HealthRecords, writer: Writer, id: string): Outcome {
+	const reminder = findById(records.reminders, id)
+	if (!reminder) return outcomeOf()
+	requireOwn(records.pet, writer, reminder)
+	return outcomeOf({ goneReminders: [id] })
+}

@@ -1,0 +1,54 @@
+// The few shapes a reminder moves between, shared by the rules for entries and for reminders.
+import type { CalendarDate } from '../fields'
+import type { PetStanding } from '../health/records'
+import type { HealthEntry } from '../health/schema'
+import { DEFAULT_DUE_TIME, type Reminder } from './schema'
+
+export const PENDING = {
+	status: 'pending',
+	closedByEntryId: null,
+	doneAt: null,
+	doneBy: null,
+	doneByName: null,
+} as const satisfies Partial<Reminder>
+
+/** The fields that put a reminder, and the series that it starts, on a date. */
+export const startingOn = (
+	date: CalendarDate,
+): Pick<Reminder, 'dueDate' | 'seriesStart' | 'snoozedFrom'> => ({
+	dueDate: date,
+	seriesStart: date,
+	snoozedFrom: null,
+})
+
+export const freshReminder = (
+	pet: PetStanding,
+	fields: Pick<Reminder, 'id' | 'createdBy' | 'title' | 'dueDate'> & Partial<Reminder>,
+): Reminder => ({
+	petId: pet.id,
+	userId: pet.ownerId,
+	dueTime: DEFAULT_DUE_TIME,
+	repeat: 'none',
+	every: 1,
+	untouchedCopy: false,
+	sourceEntryId: null,
+	...startingOn(fields.dueDate),
+	...PENDING,
+	...fields,
+})
+
+export const wasTicked = (reminder: Reminder): boolean =>
+	reminder.status === 'done' && !reminder.closedByEntryId
+
+/** Closed by that dose or, without one, pending. */
+export const closedBy = (reminder: Reminder, dose: HealthEntry | undefined): Reminder =>
+	dose
+		? {
+				...reminder,
+				status: 'done',
+				closedByEntryId: dose.id,
+				doneAt: dose.createdAt,
+				doneBy: dose.createdBy,
+				doneByName: dose.createdByName,
+			}
+		: { ...reminder, ...PENDING }
