@@ -1,0 +1,36 @@
+// What creating and editing a pet do, on the phone and the server alike.
+import { Refusal } from '../errors'
+import type { NewPet, Pet, PetPatch } from './schema'
+
+export function createPet(input: NewPet & { id: string }, ownerId: string, createdAt: string): Pet {
+	return {
+		id: input.id,
+		ownerId,
+		name: input.name,
+		species: input.species,
+		breed: input.breed ?? null,
+		sex: input.sex ?? 'unknown',
+		birthDate: input.birthDate ?? null,
+		chipNo: input.chipNo ?? null,
+		photoKey: null,
+		sireId: null,
+		damId: null,
+		litterId: null,
+		archived: false,
+		createdAt,
+		role: 'owner',
+		readOnly: false,
+	}
+}
+
+export function patchPet(pet: Pet, patch: PetPatch): Pet {
+	if (pet.role !== 'owner') {
+		throw new Refusal('not_allowed', `Only the owner can change ${pet.name}’s details.`)
+	}
+	const patched = { ...pet, ...patch }
+	const changesDetails = Object.keys(patch).some((field) => field !== 'archived')
+	if (pet.archived && patched.archived && changesDetails) {
+		throw new Refusal('not_allowed', `${pet.name} is archived. Bring them back to make changes.`)
+	}
+	return { ...patched, readOnly: patched.archived }
+}

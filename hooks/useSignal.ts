@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react'
+import type { Signal } from '@/lib/signal'
+
+export function useSignal<Value>(signal: Signal<Value>): Value {
+	return useSyncExternalStore(signal.subscribe, signal.get)
+}

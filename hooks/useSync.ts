@@ -1,0 +1,13 @@
+import { useAccount } from '@/contexts/AccountContext'
+import type { QueueState } from '@/lib/journal/queue'
+import type { SyncState } from '@/lib/journal/sync'
+import { useSignal } from './useSignal'
+
+export function useSync(): SyncState & { refresh(): Promise<void> } {
+	const { sync } = useAccount()
+	return { ...useSignal(sync.state), refresh: sync.now }
+}
+
+export function useQueue(): QueueState {
+	return useSignal(useAccount().journal.queue.state)
+}

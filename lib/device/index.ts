@@ -1,0 +1,16 @@
+// The phone or browser that the app is running on.
+import { randomUUID } from 'expo-crypto'
+import { getCalendars } from 'expo-localization'
+import { cipherFor, newKey } from './cipher'
+import { keychain } from './keychain'
+import { openStore } from './store'
+import type { Device } from './types'
+
+export const device: Device = {
+	keychain,
+	openStore,
+	newKey,
+	cipherFor,
+	newId: randomUUID,
+	timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+}

@@ -1,0 +1,61 @@
+// An account's store on the phone: values in AsyncStorage, files in the documents directory.
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { fromByteArray, toByteArray } from 'base64-js'
+import { Directory, File, Paths } from 'expo-file-system'
+import type { Device, Shelf } from './types'
+
+function valueShelf(prefix: string): Shelf {
+	const keysOf = (names: string[]): string[] => names.map((name) => prefix + name)
+	return {
+		async names() {
+			const keys = await AsyncStorage.getAllKeys()
+			return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length))
+		},
+		async read(names) {
+			const found = new Map(await AsyncStorage.multiGet(keysOf(names)))
+			return keysOf(names).map((key) => {
+				const text = found.get(key)
+				return text ? toByteArray(text) : undefined
+			})
+		},
+		write: (items) =>
+			AsyncStorage.multiSet(items.map(([name, bytes]) => [prefix + name, fromByteArray(bytes)])),
+		remove: (names) => AsyncStorage.multiRemove(keysOf(names)),
+	}
+}
+
+function fileShelf(folder: Directory): Shelf {
+	return {
+		names: async () => folder.list().map((file) => file.name),
+		read: (names) =>
+			Promise.all(
+				names.map((name) => {
+					const file = new File(folder, name)
+					return file.exists ? file.bytes() : undefined
+				}),
+			),
+		async write(items) {
+			for (const [name, bytes] of items) new File(folder, name).write(bytes)
+		},
+		async remove(names) {
+			for (const file of names.map((name) => new File(folder, name))) {
+				if (file.exists) file.delete()
+			}
+		},
+	}
+}
+
+export const openStore: Device['openStore'] = async ({ storeId }) => {
+	// Not the cache directory, which the system may empty while an upload waits there.
+	const folder = new Directory(Paths.document, storeId)
+	folder.create({ idempotent: true })
+	const values = valueShelf(`${storeId}/`)
+	return {
+		values,
+		files: fileShelf(folder),
+		async erase() {
+			await values.remove(await values.names())
+			folder.delete()
+		},
+	}
+}

@@ -1,0 +1,53 @@
+// An account's store in the browser. It uses IndexedDB, since AsyncStorage here holds only 5 MB.
+import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval'
+import type { Credentials, Device, Shelf } from './types'
+
+const SHELVES = ['values', 'files'] as const
+const TAB_STORE = 'pet-journal.tab-store.'
+const ABANDONED_AFTER_MS = 30 * 24 * 60 * 60 * 1000
+
+const databaseOf = (storeId: string, shelf: string): string => `pet-journal.${storeId}.${shelf}`
+
+function openShelf(database: string): Shelf {
+	const store = createStore(database, 'items')
+	return {
+		names: () => keys<string>(store),
+		read: (names) => getMany<Uint8Array | undefined>(names, store),
+		write: (items) => setMany(items, store),
+		remove: (names) => delMany(names, store),
+	}
+}
+
+/** A closed tab takes its key with it. What it leaves cannot be read, but still takes up room. */
+function clearAbandonedStores({ storeId, lasting }: Credentials): void {
+	if (lasting) localStorage.removeItem(TAB_STORE + storeId)
+	else localStorage.setItem(TAB_STORE + storeId, String(Date.now()))
+	for (const [name, openedAt] of Object.entries(localStorage)) {
+		if (!name.startsWith(TAB_STORE) || Date.now() - Number(openedAt) < ABANDONED_AFTER_MS) continue
+		const abandonedId = name.slice(TAB_STORE.length)
+		for (const shelf of SHELVES) indexedDB.deleteDatabase(databaseOf(abandonedId, shelf))
+		localStorage.removeItem(name)
+	}
+}
+
+/** Two tabs writing one cache would overwrite each other, so the newest tab takes it over. */
+function claim(storeId: string, onLost: () => void): Promise<void> {
+	return new Promise((claimed) => {
+		const holdForever = (): Promise<never> => new Promise(() => claimed())
+		navigator.locks.request(`pet-journal.${storeId}`, { steal: true }, holdForever).catch(onLost)
+	})
+}
+
+export const openStore: Device['openStore'] = async (credentials, onLost) => {
+	await claim(credentials.storeId, onLost)
+	clearAbandonedStores(credentials)
+	const values = openShelf(databaseOf(credentials.storeId, 'values'))
+	const files = openShelf(databaseOf(credentials.storeId, 'files'))
+	return {
+		values,
+		files,
+		async erase() {
+			for (const shelf of [values, files]) await shelf.remove(await shelf.names())
+		},
+	}
+}

@@ -1,0 +1,50 @@
+// What the journal needs of the phone or browser that it runs on.
+
+/** Named bytes that outlive the app. */
+export interface Shelf {
+	names(): Promise<string[]>
+	read(names: string[]): Promise<(Uint8Array | undefined)[]>
+	write(items: [name: string, bytes: Uint8Array][]): Promise<void>
+	remove(names: string[]): Promise<void>
+}
+
+/** One account's part of the device. `values` holds up to 1 MB an item; `files` has no limit. */
+export interface Store {
+	values: Shelf
+	files: Shelf
+	erase(): Promise<void>
+}
+
+export interface Cipher {
+	seal(plain: Uint8Array): Promise<Uint8Array>
+	open(sealed: Uint8Array): Promise<Uint8Array>
+}
+
+export interface Credentials {
+	userId: string
+	deviceKey: string
+	storeId: string
+	storeKey: string
+	/** False on the web without "Keep me signed in": they then last only for the tab. */
+	lasting: boolean
+}
+
+export interface Keychain {
+	/** The credentials of whoever is signed in. */
+	current(): Promise<Credentials | undefined>
+	find(userId: string): Promise<Credentials | undefined>
+	signIn(credentials: Credentials): Promise<void>
+	/** Leaves the credentials in place, so that the account's unsent work can be opened again. */
+	suspend(): Promise<void>
+	erase(userId: string): Promise<void>
+}
+
+export interface Device {
+	keychain: Keychain
+	/** `onLost` is called when another browser tab takes the store over. */
+	openStore(credentials: Credentials, onLost: () => void): Promise<Store>
+	newKey(): Promise<string>
+	cipherFor(key: string): Promise<Cipher>
+	newId(): string
+	timeZone(): string
+}

@@ -1,0 +1,179 @@
+// One account's records on this device. Reads never wait; a write resolves once it is stored.
+import type { Refusal } from '@pet-journal/core/errors'
+import type { Changes } from '@pet-journal/core/sync/changes'
+import type { Device } from '../device/types'
+import { Signal } from '../signal'
+import { takeTurns } from '../turns'
+import type { Vault } from '../vault'
+import { type ArgsOf, type WriteName, writeNamed } from '../writes'
+import { Cache, type Position } from './cache'
+import { type Kind, type RecordRef, type Records, SYNCED_KINDS } from './kinds'
+import { Queue, type QueuedWrite } from './queue'
+import { orphanedFiles } from './record-files'
+import type { Reader } from './tables'
+import { View } from './view'
+
+export class Journal {
+	readonly records: Reader
+	readonly queue: Queue
+	/** Goes up whenever `records` may have changed. */
+	readonly revision = new Signal(0)
+	/** False until the records that the first screen does not need have been read too. */
+	readonly loaded = new Signal(false)
+	private readonly view = new View()
+	private readonly cache: Cache
+	private readonly inTurn = takeTurns()
+
+	constructor(
+		readonly userId: string,
+		private readonly vault: Vault,
+		private readonly device: Pick<Device, 'newId' | 'timeZone'>,
+	) {
+		this.records = this.view.tables
+		this.cache = new Cache(vault.values, this.view.markStale)
+		this.queue = new Queue(vault.values)
+	}
+
+	get position(): Position {
+		return this.cache.position
+	}
+
+	/** Reads what the first screen needs. */
+	async open(): Promise<void> {
+		await Promise.all([this.queue.read(), this.cache.read('launch')])
+		// Queued writes may build on any record.
+		if (this.queue.all().some((write) => !write.refusal)) await this.load()
+		else this.rebuild()
+	}
+
+	load(): Promise<void> {
+		return this.change(async () => undefined)
+	}
+
+	/**
+	 * Shows a write at once and queues it. It rejects, with nothing changed, if a rule refuses it or
+	 * the device is full. `files` are stored with it, under names from `recordFile`.
+	 */
+	write<Name extends WriteName>(
+		name: Name,
+		args: ArgsOf<Name>,
+		files: Record<string, Uint8Array> = {},
+	): Promise<void> {
+		const at = new Date().toISOString()
+		const context = { userId: this.userId, at, timeZone: this.device.timeZone() }
+		// As it will be after a restart, so that an undefined field never blanks a stored one.
+		const stored: unknown = JSON.parse(JSON.stringify(args))
+		return this.change(async () => {
+			await this.vault.files.write(files)
+			const summary = writeNamed(name).summary(stored, this.records)
+			await this.enqueue({ name, args: stored, context, summary })
+		})
+	}
+
+	/** Queues a refused write again, for when the cause has been put right. */
+	retry(write: QueuedWrite): Promise<void> {
+		const { name, args, context, summary } = write
+		return this.change(async () => {
+			await this.enqueue({ name, args, context, summary })
+			await this.queue.remove([write])
+		})
+	}
+
+	/** Gives up on a refused write, or on an upload that keeps failing. */
+	dismiss(write: QueuedWrite): Promise<void> {
+		return this.change(async () => {
+			await this.queue.remove([write])
+			this.rebuild()
+			await this.removeOrphanedFiles()
+		})
+	}
+
+	refuse(write: QueuedWrite, { code, message }: Refusal): Promise<void> {
+		return this.change(async () => {
+			await this.queue.refuse(write, { code, message })
+			this.rebuild()
+		})
+	}
+
+	/** Keeps a record that the server sent outside a refresh. */
+	keep<K extends Kind>(kind: K, record: Records[K]): Promise<void> {
+		return this.changeCache(() => this.cache.tables.put(kind, record))
+	}
+
+	/** Drops a record that the user may no longer see, with all that is filed under it. */
+	drop([kind, id]: RecordRef): Promise<void> {
+		return this.changeCache(() => {
+			if (!this.cache.tables.get(kind, id)) return
+			this.cache.tables.remove(kind, id)
+			// Should it be visible after all, only a full refresh would send it again.
+			this.cache.position = { ...this.position, cursor: undefined }
+		})
+	}
+
+	/** Takes in a whole refresh from `since`, which includes the effects of the `settled` writes. */
+	absorb(since: string | undefined, pages: Changes[], settled: QueuedWrite[]): Promise<void> {
+		return this.changeCache(() => {
+			const droppedMeanwhile = since !== this.position.cursor
+			for (const page of pages) this.absorbPage(page, since === undefined && page === pages[0])
+			const cursor = droppedMeanwhile ? undefined : pages.at(-1)?.cursor
+			this.cache.position = { cursor, syncedAt: new Date().toISOString() }
+		}, settled)
+	}
+
+	private absorbPage({ reset, gone, changed }: Changes, first: boolean): void {
+		const { tables } = this.cache
+		for (const kind of SYNCED_KINDS) {
+			if (reset || first) for (const { id } of tables.list(kind)) tables.set(kind, id, undefined)
+			for (const id of gone[kind] ?? []) tables.remove(kind, id)
+		}
+		for (const kind of SYNCED_KINDS) {
+			for (const record of changed[kind] ?? []) tables.put(kind, record)
+		}
+	}
+
+	private async enqueue(
+		write: Pick<QueuedWrite, 'name' | 'args' | 'context' | 'summary'>,
+	): Promise<void> {
+		try {
+			await this.queue.add({ ...write, ...this.view.apply(write), key: this.device.newId() })
+			this.revision.set(this.revision.get() + 1)
+		} catch (error) {
+			this.rebuild()
+			throw error
+		}
+	}
+
+	/** A settled write leaves the queue only once the cache that includes it is stored. */
+	private changeCache(edit: () => void, settled: QueuedWrite[] = []): Promise<void> {
+		return this.change(async () => {
+			edit()
+			const changed = this.cache.changed || settled.length > 0
+			if (changed) this.rebuild(new Set(settled))
+			await this.cache.save()
+			await this.queue.remove(settled)
+			if (changed) await this.removeOrphanedFiles()
+		})
+	}
+
+	private change(job: () => Promise<void>): Promise<void> {
+		return this.inTurn(async () => {
+			if (!this.loaded.get()) {
+				await this.cache.read('later')
+				this.rebuild()
+				this.loaded.set(true)
+			}
+			await job()
+		})
+	}
+
+	private rebuild(settled?: Set<QueuedWrite>): void {
+		const queued = this.queue.all().filter((write) => !settled?.has(write))
+		this.view.rebuild(this.cache.tables, queued)
+		this.revision.set(this.revision.get() + 1)
+	}
+
+	private async removeOrphanedFiles(): Promise<void> {
+		const { files } = this.vault
+		await files.remove(orphanedFiles(await files.names(), this.records, this.queue.all()))
+	}
+}

@@ -1,0 +1,36 @@
+// The kinds of record that the device keeps, and how each is filed.
+import type { SyncedKind, SyncedRecords } from '@pet-journal/core/sync/changes'
+
+/** What the server works out on request, kept so that it can be shown offline. */
+type FetchedRecords = Record<never, never>
+
+export type Records = SyncedRecords & FetchedRecords
+export type Kind = keyof Records
+export type AnyRecord = Records[Kind]
+export type RecordRef = [kind: Kind, id: string]
+
+interface Filing<Filed> {
+	/** The record that it is listed under, and that takes it along when it goes. */
+	parent?: { kind: Kind; idOf(record: Filed): string }
+	/** Whether the first screen needs it. The rest is read once that screen is up. */
+	atLaunch(record: Filed): boolean
+}
+
+const always = (): boolean => true
+const never = (): boolean => false
+const ofPet = { kind: 'pets', idOf: (record: { petId: string }): string => record.petId } as const
+
+const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
+	users: { atLaunch: always },
+	pets: { atLaunch: always },
+	entries: { parent: ofPet, atLaunch: never },
+	reminders: { parent: ofPet, atLaunch: (reminder) => reminder.status === 'pending' },
+	trips: { atLaunch: never },
+	groups: { atLaunch: always },
+}
+
+const FETCHED: { [K in keyof FetchedRecords]: Filing<Records[K]> } = {}
+
+export const FILING: { [K in Kind]: Filing<Records[K]> } = { ...SYNCED, ...FETCHED }
+export const KINDS = Object.keys(FILING) as Kind[]
+export const SYNCED_KINDS = Object.keys(SYNCED) as SyncedKind[]

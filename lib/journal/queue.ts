@@ -1,0 +1,118 @@
+// The writes that the server's state does not include yet, in order, each stored on its own.
+import type { ErrorCode } from '@pet-journal/core/errors'
+import { Signal } from '../signal'
+import type { Vault } from '../vault'
+import { type WriteName, writeNamed } from '../writes'
+import type { Summary, WriteContext } from '../writes/define'
+
+export interface QueuedWrite {
+	position: number
+	/** Sent as the `Idempotency-Key`. */
+	key: string
+	name: WriteName
+	args: unknown
+	context: WriteContext
+	summary: Summary
+	/** The ids of the records that it made, and of all that it made, changed or removed. */
+	creates: string[]
+	touches: string[]
+	/** Set once it is refused for good. It then has no effect, and waits for the user. */
+	refusal?: { code: ErrorCode; message: string }
+}
+
+export type Lane = 'records' | 'uploads'
+
+export interface QueueState {
+	waiting: readonly QueuedWrite[]
+	refused: readonly QueuedWrite[]
+}
+
+const PREFIX = 'queue.'
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
+
+const nameOf = (write: QueuedWrite): string => PREFIX + write.position
+
+export const laneOf = (write: QueuedWrite): Lane =>
+	writeNamed(write.name).upload ? 'uploads' : 'records'
+
+const mentionsAny = (write: QueuedWrite, ids: Set<string>): boolean =>
+	ids.size > 0 && (JSON.stringify(write.args).match(UUID) ?? []).some((id) => ids.has(id))
+
+export class Queue {
+	readonly state = new Signal<QueueState>({ waiting: [], refused: [] })
+	private writes: QueuedWrite[] = []
+	// Not stored: after a restart the write is sent again, and its key makes that harmless.
+	private readonly accepted = new Set<QueuedWrite>()
+
+	constructor(private readonly values: Vault['values']) {}
+
+	async read(): Promise<void> {
+		const stored = await this.values.readMany<QueuedWrite>(await this.values.names(PREFIX))
+		this.publish(stored.filter((write) => !!write).sort((a, b) => a.position - b.position))
+	}
+
+	all(): readonly QueuedWrite[] {
+		return this.writes
+	}
+
+	allAccepted(): QueuedWrite[] {
+		return [...this.accepted]
+	}
+
+	async add(unplaced: Omit<QueuedWrite, 'position'>): Promise<void> {
+		const write = { ...unplaced, position: (this.writes.at(-1)?.position ?? 0) + 1 }
+		await this.values.write({ [nameOf(write)]: write })
+		this.publish([...this.writes, write])
+	}
+
+	/** The first write of a lane that waits for nothing in the other lane. */
+	next(lane: Lane, passOver?: ReadonlySet<string>): QueuedWrite | undefined {
+		const unmade = new Set<string>()
+		const heldEdits = new Set<string>()
+		for (const write of this.state.get().waiting) {
+			const edits = write.touches.map((id) => `${write.name} ${id}`)
+			const held = mentionsAny(write, unmade) || edits.some((edit) => heldEdits.has(edit))
+			if (!held && laneOf(write) === lane && !passOver?.has(write.key)) return write
+			for (const id of write.creates) unmade.add(id)
+			for (const edit of edits) heldEdits.add(edit)
+		}
+		return undefined
+	}
+
+	accept(write: QueuedWrite): void {
+		if (!this.writes.includes(write)) return
+		this.accepted.add(write)
+		this.publish(this.writes)
+	}
+
+	/** Refuses a write, and every later one that names a record which it would have made. */
+	async refuse(write: QueuedWrite, refusal: NonNullable<QueuedWrite['refusal']>): Promise<void> {
+		const message = `This depends on “${write.summary.title}”, which was not saved.`
+		const refused = new Map([[write, { ...write, refusal }]])
+		const unmade = new Set(write.creates)
+		for (const later of this.state.get().waiting) {
+			if (later.position <= write.position || !mentionsAny(later, unmade)) continue
+			refused.set(later, { ...later, refusal: { code: 'conflict', message } })
+			for (const id of later.creates) unmade.add(id)
+		}
+		if (!this.writes.includes(write)) return
+		await this.values.write(Object.fromEntries([...refused.values()].map((w) => [nameOf(w), w])))
+		this.publish(this.writes.map((queued) => refused.get(queued) ?? queued))
+	}
+
+	async remove(writes: QueuedWrite[]): Promise<void> {
+		if (writes.length === 0) return
+		await this.values.remove(writes.map(nameOf))
+		const removed = new Set(writes)
+		for (const write of writes) this.accepted.delete(write)
+		this.publish(this.writes.filter((write) => !removed.has(write)))
+	}
+
+	private publish(writes: QueuedWrite[]): void {
+		this.writes = writes
+		this.state.set({
+			waiting: writes.filter((write) => !write.refusal && !this.accepted.has(write)),
+			refused: writes.filter((write) => write.refusal),
+		})
+	}
+}

@@ -1,0 +1,23 @@
+// Files that belong to a record, such as a trip's path or a photo's bytes, and go when it goes.
+import type { Kind } from './kinds'
+import type { QueuedWrite } from './queue'
+import type { Reader } from './tables'
+
+const PREFIX = 'record'
+
+/** The name in the vault's files for one `part` of a record. */
+export const recordFile = (kind: Kind, id: string, part: string): string =>
+	[PREFIX, kind, id, part].join('.')
+
+export function orphanedFiles(
+	names: string[],
+	records: Reader,
+	queued: readonly QueuedWrite[],
+): string[] {
+	// A queued or refused write may still have to send them.
+	const needed = new Set(queued.flatMap((write) => write.touches))
+	return names.filter((name) => {
+		const [prefix, kind, id = ''] = name.split('.')
+		return prefix === PREFIX && !needed.has(id) && !records.get(kind as Kind, id)
+	})
+}

@@ -1,0 +1,124 @@
+// Sends the queue to the server and brings the server's changes back.
+import { Refusal } from '@pet-journal/core/errors'
+import { type Changes, changesSchema } from '@pet-journal/core/sync/changes'
+import { anyReply, type Api, isPassing, isRefusal } from '../api'
+import { Signal } from '../signal'
+import { coalesce } from '../turns'
+import { DeviceFull, type Vault } from '../vault'
+import { writeNamed } from '../writes'
+import type { Journal } from './journal'
+import type { QueuedWrite } from './queue'
+
+export interface SyncState {
+	/** Why the last round did not finish. */
+	trouble?: 'offline' | 'deviceFull'
+	/** Undefined until this device's first refresh, when the journal's emptiness means nothing. */
+	syncedAt?: string
+}
+
+/** By the write's key: the share sent so far, or that the last try failed. */
+export type UploadStates = Readonly<Record<string, number | 'failed'>>
+
+export class Sync {
+	readonly state: Signal<SyncState>
+	readonly uploads = new Signal<UploadStates>({})
+	private stopped = false
+
+	constructor(
+		private readonly journal: Journal,
+		private readonly files: Vault['files'],
+		private readonly api: Api,
+	) {
+		this.state = new Signal({ syncedAt: journal.position.syncedAt })
+	}
+
+	/** Sends what waits, then refreshes. Being offline is not an error: it shows in `state`. */
+	readonly now: () => Promise<void> = coalesce(async () => {
+		if (this.stopped) return
+		await this.journal.load()
+		const unsent = await troubleOf(this.sendRecords())
+		if (this.journal.queue.next('uploads')) void this.sendUploads()
+		const unrefreshed = await troubleOf(this.refresh())
+		this.state.set({ trouble: unsent ?? unrefreshed, syncedAt: this.journal.position.syncedAt })
+	})
+
+	/** For what only the server can decide. Earlier writes go first, and the result is fetched. */
+	readonly ask: Api = async (request, reply) => {
+		if (this.journal.queue.next('records')) await this.now()
+		const answer = await this.api(request, reply)
+		await this.now()
+		return answer
+	}
+
+	/** Tries each waiting upload once, so that one that fails does not hold up the rest. */
+	readonly sendUploads: () => Promise<void> = coalesce(async () => {
+		const tried = new Set<string>()
+		let anySent = false
+		for (let write; !this.stopped && (write = this.journal.queue.next('uploads', tried));) {
+			const { key } = write
+			const show = (state: UploadStates[string]): void =>
+				this.uploads.set({ ...this.uploads.get(), [key]: state })
+			tried.add(key)
+			show(0)
+			if (await troubleOf(this.send(write, show))) show('failed')
+			else anySent = true
+		}
+		if (anySent) await this.now()
+	})
+
+	stop(): void {
+		this.stopped = true
+	}
+
+	private async sendRecords(): Promise<void> {
+		for (let write; !this.stopped && (write = this.journal.queue.next('records'));) {
+			await this.send(write)
+		}
+	}
+
+	private async send(write: QueuedWrite, onProgress?: (share: number) => void): Promise<void> {
+		const { request: requestOf, subject } = writeNamed(write.name)
+		let deletes = false
+		try {
+			const request = await requestOf(write.args, this.files)
+			deletes = request.method === 'DELETE'
+			const headers = {
+				...request.headers,
+				'Idempotency-Key': write.key,
+				'Time-Zone': write.context.timeZone,
+			}
+			const onUploadProgress = onProgress && (({ progress = 0 }): void => onProgress(progress))
+			await this.api({ ...request, headers, onUploadProgress }, anyReply)
+		} catch (error) {
+			if (isPassing(error) || !(error instanceof Refusal)) throw error
+			const gone = isRefusal(error, 'no_access')
+			if (gone && subject) await this.journal.drop(subject(write.args))
+			if (!(gone && deletes)) return this.journal.refuse(write, error)
+		}
+		this.journal.queue.accept(write)
+	}
+
+	/** Pages are taken in together, so that a lost connection never leaves half a journal. */
+	private async refresh(): Promise<void> {
+		const settled = this.journal.queue.allAccepted()
+		const since = this.journal.position.cursor
+		const pages: Changes[] = []
+		do {
+			if (this.stopped) return
+			const params = { since: pages.at(-1)?.cursor ?? since }
+			pages.push(await this.api({ url: '/changes', params }, changesSchema))
+		} while (pages.at(-1)?.more)
+		await this.journal.absorb(since, pages, settled)
+	}
+}
+
+async function troubleOf(work: Promise<void>): Promise<SyncState['trouble']> {
+	try {
+		await work
+		return undefined
+	} catch (error) {
+		if (error instanceof DeviceFull) return 'deviceFull'
+		if (isPassing(error)) return 'offline'
+		throw error
+	}
+}

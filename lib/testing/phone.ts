@@ -1,0 +1,62 @@
+// The real client on a device in memory, talking to a stand-in server over a link that can fail.
+import { createServer, request as forward } from 'node:http'
+import { onTestFinished } from 'vitest'
+import { Session } from '../session'
+import { memoryDevice } from './memory-device'
+
+/**
+ * `link.fate(request)` decides each request's lot: 'deliver', 'drop', 'loseReply', or an HTTP status
+ * to answer with in the server's place. `link.online = false` drops them all.
+ */
+async function unreliableLink(serverUrl) {
+	const link = { online: true, fate: (_request) => 'deliver', requests: [], url: '' }
+	const proxy = createServer((request, response) => {
+		const { method, url, headers } = request
+		const fate = link.online ? link.fate(request) : 'drop'
+		if (fate === 'drop') return response.destroy()
+		link.requests.push(`${method} ${url}`)
+		if (typeof fate === 'number') return response.writeHead(fate).end('<html>Proxy</html>')
+		const onward = forward(serverUrl + url, { method, headers }, (reply) => {
+			if (fate === 'loseReply') reply.resume().on('end', () => response.destroy())
+			else reply.pipe(response.writeHead(reply.statusCode, reply.headers))
+		})
+		request.pipe(onward.on('error', () => response.destroy()))
+	})
+	await new Promise((listening) => proxy.listen(0, '127.0.0.1', listening))
+	onTestFinished(() => void proxy.close().closeAllConnections())
+	link.url = `http://127.0.0.1:${proxy.address().port}`
+	return link
+}
+
+/** Nothing syncs by itself: call `phone.sync()`. */
+export async function openPhone(serverUrl, email) {
+	const device = memoryDevice()
+	const link = await unreliableLink(serverUrl)
+	const phone = {
+		device,
+		link,
+		session: new Session(device, link.url),
+		get account() {
+			return phone.session.account
+		},
+		list: (kind, parentId) => phone.account.journal.records.list(kind, parentId),
+		get: (kind, id) => phone.account.journal.records.get(kind, id),
+		write: (name, args, files) => phone.account.journal.write(name, args, files),
+		queue: () => phone.account.journal.queue.state.get(),
+		sync: () => phone.account.sync.now(),
+		async signIn(address) {
+			await phone.session.requestCode(address)
+			await phone.session.signIn('email/verify', { email: address, code: '000000' }, true)
+		},
+		/** Kills the app and opens it again. */
+		async restart() {
+			phone.account?.sync.stop()
+			phone.account?.vault.close()
+			phone.session = new Session(device, link.url)
+			await (await phone.session.restore())?.journal.load()
+		},
+	}
+	await phone.signIn(email)
+	await phone.sync()
+	return phone
+}
