@@ -6,8 +6,9 @@ import { Signal } from '../signal'
 import { takeTurns } from '../turns'
 import type { Vault } from '../vault'
 import { type ArgsOf, type WriteName, writeNamed } from '../writes'
+import { applyChanges } from './apply-changes'
 import { Cache, type Position } from './cache'
-import { type Kind, type RecordRef, type Records, SYNCED_KINDS } from './kinds'
+import type { Kind, RecordRef, Records } from './kinds'
 import { Queue, type QueuedWrite } from './queue'
 import { orphanedFiles } from './record-files'
 import type { Reader } from './tables'
@@ -114,21 +115,10 @@ export class Journal {
 	absorb(since: string | undefined, pages: Changes[], settled: QueuedWrite[]): Promise<void> {
 		return this.changeCache(() => {
 			const droppedMeanwhile = since !== this.position.cursor
-			for (const page of pages) this.absorbPage(page, since === undefined && page === pages[0])
+			applyChanges(this.cache.tables, pages)
 			const cursor = droppedMeanwhile ? undefined : pages.at(-1)?.cursor
 			this.cache.position = { cursor, syncedAt: new Date().toISOString() }
 		}, settled)
-	}
-
-	private absorbPage({ reset, gone, changed }: Changes, first: boolean): void {
-		const { tables } = this.cache
-		for (const kind of SYNCED_KINDS) {
-			if (reset || first) for (const { id } of tables.list(kind)) tables.set(kind, id, undefined)
-			for (const id of gone[kind] ?? []) tables.remove(kind, id)
-		}
-		for (const kind of SYNCED_KINDS) {
-			for (const record of changed[kind] ?? []) tables.put(kind, record)
-		}
 	}
 
 	private async enqueue(
