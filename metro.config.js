@@ -1,0 +1,17 @@
+const { getConfig } = require('expo/config')
+const { getDefaultConfig } = require('expo/metro-config')
+
+const config = getDefaultConfig(__dirname)
+
+// Metro's cache lives in the system's temporary folder, shared by all checkouts. The web build has
+// the app's configuration compiled into it, which the cache would otherwise keep after a change.
+const { _internal, ...appConfig } = getConfig(__dirname, { isPublicConfig: true }).exp
+config.cacheVersion = JSON.stringify(appConfig)
+
+// Metro would otherwise crawl and watch the database and earlier builds.
+const root = __dirname.replace(/[^\w/]/g, '\\$&')
+config.resolver.blockList = [config.resolver.blockList ?? []]
+	.flat()
+	.concat(new RegExp(`^${root}/(\\.cache|data|dist|test-results)/`))
+
+module.exports = config

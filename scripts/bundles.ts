@@ -1,0 +1,95 @@
+// Exports the app with Expo: the web build that the server serves, and the two phone bundles.
+import { createHash } from 'node:crypto'
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs'
+import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+import { ROOT, run } from './processes'
+
+const DIST = path.join(ROOT, 'dist')
+const WEB_BUILD = path.join(DIST, 'web')
+const WEB_STAMP = path.join(DIST, 'web.sha256')
+
+const SOURCES = [
+	...['app', 'assets', 'components', 'constants', 'contexts', 'core', 'hooks', 'lib', 'public'],
+	...['styles', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
+	...['package-lock.json', 'tsconfig.json', 'scripts/bundles.ts'],
+]
+const NOT_BUNDLED = /\.test\.tsx?$|(^|\/)(testing|node_modules)\//
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ico|ttf)$/
+
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+
+const WEB_ENV = {
+	...EXPO_ENV,
+	EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+	EXPO_UNSTABLE_TREE_SHAKING: '1',
+	// The web build talks to the server that serves it, whatever address a phone is given.
+	API_URL: undefined,
+}
+
+function filesAt(place: string): string[] {
+	if (!existsSync(place)) return []
+	if (statSync(place).isFile()) return [place]
+	return readdirSync(place)
+		.sort()
+		.flatMap((name) => filesAt(path.join(place, name)))
+}
+
+function hashSources(): string {
+	const hash = createHash('sha256')
+	for (const file of SOURCES.flatMap((source) => filesAt(path.join(ROOT, source)))) {
+		const name = path.relative(ROOT, file)
+		if (!NOT_BUNDLED.test(name)) hash.update(`\0${name}\0`).update(readFileSync(file))
+	}
+	return hash.digest('hex')
+}
+
+async function precompress(file: string): Promise<void> {
+	const bytes = await readFile(file)
+	// Quality 11 takes ten times as long for a few per cent.
+	const params = { [constants.BROTLI_PARAM_QUALITY]: 9 }
+	await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }))
+	await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }))
+}
+
+async function inScratchFolder(work: (folder: string) => Promise<void>): Promise<void> {
+	await mkdir(DIST, { recursive: true })
+	const folder = await mkdtemp(path.join(DIST, 'export-'))
+	await work(folder).finally(() => rm(folder, { recursive: true, force: true }))
+}
+
+/** Builds dist/web if its sources changed. The old build stays until the new one is whole. */
+export async function buildWeb(label?: string): Promise<void> {
+	const sources = hashSources()
+	const isBuilt = existsSync(WEB_BUILD) && existsSync(WEB_STAMP)
+	if (isBuilt && readFileSync(WEB_STAMP, 'utf8') === sources) return
+
+	console.log('Building the web app. The first time takes about a minute…')
+	await inScratchFolder(async (folder) => {
+		const fresh = path.join(folder, 'web')
+		await run('expo', ['export', '--platform', 'web', '--output-dir', fresh], {
+			env: WEB_ENV,
+			label,
+		})
+		const texts = filesAt(fresh).filter((file) => COMPRESSIBLE.test(file))
+		await Promise.all(texts.map(precompress))
+		await rm(WEB_STAMP, { force: true })
+		if (existsSync(WEB_BUILD)) await rename(WEB_BUILD, path.join(folder, 'old'))
+		await rename(fresh, WEB_BUILD)
+		await writeFile(WEB_STAMP, sources)
+	})
+}
+
+/** Proves that the app bundles for a phone, which catches imports that only the web accepts. */
+export function exportPhoneBundle(platform: 'ios' | 'android', label: string): Promise<void> {
+	// Hermes ships no compiler for Arm Linux.
+	const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
+	return inScratchFolder((folder) =>
+		run('expo', ['export', '--platform', platform, '--output-dir', folder, ...bytecode], {
+			env: EXPO_ENV,
+			label,
+		}),
+	)
+}

@@ -1,0 +1,113 @@
+// Runs the checks behind test.sh, two at a time, and ends with one line of totals.
+import { mkdtemp, readFile, rm } from 'node:fs/promises'
+import { availableParallelism, tmpdir } from 'node:os'
+import path from 'node:path'
+import { buildWeb, exportPhoneBundle } from './bundles'
+import { run, runScript } from './processes'
+import { requirePackages, type SystemPackage } from './programs'
+import { countJestReport, countPlaywrightReport, settle, type Tally } from './tally'
+
+const LANES = 2
+const WORKERS = Math.max(1, Math.floor(availableParallelism() / LANES))
+
+interface Step {
+	name: string
+	speed: 'fast' | 'slow'
+	needs?: SystemPackage[]
+	run: (label: string, report: string) => Promise<void>
+	/** Reads the runner's JSON report. A step without one counts as a single check. */
+	count?: (report: string) => Tally
+}
+
+// The longest comes first, so that the others share the second lane while it runs.
+const STEPS: Step[] = [
+	{
+		name: 'browser',
+		speed: 'slow',
+		needs: ['chromium', 'poppler-utils', 'fonts-noto-color-emoji', 'fonts-noto-cjk'],
+		run: async (label, report) => {
+			await buildWeb(label)
+			// These tests spend much of their time waiting, so two share even a single core well.
+			const workers = `--workers=${Math.max(2, WORKERS)}`
+			await run('playwright', ['test', '--forbid-only', '--reporter=list,json', workers], {
+				env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+				label,
+			})
+		},
+		count: countPlaywrightReport,
+	},
+	{
+		name: 'unit',
+		speed: 'fast',
+		needs: ['postgresql'],
+		run: (label, report) => {
+			const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`]
+			return run('vitest', ['run', `--maxWorkers=${WORKERS}`, ...reporters], { label })
+		},
+		count: countJestReport,
+	},
+	{
+		name: 'phone',
+		speed: 'slow',
+		run: (label, report) =>
+			run('jest', ['--ci', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${report}`], {
+				label,
+			}),
+		count: countJestReport,
+	},
+	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
+	{ name: 'ios', speed: 'slow', run: (label) => exportPhoneBundle('ios', label) },
+	{ name: 'android', speed: 'slow', run: (label) => exportPhoneBundle('android', label) },
+]
+
+function chooseSteps(words: string[]): Step[] {
+	const matches = (step: Step, word: string): boolean =>
+		['--all', `--${step.speed}`, step.name].includes(word)
+	if (words.some((word) => !STEPS.some((step) => matches(step, word)))) {
+		const names = STEPS.map((step) => step.name).join(' ')
+		throw new Error(`Usage: test.sh [--fast | --slow | --all | any of: ${names}]`)
+	}
+	return STEPS.filter((step) => words.length === 0 || words.some((word) => matches(step, word)))
+}
+
+async function runStep(step: Step, reports: string): Promise<Tally> {
+	const report = path.join(reports, `${step.name}.json`)
+	let tally: Tally = { passed: 0, failed: 0 }
+	let succeeded = true
+	const fail = (error: Error): void => {
+		console.log(`[${step.name}] ${error.message}`)
+		succeeded = false
+	}
+	await step.run(step.name, report).catch(fail)
+	if (step.count) tally = (await readFile(report, 'utf8').then(step.count).catch(fail)) ?? tally
+	else if (succeeded) tally.passed = 1
+	return settle(tally, succeeded)
+}
+
+runScript(async () => {
+	const steps = chooseSteps(process.argv.slice(2))
+	requirePackages(steps.flatMap((step) => step.needs ?? []))
+
+	const reports = await mkdtemp(path.join(tmpdir(), 'pet-journal-reports-'))
+	const results: (Tally & { name: string; seconds: number })[] = []
+	const waiting = steps.values()
+	const lane = async (): Promise<void> => {
+		for (const step of waiting) {
+			console.log(`[${step.name}] Starting…`)
+			const start = performance.now()
+			const tally = await runStep(step, reports)
+			results.push({ name: step.name, ...tally, seconds: (performance.now() - start) / 1000 })
+		}
+	}
+	await Promise.all(Array.from({ length: LANES }, lane))
+	await rm(reports, { recursive: true })
+
+	console.log()
+	for (const { name, passed, failed, seconds } of results) {
+		const outcome = `${failed ? '✗' : '✓'} ${name.padEnd(8)} ${passed} of ${passed + failed}`
+		console.log(`${outcome} in ${seconds.toFixed(0)} s`)
+	}
+	const total = (key: keyof Tally): number => results.reduce((sum, result) => sum + result[key], 0)
+	console.log(`${total('passed')} passed, ${total('failed')} failed`)
+	process.exitCode = total('failed') > 0 ? 1 : 0
+})
