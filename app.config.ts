@@ -1,0 +1,87 @@
+// The app's native and web configuration. Settings come from the environment:
+//   APP_VARIANT          development, preview or production (the default); they install side by side
+//   API_URL              the backend's address
+//   GOOGLE_MAPS_API_KEY  optional; without it Android draws a trip's path with no map behind it
+import type { ExpoConfig } from 'expo/config'
+import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins'
+
+const VARIANTS: Record<string, { name: string; id: string }> = {
+	development: { name: 'Pet Journal Dev', id: 'app.petjournal.dev' },
+	preview: { name: 'Pet Journal Preview', id: 'app.petjournal.preview' },
+	production: { name: 'Pet Journal', id: 'app.petjournal' },
+}
+
+const variant = VARIANTS[process.env.APP_VARIANT || 'production']
+if (!variant) throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}.`)
+
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined
+
+// This file runs in Node, which cannot import the TypeScript in styles/.
+const BRAND = '#059669'
+const PAGE = { light: '#f8fffe', dark: '#1a2f2a' }
+
+// Android's AsyncStorage holds 6 MB unless told otherwise, which years of records would pass.
+const withRoomForTheCache: ConfigPlugin = (base) =>
+	withGradleProperties(base, (gradle) => {
+		const key = 'AsyncStorage_db_size_in_MB'
+		gradle.modResults = gradle.modResults.filter((item) => !('key' in item && item.key === key))
+		gradle.modResults.push({ type: 'property', key, value: '256' })
+		return gradle
+	})
+
+const config: ExpoConfig = {
+	name: variant.name,
+	slug: 'pet-journal',
+	version: '1.0.0',
+	scheme: 'petjournal',
+	orientation: 'portrait',
+	userInterfaceStyle: 'automatic',
+	icon: './assets/icon.png',
+	ios: { bundleIdentifier: variant.id, supportsTablet: true },
+	android: {
+		package: variant.id,
+		// The cache's key stays in this phone's keystore, so a restored copy could not be read.
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: './assets/adaptive-icon.png',
+			monochromeImage: './assets/adaptive-icon.png',
+			backgroundColor: BRAND,
+		},
+		permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+		blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
+	},
+	web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+	extra: { apiUrl: process.env.API_URL || undefined, hasMapsKey: mapsKey !== undefined },
+	plugins: [
+		'expo-router',
+		'expo-localization',
+		'expo-background-task',
+		'@react-native-community/datetimepicker',
+		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+		['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+		[
+			'expo-location',
+			{
+				locationWhenInUsePermission:
+					'Pet Journal uses your location to measure a trip while you record it. Only you see the route.',
+				// These keep a started trip recording behind a locked screen, on the while-in-use permission.
+				isIosBackgroundLocationEnabled: true,
+				isAndroidForegroundServiceEnabled: true,
+			},
+		],
+		['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+		[
+			'expo-splash-screen',
+			{
+				image: './assets/splash.png',
+				imageWidth: 120,
+				backgroundColor: PAGE.light,
+				dark: { backgroundColor: PAGE.dark },
+			},
+		],
+	],
+	// The server holds the API at its root and the web app under /app.
+	experiments: { typedRoutes: true, baseUrl: '/app' },
+}
+
+export default withRoomForTheCache(config)

@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { AboveTabBar, type Tab, TabBar } from '@/components/shell/TabBar'
+
+export default function MainTabs(): ReactNode {
+	const tabs: Tab[] = [
+		{ name: 'pets', label: 'Pets', emoji: '🐶' },
+		{ name: 'trips', label: 'Trips', emoji: '👟' },
+		{ name: 'reminders', label: 'Reminders', emoji: '🔔' },
+		{ name: 'messages', label: 'Messages', emoji: '💬' },
+		{ name: 'profile', label: 'Profile', emoji: '🙂' },
+	]
+	return (
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+			tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+		>
+			{tabs.map(({ name }) => (
+				<Tabs.Screen key={name} name={name} />
+			))}
+		</Tabs>
+	)
+}

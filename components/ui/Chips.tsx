@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { makeStyles } from '@/hooks/usePalette'
+import { radius, space, TARGET } from '@/styles'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+export interface Option<T> {
+	value: T
+	label: string
+	emoji?: string
+}
+
+export interface ChoiceProps<T> {
+	/** Names the group for a screen reader. */
+	label: string
+	options: readonly Option<T>[]
+	value: T | null | undefined
+	onChange: (value: T) => void
+}
+
+interface ChipProps {
+	label: string
+	emoji?: string
+	onPress: () => void
+	/** Left out, the chip is a plain button; given, it is a checkbox unless `role` says radio. */
+	selected?: boolean
+	role?: 'radio'
+}
+
+export function Chip({ label, emoji, onPress, selected, role }: ChipProps): ReactNode {
+	const styles = useStyles()
+	return (
+		<Tappable
+			role={role ?? (selected === undefined ? 'button' : 'checkbox')}
+			aria-checked={selected}
+			aria-label={label}
+			onPress={() => onPress()}
+			style={[styles.chip, selected && styles.selected]}
+		>
+			<Text variant="label" tone={selected ? 'onAction' : undefined} numberOfLines={2}>
+				{emoji ? `${emoji}  ${label}` : label}
+			</Text>
+		</Tappable>
+	)
+}
+
+/** One of several, as chips that wrap, or with `scroll` keep to one line across the screen. */
+export function Choices<T>(props: ChoiceProps<T> & { scroll?: boolean }): ReactNode {
+	const { label, options, value, onChange, scroll } = props
+	const styles = useStyles()
+	const chips = (
+		<View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapping]}>
+			{options.map((option) => (
+				<Chip
+					key={String(option.value)}
+					role="radio"
+					label={option.label}
+					emoji={option.emoji}
+					selected={option.value === value}
+					onPress={() => onChange(option.value)}
+				/>
+			))}
+		</View>
+	)
+	if (!scroll) return chips
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.bleed}
+			contentContainerStyle={styles.inset}
+		>
+			{chips}
+		</ScrollView>
+	)
+}
+
+/** One of two to four, as a single bar. */
+export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactNode {
+	const styles = useStyles()
+	return (
+		<View role="radiogroup" aria-label={label} style={styles.track}>
+			{options.map((option) => {
+				const selected = option.value === value
+				return (
+					<Tappable
+						key={String(option.value)}
+						role="radio"
+						aria-checked={selected}
+						onPress={() => onChange(option.value)}
+						style={[styles.segment, selected && styles.selected]}
+					>
+						<Text variant="label" center tone={selected ? 'onAction' : undefined}>
+							{option.label}
+						</Text>
+					</Tappable>
+				)
+			})}
+		</View>
+	)
+}
+
+const useStyles = makeStyles((palette) => ({
+	chips: { flexDirection: 'row', gap: space.sm },
+	wrapping: { flexWrap: 'wrap' },
+	bleed: { flexGrow: 0, marginHorizontal: -space.xl },
+	inset: { paddingHorizontal: space.xl },
+	chip: {
+		maxWidth: 240,
+		paddingHorizontal: space.lg,
+		borderRadius: TARGET / 2,
+		borderWidth: 1,
+		borderColor: palette.tint,
+		backgroundColor: palette.wash,
+	},
+	selected: { backgroundColor: palette.action, borderColor: palette.action },
+	track: {
+		flexDirection: 'row',
+		padding: 2,
+		borderRadius: radius.md + 2,
+		borderWidth: 1,
+		borderColor: palette.tint,
+		backgroundColor: palette.wash,
+	},
+	segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.md },
+}))

@@ -1,0 +1,51 @@
+// `Alert.alert` does nothing in a browser, so there the question is drawn.
+import type { ReactNode } from 'react'
+import { space } from '@/styles'
+import { Button } from './Button'
+import type { Question } from './confirm'
+import { Column, Inline } from './Layout'
+import { Overlay } from './Overlay'
+import { createSlot } from './slot'
+import { Text } from './Text'
+
+const asked = createSlot<Question & { resolve: (answer: boolean) => void }>()
+
+function answer(goAhead: boolean): void {
+	asked.get()?.resolve(goAhead)
+	asked.set(undefined)
+}
+
+export function ask(question: Question): Promise<boolean> {
+	answer(false)
+	return new Promise((resolve) => asked.set({ ...question, resolve }))
+}
+
+export function ConfirmDialog(): ReactNode {
+	const question = asked.useValue()
+	if (!question) return null
+	const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question
+	return (
+		<Overlay label={title} onClose={() => answer(false)}>
+			<Column style={{ padding: space.xl, paddingTop: space.lg }}>
+				<Text variant="section" heading={2}>
+					{title}
+				</Text>
+				<Text tone="quiet">{message}</Text>
+				<Inline wrap style={{ marginTop: space.sm }}>
+					<Button
+						kind="outline"
+						label={cancelLabel}
+						onPress={() => answer(false)}
+						style={{ flexGrow: 1 }}
+					/>
+					<Button
+						kind={danger ? 'danger' : 'primary'}
+						label={confirmLabel}
+						onPress={() => answer(true)}
+						style={{ flexGrow: 1 }}
+					/>
+				</Inline>
+			</Column>
+		</Overlay>
+	)
+}

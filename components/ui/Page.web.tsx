@@ -1,0 +1,22 @@
+import { useIsFocused } from 'expo-router'
+import { type ReactNode, useEffect } from 'react'
+import { View } from 'react-native'
+import { usePalette } from '@/hooks/usePalette'
+import type { PageProps } from './Page'
+
+// A browser makes room for its keyboard by itself.
+export { ScrollView as PageScroll, View as AboveKeyboard } from 'react-native'
+
+export function Page({ title, children }: PageProps): ReactNode {
+	const focused = useIsFocused()
+	const backgroundColor = usePalette().page
+	useEffect(() => {
+		if (focused) document.title = `${title} · Pet Journal`
+	}, [focused, title])
+	// Other tabs stay mounted; undisplayed, they are out of reach of the Tab key.
+	return (
+		<View role="main" style={{ flex: 1, backgroundColor, display: focused ? 'flex' : 'none' }}>
+			{children}
+		</View>
+	)
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/styles'
+import { EmojiCircle } from './EmojiCircle'
+import { Icon } from './Icon'
+import { Inline } from './Layout'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+interface Props {
+	title: string
+	detail?: string | null
+	emoji?: string
+	/** Shown at the end: a pill or a figure. */
+	trailing?: ReactNode
+	/** A control of its own, kept outside the row's button. It replaces the chevron. */
+	control?: ReactNode
+	onPress?: () => void
+	danger?: boolean
+}
+
+export function Row({
+	title,
+	detail,
+	emoji,
+	trailing,
+	control,
+	onPress,
+	danger,
+}: Props): ReactNode {
+	const content = (
+		<>
+			{emoji && <EmojiCircle emoji={emoji} size={40} tone={danger ? 'danger' : undefined} />}
+			<View style={styles.words}>
+				<Text variant="strong" tone={danger ? 'danger' : undefined}>
+					{title}
+				</Text>
+				{detail ? (
+					<Text variant="small" tone="quiet">
+						{detail}
+					</Text>
+				) : null}
+			</View>
+			{trailing}
+			{onPress && !control && <Icon name="next" size={16} />}
+		</>
+	)
+	return (
+		<Inline>
+			{onPress ? (
+				<Tappable onPress={() => onPress()} style={styles.row}>
+					{content}
+				</Tappable>
+			) : (
+				<View style={styles.row}>{content}</View>
+			)}
+			{control}
+		</Inline>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flex: 1,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: space.md,
+		paddingVertical: space.md,
+	},
+	words: { flex: 1 },
+})

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { space } from '@/styles'
+import { type Action, Button } from './Button'
+import { Column, Inline } from './Layout'
+import { Text } from './Text'
+
+interface Props {
+	title: string
+	action?: Action & { spokenLabel?: string }
+	children?: ReactNode
+}
+
+/** A titled part of a screen. Without children it serves as a heading in a list. */
+export function Section({ title, action, children }: Props): ReactNode {
+	return (
+		<Column style={styles.section}>
+			<Inline>
+				<Text variant="section" heading={2} style={styles.title}>
+					{title}
+				</Text>
+				{action && <Button kind="quiet" compact style={styles.action} {...action} />}
+			</Inline>
+			{children}
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({
+	section: { marginTop: space.sm },
+	title: { flex: 1 },
+	// The target overhangs, so that the words line up with the title and the cards' edge.
+	action: { marginVertical: -space.sm, marginRight: -space.md },
+})

@@ -1,0 +1,74 @@
+import {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+	BottomSheetModal,
+	BottomSheetScrollView,
+	BottomSheetTextInput,
+} from '@gorhom/bottom-sheet'
+import { type ReactNode, useEffect, useRef } from 'react'
+import { BackHandler, type TextInput } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { usePalette } from '@/hooks/usePalette'
+import { radius } from '@/styles'
+import { TextInputKind } from './form/Input'
+import { SheetContent, type SheetProps } from './SheetContent'
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+	<BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+)
+
+/**
+ * A panel that rises over the screen. Its children are drawn at the app's root, so they take what
+ * they need of the route as props.
+ */
+export function Sheet({ open, ...content }: SheetProps): ReactNode {
+	const { onClose } = content
+	const sheet = useRef<BottomSheetModal>(null)
+	const presented = useRef(false)
+	const palette = usePalette()
+	const insets = useSafeAreaInsets()
+
+	useEffect(() => {
+		// Dismissing a sheet that is already gone would keep it from ever presenting again.
+		if (open) sheet.current?.present()
+		else if (presented.current) sheet.current?.dismiss()
+		presented.current = open
+	}, [open])
+
+	useEffect(() => {
+		if (!open) return
+		const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+			onClose()
+			return true
+		})
+		return () => listener.remove()
+	}, [open, onClose])
+
+	return (
+		<BottomSheetModal
+			ref={sheet}
+			// As one accessible element, it would hide its controls from VoiceOver.
+			accessible={false}
+			topInset={insets.top}
+			keyboardBlurBehavior="restore"
+			backdropComponent={Backdrop}
+			backgroundStyle={{ backgroundColor: palette.card, borderRadius: radius.xl }}
+			handleIndicatorStyle={{ backgroundColor: palette.outline }}
+			onDismiss={() => {
+				if (!presented.current) return
+				presented.current = false
+				onClose()
+			}}
+		>
+			<BottomSheetScrollView
+				aria-modal
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={{ paddingBottom: insets.bottom }}
+			>
+				<TextInputKind value={BottomSheetTextInput as unknown as typeof TextInput}>
+					<SheetContent {...content} />
+				</TextInputKind>
+			</BottomSheetScrollView>
+		</BottomSheetModal>
+	)
+}

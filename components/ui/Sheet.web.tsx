@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react'
+import { Overlay } from './Overlay'
+import { SheetContent, type SheetProps } from './SheetContent'
+
+export function Sheet({ open, ...content }: SheetProps): ReactNode {
+	if (!open) return null
+	return (
+		<Overlay docked label={content.title} onClose={content.onClose}>
+			<SheetContent {...content} />
+		</Overlay>
+	)
+}

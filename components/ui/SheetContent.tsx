@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { space } from '@/styles'
+import { IconButton } from './Button'
+import { Column, Inline } from './Layout'
+import { Text } from './Text'
+
+export interface SheetProps {
+	open: boolean
+	title: string
+	/** Called when the user dismisses it. Set `open` to false in answer. */
+	onClose: () => void
+	children: ReactNode
+}
+
+export function SheetContent({ title, onClose, children }: Omit<SheetProps, 'open'>): ReactNode {
+	return (
+		<Column gap="lg" style={styles.content}>
+			<Inline>
+				<Text variant="section" heading={2} style={styles.title}>
+					{title}
+				</Text>
+				<IconButton icon="close" kind="quiet" label="Close" onPress={onClose} />
+			</Inline>
+			{children}
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({
+	content: { padding: space.xl, paddingTop: space.sm },
+	title: { flex: 1 },
+})

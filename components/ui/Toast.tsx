@@ -1,0 +1,100 @@
+import { Refusal } from '@pet-journal/core/errors'
+import { type ReactNode, useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { makeStyles } from '@/hooks/usePalette'
+import { COLUMN, radius, space } from '@/styles'
+import type { Action } from './Button'
+import { createSlot } from './slot'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+const shown = createSlot<{ message: string; action?: Action }>()
+
+/** Says briefly what happened, in place of the last toast. It outlives the screen that asked. */
+export function toast(message: string, action?: Action): void {
+	shown.set({ message, action })
+	AccessibilityInfo.announceForAccessibility(message)
+}
+
+export const messageOf = (error: unknown): string =>
+	error instanceof Refusal ? error.message : 'That did not work. Please try again.'
+
+/** Runs a change made outside a form, shows why if it fails, and says whether it worked. */
+export async function attempt(change: () => unknown): Promise<boolean> {
+	try {
+		await change()
+		return true
+	} catch (error) {
+		toast(messageOf(error))
+		return false
+	}
+}
+
+// High enough to clear the tab bar and a form's footer.
+const LIFT = 88
+
+export function ToastHost(): ReactNode {
+	const styles = useStyles()
+	const { bottom } = useSafeAreaInsets()
+	const current = shown.useValue()
+
+	useEffect(() => {
+		if (!current) return
+		const timer = setTimeout(() => shown.set(undefined), current.action ? 8000 : 4000)
+		return () => clearTimeout(timer)
+	}, [current])
+
+	return (
+		<View role="status" style={[styles.dock, { bottom: bottom + LIFT }]}>
+			{current && (
+				<View style={[styles.toast, !current.action && styles.passive]}>
+					<Text variant="small" style={styles.message}>
+						{current.message}
+					</Text>
+					{current.action && (
+						<Tappable
+							style={styles.action}
+							onPress={() => {
+								shown.set(undefined)
+								void attempt(() => current.action?.onPress())
+							}}
+						>
+							<Text variant="label" style={styles.actionLabel}>
+								{current.action.label}
+							</Text>
+						</Tappable>
+					)}
+				</View>
+			)}
+		</View>
+	)
+}
+
+const useStyles = makeStyles((palette) => ({
+	dock: {
+		position: 'absolute',
+		left: space.xl,
+		right: space.xl,
+		alignItems: 'center',
+		pointerEvents: 'box-none',
+	},
+	toast: {
+		width: '100%',
+		maxWidth: COLUMN - 2 * space.xl,
+		flexDirection: 'row',
+		alignItems: 'center',
+		borderRadius: radius.md,
+		backgroundColor: palette.raised,
+		boxShadow: palette.shadow,
+	},
+	passive: { pointerEvents: 'none' },
+	message: {
+		flex: 1,
+		paddingVertical: space.md + 2,
+		paddingHorizontal: space.lg,
+		color: palette.onRaised,
+	},
+	action: { paddingHorizontal: space.lg },
+	actionLabel: { color: palette.raisedLink },
+}))

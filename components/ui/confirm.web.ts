@@ -1,0 +1,1 @@
+export { ask as confirm } from './ConfirmDialog'

@@ -1,0 +1,111 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { parseISO } from 'date-fns'
+import { type ReactNode, useState } from 'react'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
+import { usePreferences } from '@/contexts/PreferencesContext'
+import { usePalette } from '@/hooks/usePalette'
+import { formatDate, formatTime, localDate, localTime } from '@/lib/format'
+import { space } from '@/styles'
+import { Button, IconButton } from '../Button'
+import { Icon } from '../Icon'
+import { Tappable } from '../Tappable'
+import { Text } from '../Text'
+import { InputBox } from './Input'
+
+export interface PickerProps {
+	mode: 'date' | 'time'
+	label: string
+	/** `YYYY-MM-DD` or `HH:MM`. */
+	value: string | null
+	onChange: (value: string | null) => void
+	/** The earliest and latest dates on offer. */
+	min?: string
+	max?: string
+	clearable?: boolean
+	invalid?: boolean
+}
+
+const MODES = {
+	// Noon exists on every date in every zone; midnight does not.
+	date: { open: (date: string) => parseISO(`${date}T12:00`), read: localDate, show: formatDate },
+	time: {
+		open: (time: string) => parseISO(`2000-01-15T${time}`),
+		read: localTime,
+		show: formatTime,
+	},
+}
+
+/** The system's date or time picker: a dialog on Android, unfolding in place on iOS. */
+export function Picker(props: PickerProps): ReactNode {
+	const { mode, label, value, onChange, min, max, clearable, invalid } = props
+	const { open, read, show } = MODES[mode]
+	const [unfolded, setUnfolded] = useState(false)
+	const { scheme } = usePreferences()
+	const palette = usePalette()
+
+	const now = read(new Date())
+	const shown = value ?? (min && now < min ? min : max && now > max ? max : now)
+	const picker = {
+		mode,
+		value: open(shown),
+		minimumDate: min ? parseISO(min) : undefined,
+		maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
+		onValueChange: (_event: unknown, picked: Date) => onChange(read(picked)),
+	}
+
+	function press(): void {
+		Keyboard.dismiss()
+		if (Platform.OS === 'android') DateTimePickerAndroid.open(picker)
+		else setUnfolded(!unfolded)
+	}
+
+	// iOS reports only a change, so Done is how the date that it opened on gets chosen.
+	function finish(chosen: string | null): void {
+		onChange(chosen)
+		setUnfolded(false)
+	}
+
+	return (
+		<>
+			<InputBox focused={unfolded} invalid={invalid}>
+				<Tappable
+					aria-label={label}
+					aria-valuetext={value ? show(value) : 'Not set'}
+					onPress={press}
+					style={styles.value}
+				>
+					<Icon name={mode === 'date' ? 'calendar' : 'clock'} />
+					<Text tone={value ? undefined : 'quiet'} style={styles.words}>
+						{value ? show(value) : `Choose a ${mode}`}
+					</Text>
+				</Tappable>
+				{clearable && value && (
+					<IconButton
+						icon="close"
+						kind="quiet"
+						label={`Clear ${label.toLowerCase()}`}
+						onPress={() => finish(null)}
+					/>
+				)}
+			</InputBox>
+			{unfolded && (
+				<>
+					<DateTimePicker
+						{...picker}
+						display={mode === 'date' ? 'inline' : 'spinner'}
+						themeVariant={scheme}
+						accentColor={palette.tones.brand.text}
+						style={styles.picker}
+					/>
+					<Button kind="outline" compact label="Done" onPress={() => finish(shown)} />
+				</>
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
+	words: { flex: 1 },
+	picker: { alignSelf: 'center' },
+})

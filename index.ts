@@ -1,0 +1,3 @@
+// The entry. Background tasks are imported here, so that they exist when the system wakes the app
+// without a screen.
+import 'expo-router/entry'

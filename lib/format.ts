@@ -1,0 +1,106 @@
+// Dates, times and numbers as the reader sees them: in the device's locale and on its clock.
+// Hermes has Intl.DateTimeFormat and NumberFormat but no RelativeTimeFormat, so spans are worded here.
+import type { CalendarDate } from '@pet-journal/core/fields'
+import { differenceInCalendarDays, differenceInMonths, lightFormat, parseISO } from 'date-fns'
+
+type Instant = Date | string | number
+
+/** The date that the device's calendar shows at an instant. */
+export const localDate = (at: Instant): CalendarDate => lightFormat(new Date(at), 'yyyy-MM-dd')
+
+/** The `HH:MM` that the device's clock shows at an instant. */
+export const localTime = (at: Instant): string => lightFormat(new Date(at), 'HH:mm')
+
+// A formatter keeps the zone it was made in, and is slow to make. Pinned to UTC and given
+// wall-clock values, one of each stays right when the phone changes zone.
+function wallClock(options: Intl.DateTimeFormatOptions): (value: string) => string {
+	let formatter: Intl.DateTimeFormat | undefined
+	return (value) => {
+		formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' })
+		return formatter.format(new Date(`${value}:00Z`))
+	}
+}
+
+const DATE_STYLES = {
+	/** 1 Mar 2024 */
+	date: wallClock({ day: 'numeric', month: 'short', year: 'numeric' }),
+	/** 1 Mar */
+	day: wallClock({ day: 'numeric', month: 'short' }),
+	/** Fri 1 Mar */
+	weekday: wallClock({ weekday: 'short', day: 'numeric', month: 'short' }),
+	/** March 2024 */
+	month: wallClock({ month: 'long', year: 'numeric' }),
+}
+const clock = wallClock({ hour: 'numeric', minute: '2-digit' })
+
+export const formatDate = (date: CalendarDate, style: keyof typeof DATE_STYLES = 'date'): string =>
+	DATE_STYLES[style](`${date}T12:00`)
+
+/** `HH:MM` on the locale's 12- or 24-hour clock. */
+export const formatTime = (time: string): string => clock(`2000-01-01T${time}`)
+
+/** "Fri 1 Mar, 9:00" */
+export const formatMoment = (at: Instant): string =>
+	`${formatDate(localDate(at), 'weekday')}, ${formatTime(localTime(at))}`
+
+const numberFormats = new Map<string, Intl.NumberFormat>()
+
+/** With at most `decimals` places, and at least `fixed`. */
+export function formatNumber(value: number, decimals = 0, fixed = 0): string {
+	const key = `${decimals}/${fixed}`
+	const format =
+		numberFormats.get(key) ??
+		new Intl.NumberFormat(undefined, {
+			maximumFractionDigits: decimals,
+			minimumFractionDigits: fixed,
+		})
+	numberFormats.set(key, format)
+	return format.format(value)
+}
+
+/** "1 trip", "3 trips" */
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+	`${formatNumber(count)} ${count === 1 ? one : many}`
+
+function span(from: CalendarDate, to: CalendarDate): { days: number; months: number } {
+	// Noon, because some zones skip midnight when the clocks change.
+	const [start, end] = [parseISO(`${from}T12:00`), parseISO(`${to}T12:00`)]
+	return { days: differenceInCalendarDays(end, start), months: differenceInMonths(end, start) }
+}
+
+/** "today", "tomorrow", "in 3 days", "5 weeks ago", "in 11 months" */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+	const ahead = date > today
+	const { days } = ahead ? span(today, date) : span(date, today)
+	if (days === 0) return 'today'
+	if (days === 1) return ahead ? 'tomorrow' : 'yesterday'
+	const months = Math.round(days / 30.44)
+	const length =
+		days < 21
+			? countOf(days, 'day')
+			: days < 60
+				? countOf(Math.floor(days / 7), 'week')
+				: months < 24 && months !== 12
+					? countOf(months, 'month')
+					: countOf(Math.round(months / 12), 'year')
+	return ahead ? `in ${length}` : `${length} ago`
+}
+
+/** "just now", "5 minutes ago", "3 hours ago", then as `formatRelativeDay`. */
+export function formatAgo(at: Instant, now: Instant): string {
+	const minutes = Math.floor((new Date(now).getTime() - new Date(at).getTime()) / 60_000)
+	if (minutes < 1) return 'just now'
+	if (minutes < 60) return `${countOf(minutes, 'minute')} ago`
+	if (minutes < 24 * 60) return `${countOf(Math.floor(minutes / 60), 'hour')} ago`
+	return formatRelativeDay(localDate(at), localDate(now))
+}
+
+/** As a vet says it: days, weeks through the puppy vaccines, months until two, then years. */
+export function formatAge(birthDate: CalendarDate, today: CalendarDate): string {
+	const { days, months } = span(birthDate, today)
+	if (days < 1) return 'Newborn'
+	if (days < 14) return countOf(days, 'day')
+	if (days < 20 * 7) return countOf(Math.floor(days / 7), 'week')
+	if (months < 24) return countOf(months, 'month')
+	return countOf(Math.floor(months / 12), 'year')
+}
