@@ -1,13 +1,33 @@
 // Every write, by the name under which the queue stores it. Renaming one strands queued work.
 import type { Write } from './define'
+import { addEntry, deleteEntry, editEntry, markGiven, restoreEntry } from './entries'
 import { addPet, deletePet, editPet } from './pets'
 import { editProfile } from './profile'
+import {
+	addReminder,
+	deleteReminder,
+	editReminder,
+	snoozeReminder,
+	tickReminder,
+	untickReminder,
+} from './reminders'
 
 const WRITES = {
 	addPet,
 	editPet,
 	deletePet,
 	editProfile,
+	addEntry,
+	editEntry,
+	deleteEntry,
+	restoreEntry,
+	markGiven,
+	addReminder,
+	editReminder,
+	tickReminder,
+	untickReminder,
+	snoozeReminder,
+	deleteReminder,
 }
 
 export type WriteName = keyof typeof WRITES

@@ -1,0 +1,28 @@
+// Runs one of the rules for entries and reminders over a pet's records on this device.
+import type { HealthRecords, Outcome, Writer } from '@pet-journal/core/health/records'
+import type { Editor, Reader } from '../journal/tables'
+import { mustGet, type WriteContext } from './define'
+
+export const healthRecordsOf = (records: Reader, petId: string): HealthRecords => ({
+	pet: mustGet(records, 'pets', petId),
+	entries: records.list('entries', petId),
+	reminders: records.list('reminders', petId),
+})
+
+export function applyRule(
+	records: Editor,
+	petId: string,
+	{ userId, at }: WriteContext,
+	rule: (health: HealthRecords, writer: Writer) => Outcome,
+): void {
+	const name = records.get('users', userId)?.name || null
+	const outcome = rule(healthRecordsOf(records, petId), { userId, name, at })
+	for (const id of outcome.goneReminders) records.remove('reminders', id)
+	for (const id of outcome.goneEntries) records.remove('entries', id)
+	for (const entry of outcome.entries) records.put('entries', entry)
+	for (const reminder of outcome.reminders) records.put('reminders', reminder)
+}
+
+/** "Rabies for Luna", as "Needs attention" names a record. */
+export const titleWithPet = (records: Reader, record: { petId: string; title: string }): string =>
+	`${record.title} for ${mustGet(records, 'pets', record.petId).name}`
