@@ -59,6 +59,8 @@ export const tripSchema = z.object({
 	durationS: z.int(),
 	/** The Monday of the week in which it started, by the walker's clock. */
 	week: calendarDate,
+	/** The date on which it started, by the walker's clock. Absent until the server has the trip. */
+	day: calendarDate.optional(),
 	flag: z.enum(['vehicle', 'overlap']).nullable(),
 })
 export type Trip = z.infer<typeof tripSchema>
