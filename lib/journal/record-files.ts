@@ -9,6 +9,10 @@ const PREFIX = 'record'
 export const recordFile = (kind: Kind, id: string, part: string): string =>
 	[PREFIX, kind, id, part].join('.')
 
+/** As `recordFile`, for a file that is needed only until the record's queued writes are through. */
+export const queuedFile = (id: string, part: string): string =>
+	[PREFIX, 'queued', id, part].join('.')
+
 export function orphanedFiles(
 	names: string[],
 	records: Reader,

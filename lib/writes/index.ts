@@ -11,12 +11,16 @@ import {
 	tickReminder,
 	untickReminder,
 } from './reminders'
+import { addTrip, deleteTrip, trimTrip } from './trips'
 
 const WRITES = {
 	addPet,
 	editPet,
 	deletePet,
 	editProfile,
+	addTrip,
+	trimTrip,
+	deleteTrip,
 	addEntry,
 	editEntry,
 	deleteEntry,

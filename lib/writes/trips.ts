@@ -1,0 +1,58 @@
+// Saving, trimming and deleting a trip. `lib/trips/saved.ts` works out what they carry.
+import { Refusal } from '@pet-journal/core/errors'
+import type { Fix, Trip } from '@pet-journal/core/trips/schema'
+import { formatMoment } from '../format'
+import { queuedFile } from '../journal/record-files'
+import { asJson } from '../vault'
+import type { ApiRequest } from '../api'
+import { mustGet, type Write } from './define'
+
+// The longest trip is about 5 MB of fixes, often sent from the edge of coverage.
+const UPLOAD_TIMEOUT_MS = 120_000
+
+/** With the figures that the server will work out from the same fixes. */
+export type FinishedTrip = Omit<Trip, 'userId'>
+
+export const fixesFile = (id: string): string => queuedFile(id, 'fixes')
+
+export function uploadRequest(trip: FinishedTrip, path: readonly Fix[]): ApiRequest {
+	const { id, petIds, startedAt, endedAt, timeZone } = trip
+	const data = { id, petIds, startedAt, endedAt, timeZone, path }
+	return { method: 'POST', url: '/trips', data, timeout: UPLOAD_TIMEOUT_MS }
+}
+
+/** Its fixes go with it as JSON, in the file that `fixesFile` names. */
+export const addTrip: Write<FinishedTrip> = {
+	apply(records, trip, { userId }) {
+		if (!records.get('trips', trip.id)) records.put('trips', { ...trip, userId })
+	},
+	async request(trip, files) {
+		const fixes = await files.read(fixesFile(trip.id))
+		if (!fixes) throw new Refusal('invalid', 'The route of this trip can no longer be read.')
+		return uploadRequest(trip, asJson.decode(fixes) as Fix[])
+	},
+	summary: ({ startedAt }) => ({ title: `Save the trip of ${formatMoment(startedAt)}`, typed: [] }),
+	upload: true,
+}
+
+export const trimTrip: Write<Omit<FinishedTrip, 'petIds' | 'timeZone'>> = {
+	apply: (records, trimmed) =>
+		records.put('trips', { ...mustGet(records, 'trips', trimmed.id), ...trimmed }),
+	request: ({ id, startedAt, endedAt }) => ({
+		method: 'PATCH',
+		url: `/trips/${id}`,
+		data: { startedAt, endedAt },
+	}),
+	summary: ({ startedAt }) => ({ title: `Trim the trip of ${formatMoment(startedAt)}`, typed: [] }),
+	subject: ({ id }) => ['trips', id],
+}
+
+export const deleteTrip: Write<{ id: string }> = {
+	apply: (records, { id }) => records.remove('trips', id),
+	request: ({ id }) => ({ method: 'DELETE', url: `/trips/${id}` }),
+	summary: ({ id }, records) => ({
+		title: `Delete the trip of ${formatMoment(mustGet(records, 'trips', id).startedAt)}`,
+		typed: [],
+	}),
+	subject: ({ id }) => ['trips', id],
+}
