@@ -2,6 +2,7 @@
 //   APP_VARIANT          development, preview or production (the default); they install side by side
 //   API_URL              the backend's address
 //   GOOGLE_MAPS_API_KEY  optional; without it Android draws a trip's path with no map behind it
+//   WEB_BASE_PATH        set by the web build alone, to /app: the API has the server's root
 import type { ExpoConfig } from 'expo/config'
 import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins'
 
@@ -80,8 +81,7 @@ const config: ExpoConfig = {
 			},
 		],
 	],
-	// The server holds the API at its root and the web app under /app.
-	experiments: { typedRoutes: true, baseUrl: '/app' },
+	experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
 }
 
 export default withRoomForTheCache(config)

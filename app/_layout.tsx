@@ -1,14 +1,38 @@
 import { Stack } from 'expo-router'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
+import { NamePrompt } from '@/components/account/NamePrompt'
 import { AppFrame } from '@/components/shell/AppFrame'
+import { Gate, WhileSignedIn } from '@/components/shell/Gate'
+import { OfflineBanner } from '@/components/sync/OfflineBanner'
+import { AccountProvider } from '@/contexts/AccountContext'
 import { PreferencesProvider } from '@/contexts/PreferencesContext'
+import { session } from '@/lib/app-session'
+
+export { Crashed as ErrorBoundary } from '@/components/shell/Interruption'
+
+/** The routes that open without signing in. Any other goes through Sign-in first. */
+const PUBLIC_ROUTES = ['index', 'sign-in', '+not-found']
+
+void preventAutoHideAsync()
 
 export default function App(): ReactNode {
 	return (
 		<PreferencesProvider>
-			<AppFrame>
-				<Stack screenOptions={{ headerShown: false }} />
-			</AppFrame>
+			<AccountProvider session={session}>
+				<AppFrame>
+					<WhileSignedIn>
+						<OfflineBanner />
+						<NamePrompt />
+					</WhileSignedIn>
+					<Stack
+						screenOptions={{ headerShown: false }}
+						screenLayout={({ route, children }) => (
+							<Gate open={PUBLIC_ROUTES.includes(route.name)}>{children}</Gate>
+						)}
+					/>
+				</AppFrame>
+			</AccountProvider>
 		</PreferencesProvider>
 	)
 }

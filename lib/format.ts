@@ -1,15 +1,15 @@
 // Dates, times and numbers as the reader sees them: in the device's locale and on its clock.
 // Hermes has Intl.DateTimeFormat and NumberFormat but no RelativeTimeFormat, so spans are worded here.
+import { daysBetween, localDateOf, localTimeOf, monthsBetween } from '@pet-journal/core/dates'
 import type { CalendarDate } from '@pet-journal/core/fields'
-import { differenceInCalendarDays, differenceInMonths, lightFormat, parseISO } from 'date-fns'
 
 type Instant = Date | string | number
 
 /** The date that the device's calendar shows at an instant. */
-export const localDate = (at: Instant): CalendarDate => lightFormat(new Date(at), 'yyyy-MM-dd')
+export const localDate = (at: Instant): CalendarDate => localDateOf(new Date(at))
 
 /** The `HH:MM` that the device's clock shows at an instant. */
-export const localTime = (at: Instant): string => lightFormat(new Date(at), 'HH:mm')
+export const localTime = (at: Instant): string => localTimeOf(new Date(at))
 
 // A formatter keeps the zone it was made in, and is slow to make. Pinned to UTC and given
 // wall-clock values, one of each stays right when the phone changes zone.
@@ -62,16 +62,10 @@ export function formatNumber(value: number, decimals = 0, fixed = 0): string {
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
 	`${formatNumber(count)} ${count === 1 ? one : many}`
 
-function span(from: CalendarDate, to: CalendarDate): { days: number; months: number } {
-	// Noon, because some zones skip midnight when the clocks change.
-	const [start, end] = [parseISO(`${from}T12:00`), parseISO(`${to}T12:00`)]
-	return { days: differenceInCalendarDays(end, start), months: differenceInMonths(end, start) }
-}
-
 /** "today", "tomorrow", "in 3 days", "5 weeks ago", "in 11 months" */
 export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
 	const ahead = date > today
-	const { days } = ahead ? span(today, date) : span(date, today)
+	const days = Math.abs(daysBetween(today, date))
 	if (days === 0) return 'today'
 	if (days === 1) return ahead ? 'tomorrow' : 'yesterday'
 	const months = Math.round(days / 30.44)
@@ -97,7 +91,8 @@ export function formatAgo(at: Instant, now: Instant): string {
 
 /** As a vet says it: days, weeks through the puppy vaccines, months until two, then years. */
 export function formatAge(birthDate: CalendarDate, today: CalendarDate): string {
-	const { days, months } = span(birthDate, today)
+	const days = daysBetween(birthDate, today)
+	const months = monthsBetween(birthDate, today)
 	if (days < 1) return 'Newborn'
 	if (days < 14) return countOf(days, 'day')
 	if (days < 20 * 7) return countOf(Math.floor(days / 7), 'week')

@@ -25,6 +25,7 @@ const WEB_ENV = {
 	...EXPO_ENV,
 	EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
 	EXPO_UNSTABLE_TREE_SHAKING: '1',
+	WEB_BASE_PATH: '/app',
 	// The web build talks to the server that serves it, whatever address a phone is given.
 	API_URL: undefined,
 }

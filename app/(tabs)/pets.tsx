@@ -1,14 +1,52 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { EmptyState, Screen } from '@/components/ui'
+import { PetCard } from '@/components/pets/PetCard'
+import { Column, EmptyState, IconButton, ListScreen, Loading, Section } from '@/components/ui'
+import { usePets } from '@/hooks/usePets'
+import { useJournalReady } from '@/hooks/useRecords'
+import { useSync } from '@/hooks/useSync'
+import { useToday } from '@/hooks/useToday'
+
+const addPet = (): void => router.push('/pets/new')
 
 export default function PetsTab(): ReactNode {
+	const pets = usePets()
+	const today = useToday()
+	const ready = useJournalReady()
+	const firstArchived = pets.find((pet) => pet.archived)
 	return (
-		<Screen title="Pets" subtitle="Their health, all in one place">
-			<EmptyState
-				emoji="🐶"
-				title="Add your first pet"
-				message="Keep vaccines, vet visits and walks in one journal."
-			/>
-		</Screen>
+		<ListScreen
+			title="Pets"
+			subtitle="Their health, all in one place"
+			action={
+				<IconButton
+					icon="add"
+					kind={pets.length ? 'primary' : 'outline'}
+					label="New pet"
+					onPress={addPet}
+				/>
+			}
+			onRefresh={useSync().refresh}
+			data={pets}
+			keyExtractor={(pet) => pet.id}
+			renderItem={({ item }) => (
+				<Column>
+					{item === firstArchived && <Section title="Archived" />}
+					<PetCard pet={item} today={today} />
+				</Column>
+			)}
+			empty={
+				ready ? (
+					<EmptyState
+						emoji="🐶"
+						title="Add your first pet"
+						message="Keep vaccines, vet visits and walks in one journal, and be reminded before anything is due."
+						action={{ label: 'Add a pet', onPress: addPet }}
+					/>
+				) : (
+					<Loading label="Fetching your journal" />
+				)
+			}
+		/>
 	)
 }

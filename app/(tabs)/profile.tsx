@@ -1,10 +1,35 @@
 import type { ReactNode } from 'react'
-import { EmptyState, Screen } from '@/components/ui'
+import { askForName } from '@/components/account/NamePrompt'
+import { PreferencesCard } from '@/components/account/PreferencesCard'
+import { PrivacyCard } from '@/components/account/PrivacyCard'
+import { SignOutButton } from '@/components/account/SignOutButton'
+import { SyncRow } from '@/components/sync/SyncRow'
+import { Row, RowGroup, Screen, Section } from '@/components/ui'
+import { useMe } from '@/hooks/useRecords'
+import { useSync } from '@/hooks/useSync'
 
 export default function ProfileTab(): ReactNode {
+	const me = useMe()
 	return (
-		<Screen title="Profile" subtitle="Your account and settings">
-			<EmptyState emoji="🙂" title="Not signed in" message="Your account appears here." />
+		<Screen title="Profile" subtitle="Your account and settings" onRefresh={useSync().refresh}>
+			<RowGroup>
+				<Row
+					emoji="🙂"
+					title={me?.name || 'Add your name'}
+					detail={me?.email}
+					onPress={() =>
+						askForName('Your groups, and people you share with or write to, see this name.')
+					}
+				/>
+				<SyncRow />
+			</RowGroup>
+			<Section title="Preferences">
+				<PreferencesCard />
+			</Section>
+			<Section title="Who can see your data">
+				<PrivacyCard />
+			</Section>
+			<SignOutButton />
 		</Screen>
 	)
 }

@@ -1,14 +1,15 @@
 // `Alert.alert` does nothing in a browser, so there the question is drawn.
 import type { ReactNode } from 'react'
+import { useSignal } from '@/hooks/useSignal'
+import { Signal } from '@/lib/signal'
 import { space } from '@/styles'
 import { Button } from './Button'
 import type { Question } from './confirm'
 import { Column, Inline } from './Layout'
 import { Overlay } from './Overlay'
-import { createSlot } from './slot'
 import { Text } from './Text'
 
-const asked = createSlot<Question & { resolve: (answer: boolean) => void }>()
+const asked = new Signal<(Question & { resolve: (answer: boolean) => void }) | undefined>(undefined)
 
 function answer(goAhead: boolean): void {
 	asked.get()?.resolve(goAhead)
@@ -21,7 +22,7 @@ export function ask(question: Question): Promise<boolean> {
 }
 
 export function ConfirmDialog(): ReactNode {
-	const question = asked.useValue()
+	const question = useSignal(asked)
 	if (!question) return null
 	const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question
 	return (

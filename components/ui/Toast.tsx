@@ -3,13 +3,16 @@ import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles } from '@/hooks/usePalette'
+import { useSignal } from '@/hooks/useSignal'
+import { Unreachable } from '@/lib/api'
+import { Signal } from '@/lib/signal'
+import { DeviceFull } from '@/lib/vault'
 import { COLUMN, radius, space } from '@/styles'
 import type { Action } from './Button'
-import { createSlot } from './slot'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 
-const shown = createSlot<{ message: string; action?: Action }>()
+const shown = new Signal<{ message: string; action?: Action } | undefined>(undefined)
 
 /** Says briefly what happened, in place of the last toast. It outlives the screen that asked. */
 export function toast(message: string, action?: Action): void {
@@ -18,7 +21,9 @@ export function toast(message: string, action?: Action): void {
 }
 
 export const messageOf = (error: unknown): string =>
-	error instanceof Refusal ? error.message : 'That did not work. Please try again.'
+	error instanceof Refusal || error instanceof Unreachable || error instanceof DeviceFull
+		? error.message
+		: 'That did not work. Please try again.'
 
 /** Runs a change made outside a form, shows why if it fails, and says whether it worked. */
 export async function attempt(change: () => unknown): Promise<boolean> {
@@ -37,7 +42,7 @@ const LIFT = 88
 export function ToastHost(): ReactNode {
 	const styles = useStyles()
 	const { bottom } = useSafeAreaInsets()
-	const current = shown.useValue()
+	const current = useSignal(shown)
 
 	useEffect(() => {
 		if (!current) return

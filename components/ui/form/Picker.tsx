@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { parseISO } from 'date-fns'
+import { localMoment } from '@pet-journal/core/dates'
 import { type ReactNode, useState } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { usePreferences } from '@/contexts/PreferencesContext'
@@ -26,10 +26,9 @@ export interface PickerProps {
 }
 
 const MODES = {
-	// Noon exists on every date in every zone; midnight does not.
-	date: { open: (date: string) => parseISO(`${date}T12:00`), read: localDate, show: formatDate },
+	date: { open: (date: string) => localMoment(date), read: localDate, show: formatDate },
 	time: {
-		open: (time: string) => parseISO(`2000-01-15T${time}`),
+		open: (time: string) => localMoment('2020-01-15', time),
 		read: localTime,
 		show: formatTime,
 	},
@@ -48,8 +47,8 @@ export function Picker(props: PickerProps): ReactNode {
 	const picker = {
 		mode,
 		value: open(shown),
-		minimumDate: min ? parseISO(min) : undefined,
-		maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
+		minimumDate: min ? localMoment(min, '00:00') : undefined,
+		maximumDate: max ? localMoment(max, '23:59') : undefined,
 		onValueChange: (_event: unknown, picked: Date) => onChange(read(picked)),
 	}
 

@@ -33,12 +33,14 @@ interface TextOptions extends Omit<InputProps, 'value' | 'ref'> {
 	keypad?: keyof typeof KEYPADS
 	/** Shown at the end of the box: "kg". */
 	unit?: string
+	/** Reshapes the text as it is typed. */
+	mask?: (typed: string) => string
 }
 
 export function TextField<Typed extends FieldValues, Saved>(
 	props: Bound<Typed, Saved> & TextOptions,
 ): ReactNode {
-	const { control, name, label, hint, optional, keypad = 'text', unit, ...input } = props
+	const { control, name, label, hint, optional, keypad = 'text', unit, mask, ...input } = props
 	const {
 		field: { ref, value, onChange, onBlur },
 		fieldState: { error },
@@ -60,7 +62,7 @@ export function TextField<Typed extends FieldValues, Saved>(
 				invalid={!!error}
 				value={String(value ?? '')}
 				onChangeText={(text) => {
-					onChange(text)
+					onChange(mask ? mask(text) : text)
 					input.onChangeText?.(text)
 				}}
 				onBlur={(event) => {

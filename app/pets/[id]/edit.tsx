@@ -1,0 +1,19 @@
+import { Redirect, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { PetForm } from '@/components/pets/PetForm'
+import { WithPet } from '@/components/pets/WithPet'
+
+export default function EditPet(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>()
+	return (
+		<WithPet id={id}>
+			{(pet) =>
+				pet.role === 'owner' && !pet.readOnly ? (
+					<PetForm pet={pet} />
+				) : (
+					<Redirect href={`/pets/${id}`} />
+				)
+			}
+		</WithPet>
+	)
+}

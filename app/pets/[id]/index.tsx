@@ -1,0 +1,39 @@
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { PetAvatar } from '@/components/pets/PetAvatar'
+import { PetFacts } from '@/components/pets/PetFacts'
+import { OwnerActions, ReadOnlyNotice } from '@/components/pets/PetStanding'
+import { WithPet } from '@/components/pets/WithPet'
+import { describePet } from '@/components/pets/words'
+import { Button, Screen } from '@/components/ui'
+import { useSync } from '@/hooks/useSync'
+import { useToday } from '@/hooks/useToday'
+
+export default function PetDetail(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>()
+	return <WithPet id={id}>{(pet) => <PetJournal pet={pet} />}</WithPet>
+}
+
+function PetJournal({ pet }: { pet: Pet }): ReactNode {
+	const edit = (): void => router.push(`/pets/${pet.id}/edit`)
+	return (
+		<Screen
+			title={pet.name}
+			subtitle={describePet(pet, useToday())}
+			leading={<PetAvatar pet={pet} size={72} />}
+			back="/pets"
+			action={
+				pet.role === 'owner' &&
+				!pet.readOnly && (
+					<Button kind="outline" compact label="Edit" spokenLabel="Edit pet" onPress={edit} />
+				)
+			}
+			onRefresh={useSync().refresh}
+		>
+			<ReadOnlyNotice pet={pet} />
+			<PetFacts pet={pet} />
+			<OwnerActions pet={pet} />
+		</Screen>
+	)
+}

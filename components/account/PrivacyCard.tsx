@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { Row, RowGroup } from '@/components/ui'
+
+export function PrivacyCard(): ReactNode {
+	return (
+		<RowGroup>
+			<Row emoji="🩺" title="Health records" detail="You, and anyone you share that pet with." />
+			<Row
+				emoji="📍"
+				title="Where you walk"
+				detail="Only you. Your groups see your name and your totals, never a route or your email."
+			/>
+			<Row
+				emoji="🔒"
+				title="Kept encrypted"
+				detail="On this device, and on the server, whose operator holds its key. There are no ads or trackers."
+			/>
+		</RowGroup>
+	)
+}

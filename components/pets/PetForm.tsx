@@ -1,0 +1,90 @@
+import { newPetSchema, type Pet, type PetPatch, SPECIES } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import {
+	Button,
+	ChoiceField,
+	DateField,
+	FormError,
+	goBack,
+	Screen,
+	TextField,
+	useLeaveGuard,
+	useSchemaForm,
+} from '@/components/ui'
+import { useToday } from '@/hooks/useToday'
+import { newId, useWrite } from '@/hooks/useWrite'
+import { localDate } from '@/lib/format'
+import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from './words'
+
+const formSchema = newPetSchema.extend({
+	birthDate: newPetSchema.shape.birthDate.refine(
+		(date) => !date || date <= localDate(Date.now()),
+		'A birth date cannot be in the future.',
+	),
+})
+
+const SPECIES_OPTIONS = SPECIES.map((value) => ({ value, ...SPECIES_WORDS[value] }))
+const SEX_OPTIONS = Object.entries(SEX_WORDS).map(([value, label]) => ({ value, label }))
+
+/** Only what the user changed, so that another device's edit to the other fields survives. */
+const changesTo = (before: Pet, typed: PetPatch): PetPatch =>
+	Object.fromEntries(
+		Object.entries(typed).filter(([field, value]) => value !== before[field as keyof Pet]),
+	)
+
+/** Adds a pet, or edits the one given. */
+export function PetForm({ pet }: { pet?: Pet }): ReactNode {
+	const write = useWrite()
+	const today = useToday()
+	const [opened] = useState(pet)
+	const { control, formState, submit } = useSchemaForm(formSchema, {
+		name: opened?.name ?? '',
+		species: opened?.species,
+		breed: opened?.breed ?? '',
+		sex: opened?.sex ?? 'unknown',
+		birthDate: opened?.birthDate ?? null,
+		chipNo: groupChipNumber(opened?.chipNo ?? ''),
+	})
+	const release = useLeaveGuard(formState.isDirty)
+
+	const save = (): Promise<void> =>
+		submit(async (typed) => {
+			const id = opened?.id ?? newId()
+			const patch = opened && changesTo(opened, typed)
+			if (!patch) await write('addPet', { ...typed, id })
+			else if (Object.keys(patch).length > 0) await write('editPet', { id, patch })
+			release()
+			if (opened) goBack(`/pets/${id}`)
+			else router.replace(`/pets/${id}`)
+		})
+
+	return (
+		<Screen
+			title={opened ? 'Edit pet' : 'New pet'}
+			subtitle={opened ? undefined : 'A name and a species are enough to start'}
+			back={opened ? `/pets/${opened.id}` : '/pets'}
+			footer={
+				<>
+					<FormError control={control} />
+					<Button label="Save" busy={formState.isSubmitting} onPress={save} />
+				</>
+			}
+		>
+			<TextField control={control} name="name" label="Name" keypad="name" autoComplete="off" />
+			<ChoiceField control={control} name="species" label="Species" options={SPECIES_OPTIONS} />
+			<TextField control={control} name="breed" label="Breed" keypad="name" optional />
+			<ChoiceField control={control} name="sex" label="Sex" options={SEX_OPTIONS} segmented />
+			<DateField control={control} name="birthDate" label="Birth date" max={today} optional />
+			<TextField
+				control={control}
+				name="chipNo"
+				label="Microchip number"
+				hint="15 digits, from the passport or vaccination card."
+				keypad="digits"
+				mask={groupChipNumber}
+				optional
+			/>
+		</Screen>
+	)
+}

@@ -1,0 +1,70 @@
+// Archiving and deleting a pet, and the notice on one that cannot be added to.
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { attempt, Banner, confirm, Row, RowGroup, toast } from '@/components/ui'
+import { useWrite } from '@/hooks/useWrite'
+
+function useArchive({ id }: Pet): (archived: boolean) => Promise<boolean> {
+	const write = useWrite()
+	return (archived) => attempt(() => write('editPet', { id, patch: { archived } }))
+}
+
+export function ReadOnlyNotice({ pet }: { pet: Pet }): ReactNode {
+	const archive = useArchive(pet)
+	if (pet.archived) {
+		return (
+			<Banner
+				tone="neutral"
+				emoji="📦"
+				title="Archived"
+				message="The journal is kept as it is, and raises no alerts."
+				action={
+					pet.role === 'owner' ? { label: 'Bring back', onPress: () => archive(false) } : undefined
+				}
+			/>
+		)
+	}
+	if (pet.role === 'owner') return null
+	const may = pet.readOnly ? 'read this journal' : 'read this journal and add to it'
+	return <Banner emoji="🤝" message={`Shared with you. You can ${may}.`} />
+}
+
+export function OwnerActions({ pet }: { pet: Pet }): ReactNode {
+	const write = useWrite()
+	const archive = useArchive(pet)
+	if (pet.role !== 'owner') return null
+
+	async function putAway(): Promise<void> {
+		if (await archive(true))
+			toast(`${pet.name} is archived.`, { label: 'Undo', onPress: () => archive(false) })
+	}
+
+	async function remove(): Promise<void> {
+		const sure = await confirm({
+			title: `Delete ${pet.name}?`,
+			message:
+				'Their whole journal is erased, for you and anyone you share it with. This cannot be undone.',
+			confirmLabel: 'Delete',
+			danger: true,
+		})
+		if (!sure) return
+		// Leaving first keeps "This pet is not here" from showing on the way out.
+		router.dismissTo('/pets')
+		if (await attempt(() => write('deletePet', { id: pet.id }))) toast(`${pet.name} was deleted.`)
+	}
+
+	return (
+		<RowGroup>
+			{!pet.archived && (
+				<Row
+					emoji="📦"
+					title="Archive"
+					detail="Keep the journal, stop the alerts"
+					onPress={putAway}
+				/>
+			)}
+			<Row danger emoji="🗑️" title="Delete" detail="Erase the journal for good" onPress={remove} />
+		</RowGroup>
+	)
+}

@@ -1,0 +1,19 @@
+import type { CalendarDate } from '@pet-journal/core/fields'
+import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+import { localDate } from '@/lib/format'
+
+// Looking twice a minute also catches a change of zone or of the clock, which a timer set for
+// midnight would miss.
+function watchCalendar(look: () => void): () => void {
+	const timer = setInterval(look, 30_000)
+	const listener = AppState.addEventListener('change', look)
+	return () => {
+		clearInterval(timer)
+		listener.remove()
+	}
+}
+
+/** The date on the device's calendar. The screen renders again when it turns. */
+export const useToday = (): CalendarDate =>
+	useSyncExternalStore(watchCalendar, () => localDate(Date.now()))
