@@ -1,8 +1,9 @@
 // The kinds of record that the device keeps, and how each is filed.
 import type { SyncedKind, SyncedRecords } from '@pet-journal/core/sync/changes'
+import type { GroupRecords } from '../groups/kept'
 
 /** What the server works out on request, kept so that it can be shown offline. */
-type FetchedRecords = Record<never, never>
+type FetchedRecords = GroupRecords
 
 export type Records = SyncedRecords & FetchedRecords
 export type Kind = keyof Records
@@ -19,6 +20,10 @@ interface Filing<Filed> {
 const always = (): boolean => true
 const never = (): boolean => false
 const ofPet = { kind: 'pets', idOf: (record: { petId: string }): string => record.petId } as const
+const ofGroup = {
+	kind: 'groups',
+	idOf: (kept: { groupId: string }): string => kept.groupId,
+} as const
 
 const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	users: { atLaunch: always },
@@ -29,7 +34,11 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	groups: { atLaunch: always },
 }
 
-const FETCHED: { [K in keyof FetchedRecords]: Filing<Records[K]> } = {}
+const FETCHED: { [K in keyof FetchedRecords]: Filing<Records[K]> } = {
+	boards: { parent: ofGroup, atLaunch: never },
+	groupHistories: { parent: ofGroup, atLaunch: never },
+	boardsSeen: { parent: ofGroup, atLaunch: never },
+}
 
 export const FILING: { [K in Kind]: Filing<Records[K]> } = { ...SYNCED, ...FETCHED }
 export const KINDS = Object.keys(FILING) as Kind[]

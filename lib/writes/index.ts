@@ -1,6 +1,7 @@
 // Every write, by the name under which the queue stores it. Renaming one strands queued work.
 import type { Write } from './define'
 import { addEntry, deleteEntry, editEntry, markGiven, restoreEntry } from './entries'
+import { deleteGroup, editGroup, removeMember } from './groups'
 import { addPet, deletePet, editPet } from './pets'
 import { editProfile } from './profile'
 import {
@@ -21,6 +22,9 @@ const WRITES = {
 	addTrip,
 	trimTrip,
 	deleteTrip,
+	editGroup,
+	deleteGroup,
+	removeMember,
 	addEntry,
 	editEntry,
 	deleteEntry,
