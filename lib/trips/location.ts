@@ -1,0 +1,61 @@
+// The phone's location service. A task that was started on screen goes on behind a locked one under
+// the while-in-use permission, so "always" is never asked for.
+import type { Fix } from '@pet-journal/core/trips/schema'
+import * as Location from 'expo-location'
+import { defineTask } from 'expo-task-manager'
+import { AppState, Linking, Platform } from 'react-native'
+import { PALETTES } from '@/styles'
+import type { LocationSource } from './location-source'
+
+// The system stores this name. Under another, an update would cut off a running trip.
+const TASK = 'trip-fixes'
+
+const OPTIONS: Location.LocationTaskOptions = {
+	accuracy: Location.Accuracy.BestForNavigation,
+	activityType: Location.ActivityType.Fitness,
+	timeInterval: 2000,
+	// Fixes keep coming while the dog sniffs, so silence always means a lost signal or a killed app.
+	distanceInterval: 0,
+	// iOS would otherwise stop at the first long wait, and not start again behind a locked screen.
+	pausesUpdatesAutomatically: false,
+	showsBackgroundLocationIndicator: true,
+	foregroundService: {
+		notificationTitle: 'Recording your trip',
+		notificationBody: 'Open Pet Journal to pause or stop.',
+		notificationColor: PALETTES.light.action,
+		killServiceOnDestroy: false,
+	},
+}
+
+const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
+	lat: coords.latitude,
+	lng: coords.longitude,
+	t: timestamp,
+	accuracy: coords.accuracy,
+})
+
+export const locationSource: LocationSource = {
+	async request() {
+		// First, since iOS reports every app as denied while the service is off.
+		if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff'
+		const { granted, ios, android } = await Location.requestForegroundPermissionsAsync()
+		if (!granted) return 'denied'
+		return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : undefined
+	},
+	listen(listener) {
+		// An error comes without data. It is a lost signal, which the trip's screen shows by itself.
+		defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
+			listener((data?.locations ?? []).map(toFix), AppState.currentState === 'background'),
+		)
+	},
+	start: () => Location.startLocationUpdatesAsync(TASK, OPTIONS),
+	async stop() {
+		if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+			await Location.stopLocationUpdatesAsync(TASK)
+		}
+	},
+	openSettings: (problem) =>
+		problem === 'switchedOff' && Platform.OS === 'android'
+			? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+			: Linking.openSettings(),
+}

@@ -1,0 +1,213 @@
+// One account's running trip, from Start until it is saved or discarded. It needs no screen.
+import { Refusal } from '@pet-journal/core/errors'
+import { isLongEnough, type MeasuredTrip, measureRecording } from '@pet-journal/core/trips/measure'
+import type { Fix } from '@pet-journal/core/trips/schema'
+import { trimFixes } from '@pet-journal/core/trips/trim'
+import type { Device } from '../device/types'
+import type { Account } from '../session'
+import { Signal } from '../signal'
+import { takeTurns } from '../turns'
+import { DeviceFull } from '../vault'
+import type { LocationSource } from './location-source'
+import { saveTrip, weekAt } from './saved'
+import { Track, type TrackFigures } from './track'
+import { TrackStore } from './track-store'
+
+export interface RunningTrip {
+	petIds: string[]
+	startedAt: number
+	/** `interrupted` when the app was killed while recording, until the walker says what to do. */
+	phase: 'recording' | 'paused' | 'interrupted'
+	/** The device is full, so the newest part of the trip is only in memory. */
+	unstored: boolean
+	read(now: number): TrackFigures
+}
+
+export type Ending = { saved: true; id: string; distanceM: number } | { saved: false }
+
+export class Recorder {
+	readonly trip = new Signal<RunningTrip | undefined>(undefined)
+	/** False until the device has been searched for a trip that was left running. */
+	readonly opened = new Signal(false)
+	/** Set when a trip ended by itself at the limit. Whoever tells the walker clears it. */
+	readonly endedAtLimit = new Signal<Ending | undefined>(undefined)
+	private readonly store: TrackStore
+	private readonly inTurn = takeTurns()
+	private track?: Track
+	private interruptedAt?: number
+	private unstored = false
+
+	constructor(
+		private readonly account: Account,
+		private readonly location: Pick<LocationSource, 'start' | 'stop'>,
+		private readonly device: Pick<Device, 'newId' | 'timeZone'>,
+	) {
+		this.store = new TrackStore(account.vault.values)
+	}
+
+	/** For when the app comes on screen. */
+	attend(): Promise<void> {
+		return this.change(async () => {
+			if (this.phase !== 'recording') return
+			if (this.track?.isAtLimit(Date.now())) return this.endAtLimit()
+			// Android cannot bring back the service of a trip that went on after a kill until now.
+			await this.location.start().catch(() => undefined)
+		})
+	}
+
+	start(petIds: string[]): Promise<void> {
+		return this.change(async () => {
+			if (this.track) throw new Refusal('conflict', 'A trip is already running.')
+			const startedAt = Date.now()
+			await this.startLocation()
+			const [id, timeZone] = [this.device.newId(), this.device.timeZone()]
+			this.track = new Track({ id, petIds, timeZone, week: weekAt(startedAt), startedAt, pauses: [] })
+		})
+	}
+
+	receive(fixes: Fix[], unattended: boolean): Promise<void> {
+		return this.change(async () => {
+			// The system restarted the app in a pocket. Stopping to ask would lose the rest of the walk.
+			if (unattended && fixes.length > 0) this.interruptedAt = undefined
+			const { track, interruptedAt = Infinity } = this
+			track?.add(fixes.filter(({ t }) => new Date(t).getTime() < interruptedAt))
+			if (this.phase !== 'recording') await this.stopLocation()
+			else if (track?.isAtLimit(Date.now())) await this.endAtLimit()
+		})
+	}
+
+	pause(): Promise<void> {
+		return this.change(() => this.hold())
+	}
+
+	resume(): Promise<void> {
+		return this.change(async () => {
+			if (!this.track || this.phase === 'recording') return
+			const now = Date.now()
+			if (this.track.isAtLimit(now)) return this.endAtLimit()
+			await this.startLocation()
+			this.track.resume(now)
+			this.interruptedAt = undefined
+		})
+	}
+
+	/** The trip as `finish` would save it. It visits every fix, so it is not for the live figures. */
+	measure(endedAt?: string): MeasuredTrip | undefined {
+		const recording = this.track?.recording(Date.now())
+		return recording && measureRecording({ ...recording, endedAt: endedAt ?? recording.endedAt })
+	}
+
+	/**
+	 * Saves the trip up to `endedAt`, or drops it if it is too short. If saving fails, the trip stays
+	 * paused. Undefined when no trip is running.
+	 */
+	finish(endedAt?: string): Promise<Ending | undefined> {
+		return this.change(() => this.save(endedAt))
+	}
+
+	discard(): Promise<void> {
+		return this.change(() => this.forget())
+	}
+
+	private get phase(): RunningTrip['phase'] | undefined {
+		if (!this.track) return undefined
+		if (this.interruptedAt !== undefined) return 'interrupted'
+		return this.track.paused ? 'paused' : 'recording'
+	}
+
+	private async hold(): Promise<void> {
+		this.track?.pause(this.phase === 'interrupted' ? this.track.lastHeard : Date.now())
+		this.interruptedAt = undefined
+		await this.stopLocation()
+	}
+
+	private async save(endedAt?: string): Promise<Ending | undefined> {
+		const { track } = this
+		if (!track) return undefined
+		await this.hold()
+		const measured = this.measure(endedAt)!
+		const saved = isLongEnough(measured)
+		if (saved) {
+			const fixes = trimFixes(track.recording(Date.now()).path, measured)
+			await saveTrip(this.account, track.head, measured, fixes)
+		}
+		await this.forget()
+		return saved ? { saved, id: track.head.id, distanceM: measured.distanceM } : { saved }
+	}
+
+	private async endAtLimit(): Promise<void> {
+		this.endedAtLimit.set(await this.save())
+	}
+
+	private async forget(): Promise<void> {
+		await this.stopLocation()
+		this.track = this.interruptedAt = undefined
+		await this.store.clear()
+	}
+
+	private async startLocation(): Promise<void> {
+		await this.location.start().catch(() => {
+			throw new Refusal('unavailable', 'Location could not be started. Please try again.')
+		})
+	}
+
+	/** A failure must not cost the trip. If fixes keep coming, each one tries again. */
+	private stopLocation(): Promise<void> {
+		return this.location.stop().catch(() => undefined)
+	}
+
+	private async open(): Promise<void> {
+		const now = Date.now()
+		const track = await this.store.read(now)
+		if (track && (await this.isSaved(track.head.id))) await this.store.clear()
+		else if (track) {
+			this.track = track
+			this.interruptedAt = track.paused ? undefined : now
+		}
+	}
+
+	/** The app may have died between queueing a trip and clearing its recording. */
+	private async isSaved(id: string): Promise<boolean> {
+		const { journal } = this.account
+		await journal.load()
+		const isQueued = journal.queue.all().some(({ creates }) => creates.includes(id))
+		return isQueued || !!journal.records.get('trips', id)
+	}
+
+	private change<Result>(job: () => Promise<Result>): Promise<Result> {
+		return this.inTurn(async () => {
+			if (!this.opened.get()) await this.open()
+			try {
+				return await job()
+			} finally {
+				await this.keep()
+				this.publish()
+			}
+		})
+	}
+
+	private async keep(): Promise<void> {
+		try {
+			if (this.track) await this.store.save(this.track)
+			this.unstored = false
+		} catch (error) {
+			if (!(error instanceof DeviceFull)) throw error
+			this.unstored = true
+		}
+	}
+
+	private publish(): void {
+		const { track, phase, unstored } = this
+		this.trip.set(
+			track &&
+				phase && {
+					petIds: track.head.petIds,
+					startedAt: track.head.startedAt,
+					phase,
+					unstored,
+					read: (now) => track.read(phase === 'interrupted' ? track.lastHeard : now),
+				},
+		)
+		this.opened.set(true)
+	}
+}

@@ -1,0 +1,58 @@
+// Keeps the running trip in the vault. Fixes go in small pieces, and only the last one is rewritten,
+// so a fix in the fourth hour costs what one in the first minute does.
+import type { Point } from '@pet-journal/core/trips/track'
+import type { Vault } from '../vault'
+import { Track, type TrackHead } from './track'
+
+const HEAD = 'running-trip.head'
+const PIECE = 'running-trip.fixes.'
+const FIXES_PER_PIECE = 32
+
+type Packed = [lat: number, lng: number, t: number, accuracy: number | null]
+
+const pack = ({ lat, lng, t, accuracy }: Point): Packed => [lat, lng, t, accuracy]
+const unpack = ([lat, lng, t, accuracy]: Packed): Point => ({ lat, lng, t, accuracy, resumed: false })
+
+export class TrackStore {
+	private savedHead?: TrackHead
+	private savedFixes = 0
+	/** The piece being filled, and the index of its first fix. */
+	private piece = { number: 0, first: 0 }
+
+	constructor(private readonly values: Vault['values']) {}
+
+	/** A damaged piece costs only its own fixes, which then count as a lost signal. */
+	async read(now: number): Promise<Track | undefined> {
+		const head = await this.values.read<TrackHead>(HEAD)
+		if (!head) return undefined
+		const names = await this.values.names(`${PIECE}${head.id}.`)
+		const fixes = (await this.values.readMany<Packed[]>(names)).flatMap((piece) => piece ?? [])
+		const last = Math.max(-1, ...names.map((name) => Number(name.split('.').at(-1))))
+		this.savedHead = head
+		this.savedFixes = fixes.length
+		this.piece = { number: last + 1, first: fixes.length }
+		return new Track(head, fixes.map(unpack), now)
+	}
+
+	/** Stores what is new. After a failure, the next call takes up where this one stopped. */
+	async save({ head, fixes }: Track): Promise<void> {
+		if (head !== this.savedHead) await this.values.write({ [HEAD]: head })
+		this.savedHead = head
+		while (this.savedFixes < fixes.length) {
+			const { number, first } = this.piece
+			const piece = fixes.slice(first, first + FIXES_PER_PIECE)
+			await this.values.write({ [`${PIECE}${head.id}.${number}`]: piece.map(pack) })
+			this.savedFixes = first + piece.length
+			if (piece.length === FIXES_PER_PIECE) this.piece = { number: number + 1, first: this.savedFixes }
+		}
+	}
+
+	/** The head goes first, so that a crash here never offers half a trip back. */
+	async clear(): Promise<void> {
+		this.savedHead = undefined
+		this.savedFixes = 0
+		this.piece = { number: 0, first: 0 }
+		await this.values.remove([HEAD])
+		await this.values.remove(await this.values.names(PIECE))
+	}
+}
