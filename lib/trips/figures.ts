@@ -1,0 +1,40 @@
+// Distance, time and pace as walkers read them, in kilometres or miles.
+import { formatNumber } from '../format'
+import type { Preferences } from '../preferences'
+
+type Unit = Preferences['distanceUnit']
+
+const METRES: Record<Unit, number> = { km: 1000, mi: 1609.344 }
+
+/** "0.73", without its unit. */
+export const distanceIn = (metres: number, unit: Unit): string =>
+	formatNumber(metres / METRES[unit], 2, 2)
+
+/** "734 m", "2.05 km", "124.3 km" or "0.46 mi" */
+export function formatDistance(metres: number, unit: Unit): string {
+	if (unit === 'km' && metres > 0 && Math.round(metres) < 1000) return `${formatNumber(metres)} m`
+	const length = metres / METRES[unit]
+	return `${formatNumber(length, length < 100 ? 2 : 1)} ${unit}`
+}
+
+const two = (value: number): string => String(value).padStart(2, '0')
+
+/** As a stopwatch shows it: "4:07" or "1:04:07". */
+export function formatStopwatch(seconds: number): string {
+	const minutes = Math.floor(seconds / 60)
+	const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${two(minutes % 60)}`
+	return `${lead}:${two(seconds % 60)}`
+}
+
+/** "42 min" or "1 h 5 min" */
+export function formatDuration(seconds: number): string {
+	const minutes = Math.round(seconds / 60)
+	if (minutes < 60) return `${minutes} min`
+	return `${formatNumber(Math.floor(minutes / 60))} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`
+}
+
+/** The time that one kilometre or mile takes. A dash at a standstill, or slower than anyone walks. */
+export function formatPace(secondsPerKm: number | null, unit: Unit): string {
+	if (!secondsPerKm || secondsPerKm > 3600) return '–'
+	return formatStopwatch(Math.round((secondsPerKm * METRES[unit]) / 1000))
+}
