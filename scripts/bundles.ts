@@ -21,10 +21,13 @@ const COMPRESSIBLE = /\.(js|css|html|json|svg|ico|ttf)$/
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
+// Tree shaking cannot use Metro's cache, so QUICK_BUILD=1 leaves it out while working on a screen.
+const TREE_SHAKING = process.env.QUICK_BUILD ? '0' : '1'
+
 const WEB_ENV = {
 	...EXPO_ENV,
-	EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-	EXPO_UNSTABLE_TREE_SHAKING: '1',
+	EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: TREE_SHAKING,
+	EXPO_UNSTABLE_TREE_SHAKING: TREE_SHAKING,
 	WEB_BASE_PATH: '/app',
 	// The web build talks to the server that serves it, whatever address a phone is given.
 	API_URL: undefined,
@@ -39,7 +42,7 @@ function filesAt(place: string): string[] {
 }
 
 function hashSources(): string {
-	const hash = createHash('sha256')
+	const hash = createHash('sha256').update(TREE_SHAKING)
 	for (const file of SOURCES.flatMap((source) => filesAt(path.join(ROOT, source)))) {
 		const name = path.relative(ROOT, file)
 		if (!NOT_BUNDLED.test(name)) hash.update(`\0${name}\0`).update(readFileSync(file))
