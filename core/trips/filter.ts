@@ -1,25 +1,12 @@
-// Chooses which fixes of one unpaused stretch make the path.
-import { haversineM } from './geo'
+// Chooses which fixes of one unpaused stretch make the path. docs/distance.md has the method.
+import { collapseStays, thinSteps, withScatter } from './jitter'
+import { toSample } from './space'
 import type { Point } from './track'
+import { dropWildFixes } from './wild-fixes'
 
-export function filterLeg(leg: readonly Point[]): Point[] {
-	const isSpike = (point: Point, i: number): boolean => {
-		const [a, b] =
-			i === 0
-				? [leg[1], leg[2]]
-				: i === leg.length - 1
-					? [leg[i - 1], leg[i - 2]]
-					: [leg[i - 1], leg[i + 1]]
-		if (!a || !b) return false
-		return Math.min(haversineM(a, point), haversineM(b, point)) > 100 + 5 * haversineM(a, b)
-	}
-	const kept: Point[] = []
-	leg
-		.filter((point, i) => !isSpike(point, i))
-		.forEach((point, i, all) => {
-			const last = kept[kept.length - 1]
-			const step = Math.max(10, 1.5 * (point.accuracy ?? 0))
-			if (!last || i === all.length - 1 || haversineM(last, point) >= step) kept.push(point)
-		})
-	return kept
+export function filterLeg(leg: readonly Point[]): readonly Point[] {
+	// With two fixes there is no telling which one is wrong.
+	if (leg.length < 3) return leg
+	const samples = withScatter(leg.map(toSample))
+	return thinSteps(collapseStays(dropWildFixes(samples))).map(({ point }) => point)
 }

@@ -1,8 +1,8 @@
 // Distances on the globe.
 export type Position = { lat: number; lng: number }
 
-const EARTH_RADIUS_M = 6_371_000
-const RADIANS = Math.PI / 180
+export const EARTH_RADIUS_M = 6_371_000
+export const RADIANS = Math.PI / 180
 
 export function haversineM(from: Position, to: Position): number {
 	const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2)

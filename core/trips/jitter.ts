@@ -1,0 +1,132 @@
+// Takes out the metres that come from the receiver and not from the walker.
+import { apart, offPlace, offSegment, type Place, recentre, type Sample } from './space'
+import { mediansWithin, windowsAround } from './windows'
+
+/** A walker who turns leaves the line between two fixes by about this many metres a second. */
+const SWERVE_SPEED = 0.6
+const SCATTER_WINDOW_S = 15
+/** About the length of a lead. */
+const SHORTEST_STEP_M = 3
+/** Slower than this across the circle of doubt, in m/s, is standing. */
+const CREEPING_SPEED = 0.3
+/** A stay survives a fix or two up to this many radii from its centre. */
+export const STRAY_RADII = 1.5
+
+/** `scatter` is the noise from fix to fix, in metres: next to none where the phone smooths its fixes. */
+export type NoisySample = Sample & { scatter: number }
+
+/** How far a fix is from where its neighbours put it, beyond what turning explains. */
+export function scatterAt(before: Sample, sample: Sample, after: Sample): number {
+	const seconds = after.s - before.s
+	const off = offPlace(sample, before, after, (sample.s - before.s) / seconds)
+	return Math.max(0, off - (SWERVE_SPEED * seconds) / 2)
+}
+
+/** Needs at least three fixes. */
+export function withScatter(samples: readonly Sample[]): NoisySample[] {
+	const single = samples.map((_, index) => {
+		const i = Math.max(1, Math.min(samples.length - 2, index))
+		return scatterAt(samples[i - 1]!, samples[i]!, samples[i + 1]!)
+	})
+	const typical = mediansWithin(windowsAround(samples, SCATTER_WINDOW_S, 3), single)
+	return samples.map(({ x, y, z, s, doubt, point }, i) => ({
+		x,
+		y,
+		z,
+		s,
+		doubt,
+		point,
+		scatter: typical[i]!,
+	}))
+}
+
+/** The circle that a resting phone's fixes keep to. */
+export const stayRadius = ({ doubt, scatter }: NoisySample): number =>
+	Math.max(1.3 * doubt, Math.min(2 * doubt, 3 * scatter))
+
+/** Scatter adds only a few percent to a step this long. */
+export const shortestStep = ({ doubt, scatter }: NoisySample): number =>
+	Math.max(SHORTEST_STEP_M, Math.min(2.5 * doubt, 8 * scatter))
+
+/** Fixes in a row that keep to one circle. */
+export type Huddle = {
+	first: Sample
+	last: Sample
+	centre: Place
+	radius: number
+	count: number
+	metres: number
+}
+
+export const startHuddle = (sample: NoisySample): Huddle => ({
+	first: sample,
+	last: sample,
+	centre: { x: sample.x, y: sample.y, z: sample.z },
+	radius: stayRadius(sample),
+	count: 1,
+	metres: 0,
+})
+
+export function joinHuddle(huddle: Huddle, sample: NoisySample): void {
+	recentre(huddle.centre, sample, ++huddle.count)
+	huddle.radius += (stayRadius(sample) - huddle.radius) / huddle.count
+	huddle.metres += apart(huddle.last, sample)
+	huddle.last = sample
+}
+
+/** 1 on the edge of the huddle's circle, or of the fix's own if that is wider. */
+export const radiiFrom = ({ centre, radius }: Huddle, sample: NoisySample): number =>
+	apart(centre, sample) / Math.max(radius, stayRadius(sample))
+
+/** Steady progress along a line is never a stay, however slow. */
+export const isStay = ({ first, last, radius, metres }: Huddle): boolean =>
+	(last.s - first.s) * CREEPING_SPEED > radius && metres > 1.1 * apart(first, last)
+
+/** The fix at which the walker reached the middle of a stay. */
+function arrivalAt(centre: Place, members: readonly NoisySample[]): NoisySample {
+	const nearest = members.reduce(
+		(least, member) => Math.min(least, apart(centre, member)),
+		Infinity,
+	)
+	return members.find((member) => apart(centre, member) <= nearest + 1)!
+}
+
+/** Keeps one fix of each stay. */
+export function collapseStays(samples: readonly NoisySample[]): NoisySample[] {
+	const belongs = (huddle: Huddle, i: number): boolean => {
+		const radii = radiiFrom(huddle, samples[i]!)
+		if (radii <= 1 || radii > STRAY_RADII) return radii <= 1
+		return [samples[i + 1], samples[i + 2]].some((next) =>
+			next ? radiiFrom(huddle, next) <= 1 : isStay(huddle),
+		)
+	}
+	const kept: NoisySample[] = []
+	for (let from = 0, to = 1; from < samples.length; from = to++) {
+		const huddle = startHuddle(samples[from]!)
+		while (to < samples.length && belongs(huddle, to)) joinHuddle(huddle, samples[to++]!)
+		const members = samples.slice(from, to)
+		if (isStay(huddle)) kept.push(arrivalAt(huddle.centre, members))
+		else for (const member of members) kept.push(member)
+	}
+	return kept
+}
+
+/** Keeps steps that are long beside the scatter, and the corner that such a step would cut. */
+export function thinSteps(samples: readonly NoisySample[]): NoisySample[] {
+	const kept = samples.slice(0, 1)
+	for (let from = 0, to = 1; to < samples.length; to++) {
+		const start = samples[from]!
+		const end = samples[to]!
+		if (to < samples.length - 1 && apart(start, end) < shortestStep(end)) continue
+		let corner: NoisySample | null = null
+		let farthest = Math.max(SHORTEST_STEP_M / 2, 3 * end.scatter)
+		for (let i = from + 1; i < to; i++) {
+			const off = offSegment(samples[i]!, start, end)
+			if (off > farthest) [corner, farthest] = [samples[i]!, off]
+		}
+		if (corner) kept.push(corner)
+		kept.push(end)
+		from = to
+	}
+	return kept
+}

@@ -1,0 +1,95 @@
+// The filter's rules for one unpaused stretch, applied fix by fix without looking ahead.
+import {
+	type Huddle,
+	isStay,
+	joinHuddle,
+	type NoisySample,
+	radiiFrom,
+	scatterAt,
+	shortestStep,
+	startHuddle,
+	STRAY_RADII,
+} from './jitter'
+import { apart, type Place, type Sample, speedBetween } from './space'
+import { CONFIRM_S, SPRINT_SPEED, WALKING_SPEED } from './wild-fixes'
+
+/** Until then, a jump that the next fixes follow means that the first ones were wrong. */
+const WARM_UP_S = 60
+/** The weight of the newest fix in the running scatter. */
+const SCATTER_WEIGHT = 0.15
+const SPEED_MEMORY_S = 20
+
+export class LiveLeg {
+	metres = 0
+	/** Where the last step ended. */
+	tip: Sample
+	private readonly first: Sample
+	private beforeLast: Sample | null = null
+	private last: Sample
+	private suspect: Sample | null = null
+	private scatter = 0
+	private speed = 0
+	private huddle: Huddle
+	private strays = 0
+	/** The place and the distance just before the huddle, to go back to if it turns out to be a stay. */
+	private entry: { place: Place | null; metres: number } = { place: null, metres: 0 }
+	private stepFrom: Place
+
+	constructor(first: Sample) {
+		this.first = this.last = this.tip = this.stepFrom = first
+		this.huddle = startHuddle({ ...first, scatter: 0 })
+	}
+
+	/** Answers false when the leg so far was wild, and should start again from this fix. */
+	add(sample: Sample): boolean {
+		const seconds = sample.s - this.last.s
+		const reach =
+			1.5 * Math.max(WALKING_SPEED, this.speed) * seconds + this.last.doubt + sample.doubt
+		if (apart(this.last, sample) > reach) {
+			if (!this.suspect || apart(this.suspect, sample) >= apart(this.last, sample))
+				this.suspect = sample
+			if (sample.s - this.suspect.s < CONFIRM_S) return true
+			if (this.wasFalseStart(this.suspect, sample)) return false
+			this.speed = speedBetween(this.suspect, sample)
+		}
+		this.suspect = null
+		if (this.beforeLast)
+			this.scatter +=
+				SCATTER_WEIGHT * (scatterAt(this.beforeLast, this.last, sample) - this.scatter)
+		this.beforeLast = this.last
+		this.last = sample
+		this.follow({ ...sample, scatter: this.scatter })
+		return true
+	}
+
+	private wasFalseStart(jumpedTo: Sample, next: Sample): boolean {
+		const jump = speedBetween(this.last, jumpedTo)
+		return (
+			this.last.s - this.first.s <= WARM_UP_S &&
+			jump > Math.max(SPRINT_SPEED, 3 * speedBetween(jumpedTo, next))
+		)
+	}
+
+	private follow(sample: NoisySample): void {
+		const radii = radiiFrom(this.huddle, sample)
+		if (radii > 1 && radii <= STRAY_RADII && isStay(this.huddle) && ++this.strays <= 2) return
+		this.strays = 0
+		if (radii <= 1) joinHuddle(this.huddle, sample)
+		else {
+			this.entry = { place: this.stepFrom, metres: this.metres }
+			this.huddle = startHuddle(sample)
+		}
+
+		if (isStay(this.huddle)) {
+			this.stepFrom = this.huddle.centre
+			this.metres =
+				this.entry.metres + (this.entry.place ? apart(this.entry.place, this.stepFrom) : 0)
+		} else if (apart(this.stepFrom, sample) >= shortestStep(sample)) {
+			const seconds = sample.s - this.tip.s
+			this.metres += apart(this.stepFrom, sample)
+			this.speed +=
+				(speedBetween(this.tip, sample) - this.speed) * (seconds / (seconds + SPEED_MEMORY_S))
+			this.tip = this.stepFrom = sample
+		}
+	}
+}

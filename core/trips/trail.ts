@@ -1,0 +1,44 @@
+// The line drawn during a trip. It thins itself, so drawing costs no more as the trip grows.
+import { haversineM, type Position } from './geo'
+
+const MAX_POINTS = 500
+
+export type TrailPoint = Position & { resumed?: boolean }
+
+export type Trail = {
+	extend: (point: TrailPoint) => void
+	/** Takes back the stretch since the last pause. */
+	dropLeg: () => void
+	/** The same array until the trail changes. */
+	points: () => readonly TrailPoint[]
+}
+
+/** Every other point, with the last. A pause in the points left out moves to the next one kept. */
+const halve = (points: readonly TrailPoint[]): TrailPoint[] =>
+	points
+		.map((point, i) =>
+			i % 2 === 0 && points[i - 1]?.resumed ? { ...point, resumed: true } : point,
+		)
+		.filter((_, i) => i % 2 === 0 || i === points.length - 1)
+
+export function createTrail(): Trail {
+	let points: TrailPoint[] = []
+	let shown: TrailPoint[] | null = null
+	let spacingM = 4
+	return {
+		extend(point) {
+			const [before, tip] = [points[points.length - 2], points[points.length - 1]]
+			// The tip follows the walker until it is far enough from the point before to stay.
+			if (before && tip && !tip.resumed && !point.resumed && haversineM(before, tip) < spacingM)
+				points.pop()
+			if (points.length >= MAX_POINTS) [points, spacingM] = [halve(points), spacingM * 2]
+			points.push(point)
+			shown = null
+		},
+		dropLeg() {
+			while (points.length > 0 && !points.pop()!.resumed);
+			shown = null
+		},
+		points: () => (shown ??= points.slice()),
+	}
+}
