@@ -17,3 +17,7 @@ function watchCalendar(look: () => void): () => void {
 /** The date on the device's calendar. The screen renders again when it turns. */
 export const useToday = (): CalendarDate =>
 	useSyncExternalStore(watchCalendar, () => localDate(Date.now()))
+
+/** The start of this minute, in milliseconds since 1970. The screen renders again as it passes. */
+export const useMinute = (): number =>
+	useSyncExternalStore(watchCalendar, () => Math.floor(Date.now() / 60_000) * 60_000)

@@ -3,6 +3,7 @@ import { askForName } from '@/components/account/NamePrompt'
 import { PreferencesCard } from '@/components/account/PreferencesCard'
 import { PrivacyCard } from '@/components/account/PrivacyCard'
 import { SignOutButton } from '@/components/account/SignOutButton'
+import { GroupsRow } from '@/components/groups/StandingCard'
 import { SyncRow } from '@/components/sync/SyncRow'
 import { Row, RowGroup, Screen, Section } from '@/components/ui'
 import { useMe } from '@/hooks/useRecords'
@@ -21,6 +22,7 @@ export default function ProfileTab(): ReactNode {
 						askForName('Your groups, and people you share with or write to, see this name.')
 					}
 				/>
+				<GroupsRow />
 				<SyncRow />
 			</RowGroup>
 			<Section title="Preferences">

@@ -4,7 +4,7 @@ import type { Preferences } from '../preferences'
 
 type Unit = Preferences['distanceUnit']
 
-const METRES: Record<Unit, number> = { km: 1000, mi: 1609.344 }
+export const METRES: Record<Unit, number> = { km: 1000, mi: 1609.344 }
 
 /** "0.73", without its unit. */
 export const distanceIn = (metres: number, unit: Unit): string =>

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react'
+import { Text } from '@/components/ui'
+import type { ShownBoard } from '@/hooks/useBoard'
+import { useMinute } from '@/hooks/useToday'
+import { formatAgo } from '@/lib/format'
+
+/** Says how old the others' figures are, while newer ones cannot be had. */
+export function BoardAge({ board }: { board: ShownBoard }): ReactNode {
+	const now = useMinute()
+	if (!board.offline || !board.fetchedAt) return null
+	return (
+		<Text variant="small" tone="caution" center>
+			Board last updated {formatAgo(board.fetchedAt, now)}
+		</Text>
+	)
+}

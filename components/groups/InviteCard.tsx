@@ -1,0 +1,69 @@
+import { type Group, MAX_MEMBERS } from '@pet-journal/core/groups/schema'
+import { setStringAsync } from 'expo-clipboard'
+import type { ReactNode } from 'react'
+import { Platform, Share } from 'react-native'
+import { attempt, Button, Card, Inline, Text, toast } from '@/components/ui'
+import { API_URL } from '@/constants/api-url'
+import { makeStyles } from '@/hooks/usePalette'
+import { radius, space } from '@/styles'
+
+const inviteLink = (code: string): string => `${API_URL}/app/join/${code}`
+
+async function copy(text: string, done: string): Promise<void> {
+	toast((await setStringAsync(text)) ? done : 'That could not be copied.')
+}
+
+/** Most desktop browsers have no share sheet, so the web build copies the link. */
+const CAN_SHARE = Platform.OS !== 'web'
+
+function sendInvite({ name, code }: Group): Promise<unknown> {
+	if (!CAN_SHARE) return copy(inviteLink(code), 'Invite link copied')
+	const message = `Join “${name}” on Pet Journal with the code ${code}, or open ${inviteLink(code)}`
+	return Share.share({ message })
+}
+
+export function InviteCard({ group }: { group: Group }): ReactNode {
+	const styles = useStyles()
+	return (
+		<Card>
+			<Text variant="card" heading={2}>
+				Invite family and friends
+			</Text>
+			<Text variant="small" tone="quiet">
+				{group.memberIds.length >= MAX_MEMBERS
+					? `This group is full, at ${MAX_MEMBERS} members.`
+					: 'Anyone with this code can join and see the board.'}
+			</Text>
+			<Text variant="figure" center selectable testID="group-code" style={styles.code}>
+				{group.code}
+			</Text>
+			<Inline wrap gap="sm">
+				<Button
+					kind="outline"
+					compact
+					label="Copy code"
+					style={styles.button}
+					onPress={() => attempt(() => copy(group.code, 'Code copied'))}
+				/>
+				<Button
+					kind="outline"
+					compact
+					label={CAN_SHARE ? 'Send invite' : 'Copy link'}
+					style={styles.button}
+					onPress={() => attempt(() => sendInvite(group))}
+				/>
+			</Inline>
+		</Card>
+	)
+}
+
+const useStyles = makeStyles((palette) => ({
+	code: {
+		paddingVertical: space.md,
+		borderRadius: radius.md,
+		overflow: 'hidden',
+		letterSpacing: 6,
+		backgroundColor: palette.wash,
+	},
+	button: { flexGrow: 1, flexBasis: 120 },
+}))

@@ -1,0 +1,66 @@
+import { type Invitation, joinSchema } from '@pet-journal/core/groups/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
+import { useEnsureName } from '@/components/account/NamePrompt'
+import { Button, FormError, Screen, TextField, useSchemaForm } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { countOf } from '@/lib/format'
+import { joinGroup, readInvitation } from '@/lib/groups/requests'
+import { NAME_REASON, WhatMembersSee } from './WhatMembersSee'
+
+/** With `linkCode` it names the group, but still joins only when asked to. */
+export function JoinScreen({ linkCode }: { linkCode?: string }): ReactNode {
+	const account = useAccount()
+	const ensureName = useEnsureName()
+	const [invitation, setInvitation] = useState<Invitation>()
+	const { control, formState, submit } = useSchemaForm(joinSchema, { code: linkCode ?? '' })
+
+	useEffect(() => {
+		// On a failure the form stays, and Join says what is wrong.
+		if (linkCode) readInvitation(account, linkCode).then(setInvitation, () => undefined)
+	}, [account, linkCode])
+
+	const join = (): Promise<void> =>
+		submit(async ({ code }) => {
+			if (!invitation?.groupId && !(await ensureName(NAME_REASON))) return
+			router.replace(`/groups/${(await joinGroup(account, code)).id}`)
+		})
+
+	return (
+		<Screen
+			title={invitation?.name ?? 'Join a group'}
+			subtitle={
+				!invitation
+					? 'Ask a member for the code'
+					: invitation.groupId
+						? 'You are in this group already'
+						: `You are invited to join ${countOf(invitation.members, 'walker')}`
+			}
+			back="/groups"
+			footer={
+				<>
+					<FormError control={control} />
+					<Button
+						label={invitation?.groupId ? 'Open the board' : 'Join group'}
+						busy={formState.isSubmitting}
+						onPress={join}
+					/>
+				</>
+			}
+		>
+			{(!invitation || formState.errors.code) && (
+				<TextField
+					control={control}
+					name="code"
+					label="Group code"
+					hint="Six letters and digits. You can also paste an invite link."
+					keypad="code"
+					autoFocus={!linkCode}
+					enterKeyHint="go"
+					onSubmitEditing={join}
+				/>
+			)}
+			<WhatMembersSee />
+		</Screen>
+	)
+}

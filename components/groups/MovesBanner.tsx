@@ -1,0 +1,17 @@
+import type { Move } from '@pet-journal/core/groups/standing'
+import type { ReactNode } from 'react'
+import { Banner } from '@/components/ui'
+import { useDistance } from '@/hooks/useDistance'
+import { countOf } from '@/lib/format'
+import { moveWords } from './words'
+
+const TOLD = 3
+
+export function MovesBanner({ moves }: { moves: readonly Move[] }): ReactNode {
+	const distance = useDistance()
+	const news = moves.filter((move) => move.joined || move.gainedM > 0)
+	if (news.length === 0) return null
+	const lines = news.slice(0, TOLD).map((move) => moveWords(move, distance))
+	if (news.length > TOLD) lines.push(`and ${countOf(news.length - TOLD, 'other')}`)
+	return <Banner emoji="🐾" title="Since you last looked" message={lines.join('\n')} />
+}

@@ -1,0 +1,137 @@
+import type { Group } from '@pet-journal/core/groups/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import {
+	attempt,
+	Button,
+	Card,
+	confirm,
+	ListScreen,
+	Pill,
+	Row,
+	RowGroup,
+	Section,
+	Sheet,
+	toast,
+} from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { useDistance } from '@/hooks/useDistance'
+import { useGroupHistory } from '@/hooks/useGroups'
+import { useWrite } from '@/hooks/useWrite'
+import { replaceCode } from '@/lib/groups/requests'
+import { space } from '@/styles'
+import { GroupForm } from './GroupForm'
+import { InviteCard } from './InviteCard'
+
+/** Runs `change` if the user confirms, and resolves to whether it worked. */
+async function ifConfirmed(
+	[confirmLabel, title, message]: [verb: string, title: string, message: string],
+	change: () => Promise<unknown>,
+): Promise<boolean> {
+	return (await confirm({ title, message, confirmLabel, danger: true })) && attempt(change)
+}
+
+export function SettingsScreen({ group }: { group: Group }): ReactNode {
+	const account = useAccount()
+	const write = useWrite()
+	const distance = useDistance()
+	const [editing, setEditing] = useState(false)
+	const { id, name, ownerId, goalM, memberIds } = group
+	const owner = ownerId === account.userId
+	const members = useGroupHistory(group)?.members.filter((m) => memberIds.includes(m.userId))
+
+	const newCode = async (): Promise<void> => {
+		const warning = 'The old code and its links stop working. Members stay.'
+		if (
+			await ifConfirmed(['Replace', 'Replace the code?', warning], () => replaceCode(account, id))
+		)
+			toast('The group has a new code')
+	}
+
+	const remove = (memberId: string, who: string): Promise<boolean> =>
+		ifConfirmed(
+			[
+				'Remove',
+				`Remove ${who}?`,
+				'They lose the board at once. Replace the code too, if they should not join again.',
+			],
+			() => write('removeMember', { id, memberId }),
+		)
+
+	const leave = async (): Promise<void> => {
+		const outcome =
+			memberIds.length === 1
+				? 'You are its only member, so the group is deleted.'
+				: `Your figures leave its boards${owner ? ', and the longest-standing member takes over' : ''}.`
+		const left = await ifConfirmed(
+			['Leave', `Leave ${name}?`, `${outcome} Your trips stay yours.`],
+			() => write('removeMember', { id, memberId: account.userId }),
+		)
+		if (left) router.dismissTo('/trips')
+	}
+
+	const destroy = async (): Promise<void> => {
+		const deleted = await ifConfirmed(
+			['Delete', `Delete ${name}?`, 'Its boards go for every member. Everyone keeps their trips.'],
+			() => write('deleteGroup', { id }),
+		)
+		if (deleted) router.dismissTo('/trips')
+	}
+
+	return (
+		<ListScreen
+			title="Group settings"
+			subtitle={name}
+			back={`/groups/${id}`}
+			data={members}
+			keyExtractor={(member) => member.userId}
+			renderItem={({ item }) => (
+				<Card style={{ paddingVertical: space.xs }}>
+					<Row
+						title={item.userId === account.userId ? `${item.name} (you)` : item.name}
+						trailing={item.userId === ownerId && <Pill tone="brand" label="Owner" />}
+						control={
+							owner &&
+							item.userId !== ownerId && (
+								<Button
+									kind="quiet"
+									compact
+									label="Remove"
+									spokenLabel={`Remove ${item.name}`}
+									style={{ marginRight: -space.md }}
+									onPress={() => remove(item.userId, item.name)}
+								/>
+							)
+						}
+					/>
+				</Card>
+			)}
+		>
+			<InviteCard group={group} />
+			<RowGroup>
+				{owner && (
+					<Row
+						emoji="🎯"
+						title="Name and goal"
+						detail={goalM ? `${distance(goalM)} a week together` : 'No weekly goal yet'}
+						onPress={() => setEditing(true)}
+					/>
+				)}
+				{owner && <Row emoji="🔑" title="Replace the code" onPress={newCode} />}
+				<Row emoji="🚪" title="Leave group" onPress={leave} />
+				{owner && <Row danger emoji="🗑️" title="Delete group" onPress={destroy} />}
+			</RowGroup>
+			{members && <Section title="Members" />}
+			<Sheet open={editing} title="Name and goal" onClose={() => setEditing(false)}>
+				<GroupForm
+					group={group}
+					saveLabel="Save"
+					onSave={async (patch) => {
+						if (Object.keys(patch).length > 0) await write('editGroup', { id, patch })
+						setEditing(false)
+					}}
+				/>
+			</Sheet>
+		</ListScreen>
+	)
+}

@@ -1,0 +1,72 @@
+import { addDays, mondayOf } from '@pet-journal/core/dates'
+import type { CalendarDate } from '@pet-journal/core/fields'
+import { freshWeek, weekTotals, withMembers, withOwnTrips } from '@pet-journal/core/groups/board'
+import type { BoardRow, Group } from '@pet-journal/core/groups/schema'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useMemo, useState } from 'react'
+import { useAccount } from '@/contexts/AccountContext'
+import { boardId } from '@/lib/groups/kept'
+import { fetchBoard } from '@/lib/groups/requests'
+import { useRecord, useRecords } from './useRecords'
+import { useQueue, useSync } from './useSync'
+import { useToday } from './useToday'
+
+/** The Monday that names this week. The screen renders again when the next one comes. */
+export const useThisWeek = (): CalendarDate => mondayOf(useToday())
+
+export interface ShownBoard {
+	/** Best first, with the user's own as this device knows it. Undefined until first fetched. */
+	rows?: BoardRow[]
+	/** Undefined in a week from before the user joined. */
+	me?: BoardRow
+	/** The part of the user's distance that has not reached the server. */
+	waitingM: number
+	fetchedAt?: string
+	/** The server could not be asked, so the others' figures may be old. */
+	offline: boolean
+	refresh(): Promise<void>
+}
+
+/** A week's board from the device, fetched again after every sync while its screen is in front. */
+export function useBoard(group: Group, week: CalendarDate): ShownBoard {
+	const account = useAccount()
+	const thisWeek = useThisWeek()
+	const { syncedAt, trouble, refresh } = useSync()
+	const [failed, setFailed] = useState(false)
+
+	const fetchNow = useCallback(
+		async () => setFailed(!(await fetchBoard(account, group.id, week, thisWeek))),
+		[account, group.id, week, thisWeek],
+	)
+	useFocusEffect(useCallback(() => void refresh(), [refresh]))
+	useFocusEffect(useCallback(() => void (syncedAt && fetchNow()), [fetchNow, syncedAt]))
+
+	const weekBefore = addDays(week, -7)
+	const kept = useRecord('boards', boardId(group.id, week, thisWeek))
+	const keptBefore = useRecord('boards', boardId(group.id, weekBefore, thisWeek))
+	const offline = failed || trouble === 'offline'
+	// When Monday comes out of reach of the server, last week's members start the new one.
+	const rollsOver = offline && week === thisWeek && keptBefore?.week === weekBefore
+	const source = kept?.week === week ? kept : rollsOver ? keptBefore : undefined
+
+	const trips = useRecords('trips')
+	const { waiting } = useQueue()
+	const shown = useMemo(() => {
+		if (!source) return { waitingM: 0 }
+		const own = trips.filter((trip) => trip.userId === account.userId)
+		const unsent = new Set(waiting.flatMap((write) => write.creates))
+		const board = source.week === week ? source : freshWeek(source, week)
+		const { rows } = withOwnTrips(withMembers(board, group.memberIds), account.userId, own)
+		return {
+			rows,
+			me: rows.find((row) => row.userId === account.userId),
+			waitingM: weekTotals(
+				own.filter((trip) => unsent.has(trip.id)),
+				week,
+			).distanceM,
+			fetchedAt: source.at,
+		}
+	}, [source, trips, waiting, week, group.memberIds, account.userId])
+
+	return { ...shown, offline, refresh }
+}
