@@ -1,6 +1,8 @@
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
+import { AddEntryButton } from '@/components/health/AddEntryButton'
+import { PetHealth } from '@/components/health/PetHealth'
 import { PetAvatar } from '@/components/pets/PetAvatar'
 import { PetFacts } from '@/components/pets/PetFacts'
 import { OwnerActions, ReadOnlyNotice } from '@/components/pets/PetStanding'
@@ -30,8 +32,10 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 				)
 			}
 			onRefresh={useSync().refresh}
+			footer={!pet.readOnly && <AddEntryButton petId={pet.id} />}
 		>
 			<ReadOnlyNotice pet={pet} />
+			<PetHealth pet={pet} />
 			<PetFacts pet={pet} />
 			<OwnerActions pet={pet} />
 		</Screen>

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react'
+import { SeriesHistory } from '@/components/health/SeriesHistory'
+import { WithEntry } from '@/components/health/WithEntry'
+
+export default function Series(): ReactNode {
+	return <WithEntry outlast>{(entry, pet) => <SeriesHistory pet={pet} like={entry} />}</WithEntry>
+}

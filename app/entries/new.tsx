@@ -1,0 +1,23 @@
+import { ENTRY_TYPES } from '@pet-journal/core/health/schema'
+import { Redirect, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { EntryForm } from '@/components/health/form/EntryForm'
+import { WithPet } from '@/components/pets/WithPet'
+import { useRecord } from '@/hooks/useRecords'
+
+export default function NewEntry(): ReactNode {
+	const params = useLocalSearchParams<{ petId: string; type?: string; like?: string }>()
+	const type = ENTRY_TYPES.find((known) => known === params.type)
+	const like = useRecord('entries', params.like)
+	return (
+		<WithPet id={params.petId}>
+			{(pet) =>
+				pet.readOnly ? (
+					<Redirect href={`/pets/${pet.id}`} />
+				) : (
+					<EntryForm pet={pet} type={type} like={like} />
+				)
+			}
+		</WithPet>
+	)
+}

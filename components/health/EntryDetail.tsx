@@ -1,0 +1,85 @@
+import { mayChange } from '@pet-journal/core/health/records'
+import type { HealthEntry } from '@pet-journal/core/health/schema'
+import { seriesKeyOf } from '@pet-journal/core/health/series'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import {
+	attempt,
+	Button,
+	Card,
+	Column,
+	EmojiCircle,
+	goBack,
+	IconButton,
+	Screen,
+	Text,
+	toast,
+} from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { usePreferences } from '@/contexts/PreferencesContext'
+import { useDeleteEntry } from '@/hooks/useHealth'
+import { formatDate } from '@/lib/format'
+import { ENTRY_WORDS, formatWeight } from '@/lib/health-words'
+
+export function EntryDetail({ pet, entry }: { pet: Pet; entry: HealthEntry }): ReactNode {
+	const { userId } = useAccount()
+	const { weightUnit } = usePreferences()
+	const deleteEntry = useDeleteEntry()
+	const changeable = mayChange(pet, userId, entry)
+	const { one, emoji } = ENTRY_WORDS[entry.type]
+	const facts = {
+		Date: formatDate(entry.date),
+		Weight: entry.weightKg && formatWeight(entry.weightKg, weightUnit),
+		'Next due': entry.nextDue && formatDate(entry.nextDue),
+		'Vet or clinic': entry.clinic,
+		'Product or batch': entry.batch,
+		Notes: entry.notes,
+		'Recorded by': entry.createdBy === userId ? 'You' : (entry.createdByName ?? 'Someone else'),
+	}
+
+	async function remove(): Promise<void> {
+		const undo = await deleteEntry(entry.id)
+		goBack(`/pets/${pet.id}`)
+		toast(`${entry.title} deleted`, { label: 'Undo', onPress: undo })
+	}
+
+	return (
+		<Screen
+			title={entry.title}
+			subtitle={`${pet.name} · ${one}`}
+			leading={<EmojiCircle emoji={emoji} size={56} />}
+			back={`/pets/${pet.id}`}
+			action={
+				changeable && (
+					<IconButton
+						icon="edit"
+						label="Edit entry"
+						onPress={() => router.push(`/entries/${entry.id}/edit`)}
+					/>
+				)
+			}
+		>
+			<Card>
+				{Object.entries(facts).map(([label, value]) =>
+					value ? (
+						<Column key={label} style={{ gap: 2 }}>
+							<Text variant="caption" tone="quiet">
+								{label}
+							</Text>
+							<Text selectable>{value}</Text>
+						</Column>
+					) : null,
+				)}
+			</Card>
+			{seriesKeyOf(entry) && (
+				<Button
+					kind="outline"
+					label="Show history"
+					onPress={() => router.push(`/entries/${entry.id}/series`)}
+				/>
+			)}
+			{changeable && <Button kind="danger" label="Delete entry" onPress={() => attempt(remove)} />}
+		</Screen>
+	)
+}

@@ -1,0 +1,134 @@
+// The health part of Pet detail: what a vet would ask first, then the latest entries.
+import type { HealthEntry } from '@pet-journal/core/health/schema'
+import type { SeriesStatus } from '@pet-journal/core/health/status'
+import { newest } from '@pet-journal/core/health/timeline'
+import { weighingsOf } from '@pet-journal/core/health/weight'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useMemo, useState } from 'react'
+import {
+	Button,
+	Card,
+	Column,
+	EmptyState,
+	Figures,
+	Row,
+	RowGroup,
+	Section,
+	Tappable,
+} from '@/components/ui'
+import { usePreferences } from '@/contexts/PreferencesContext'
+import { useSeriesStatuses } from '@/hooks/useHealth'
+import { useJournalReady, useRecords } from '@/hooks/useRecords'
+import { useToday } from '@/hooks/useToday'
+import { countOf, formatAge, formatDate } from '@/lib/format'
+import { formatWeight, formatWeightChange } from '@/lib/health-words'
+import { space } from '@/styles'
+import { EntryRow } from './EntryRow'
+import { SeriesSummary } from './SeriesSummary'
+
+const SERIES_SHOWN = 8
+const ENTRIES_SHOWN = 3
+
+export function PetHealth({ pet }: { pet: Pet }): ReactNode {
+	const entries = useRecords('entries', pet.id)
+	const statuses = useSeriesStatuses(pet.id)
+	const ready = useJournalReady()
+	const latest = useMemo(() => newest(entries, ENTRIES_SHOWN), [entries])
+	const [weighed, before] = useMemo(() => newest(weighingsOf(entries), 2), [entries])
+	const { weightUnit } = usePreferences()
+	if (!ready) return null
+	return (
+		<>
+			<Glance pet={pet} weighed={weighed} statuses={statuses} />
+			{entries.length === 0 && (
+				<EmptyState
+					emoji="💉"
+					title="No health records yet"
+					message={
+						pet.readOnly
+							? `Nothing has been recorded for ${pet.name}.`
+							: 'Add a vaccine or treatment, and you will be reminded before the next one is due.'
+					}
+				/>
+			)}
+			{statuses.length > 0 && <SeriesList statuses={statuses} />}
+			{entries.length > 0 && (
+				<Section title="Latest entries">
+					<RowGroup>
+						{latest.map((entry) => (
+							<EntryRow key={entry.id} entry={entry} />
+						))}
+					</RowGroup>
+					<RowGroup>
+						<Row
+							emoji="🗓️"
+							title="Timeline"
+							detail={`${countOf(entries.length, 'entry', 'entries')}, with search`}
+							onPress={() => router.push(`/pets/${pet.id}/timeline`)}
+						/>
+						<Row
+							emoji="📈"
+							title="Weight chart"
+							detail={
+								weighed && before
+									? `${formatWeightChange(weighed.weightKg - before.weightKg, weightUnit)} since ${formatDate(before.date)}`
+									: 'Follow it over time'
+							}
+							onPress={() => router.push(`/pets/${pet.id}/weight`)}
+						/>
+					</RowGroup>
+				</Section>
+			)}
+		</>
+	)
+}
+
+function Glance(props: { pet: Pet; weighed?: HealthEntry; statuses: SeriesStatus[] }): ReactNode {
+	const { pet, weighed, statuses } = props
+	const { weightUnit } = usePreferences()
+	const today = useToday()
+	const count = (standing: SeriesStatus['standing']): number =>
+		statuses.filter((status) => status.standing === standing).length
+	return (
+		<Card style={{ paddingHorizontal: space.sm }}>
+			<Figures
+				items={[
+					{ label: 'Age', value: pet.birthDate ? formatAge(pet.birthDate, today) : '–' },
+					{
+						label: 'Weight',
+						value: weighed?.weightKg ? formatWeight(weighed.weightKg, weightUnit) : '–',
+					},
+					count('overdue') > 0
+						? { label: 'Overdue', value: String(count('overdue')), tone: 'danger' }
+						: { label: 'Due soon', value: String(count('dueSoon')) },
+				]}
+			/>
+		</Card>
+	)
+}
+
+function SeriesList({ statuses }: { statuses: SeriesStatus[] }): ReactNode {
+	const [limit, setLimit] = useState(SERIES_SHOWN)
+	const hidden = statuses.length - limit
+	return (
+		<Section title="Health">
+			<RowGroup>
+				{statuses.slice(0, limit).map((status) => (
+					<Column key={status.key} style={{ paddingVertical: space.md }}>
+						<Tappable onPress={() => router.push(`/entries/${status.last.id}/series`)}>
+							<SeriesSummary status={status} />
+						</Tappable>
+					</Column>
+				))}
+				{hidden > 0 && (
+					<Button
+						kind="quiet"
+						label={`Show more (${hidden})`}
+						onPress={() => setLimit(limit * 4)}
+					/>
+				)}
+			</RowGroup>
+		</Section>
+	)
+}

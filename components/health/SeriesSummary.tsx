@@ -1,0 +1,33 @@
+import type { SeriesStatus } from '@pet-journal/core/health/status'
+import type { ReactNode } from 'react'
+import { Column, EmojiCircle, Inline, Text } from '@/components/ui'
+import { useToday } from '@/hooks/useToday'
+import { formatDate, formatRelativeDay } from '@/lib/format'
+import { ENTRY_WORDS } from '@/lib/health-words'
+import { StandingPill } from './StandingPill'
+
+export function SeriesSummary({ status }: { status: SeriesStatus }): ReactNode {
+	const { last, nextDue, standing } = status
+	const today = useToday()
+	return (
+		<Inline>
+			<EmojiCircle emoji={ENTRY_WORDS[last.type].emoji} size={40} />
+			<Column grow style={{ gap: 2 }}>
+				<Inline gap="sm">
+					<Text variant="strong" style={{ flex: 1 }}>
+						{last.title}
+					</Text>
+					<StandingPill standing={standing} />
+				</Inline>
+				{nextDue && (
+					<Text variant="small" tone={standing === 'overdue' ? 'danger' : undefined}>
+						Due {formatDate(nextDue)} · {formatRelativeDay(nextDue, today)}
+					</Text>
+				)}
+				<Text variant="small" tone="quiet">
+					{last.type === 'vetVisit' ? 'Last visit' : 'Last dose'} {formatDate(last.date)}
+				</Text>
+			</Column>
+		</Inline>
+	)
+}

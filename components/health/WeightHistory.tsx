@@ -1,0 +1,78 @@
+import { newestFirst } from '@pet-journal/core/health/timeline'
+import { weighingsOf } from '@pet-journal/core/health/weight'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useMemo } from 'react'
+import { Card, EmptyState, Figures, ListScreen, Row, Text } from '@/components/ui'
+import { usePreferences } from '@/contexts/PreferencesContext'
+import { useJournalReady, useRecords } from '@/hooks/useRecords'
+import { countOf, formatDate } from '@/lib/format'
+import { formatWeight, formatWeightChange } from '@/lib/health-words'
+import { AddEntryButton } from './AddEntryButton'
+import { WeightChart } from './WeightChart'
+
+export function WeightHistory({ pet }: { pet: Pet }): ReactNode {
+	const entries = useRecords('entries', pet.id)
+	const ready = useJournalReady()
+	const { weightUnit } = usePreferences()
+	const weighings = useMemo(() => newestFirst(weighingsOf(entries)), [entries])
+	const [latest, before] = weighings
+
+	function changeAt(index: number): string | undefined {
+		const [now, then] = [weighings[index], weighings[index + 1]]
+		return now && then && formatWeightChange(now.weightKg - then.weightKg, weightUnit)
+	}
+
+	return (
+		<ListScreen
+			title="Weight"
+			subtitle={`${pet.name} · ${countOf(weighings.length, 'weighing')}`}
+			back={`/pets/${pet.id}`}
+			data={weighings}
+			extraData={weightUnit}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item, index }) => (
+				<Card style={{ paddingVertical: 0 }}>
+					<Row
+						title={formatWeight(item.weightKg, weightUnit)}
+						detail={formatDate(item.date)}
+						trailing={
+							<Text variant="label" tone="quiet">
+								{changeAt(index)}
+							</Text>
+						}
+						onPress={() => router.push(`/entries/${item.id}`)}
+					/>
+				</Card>
+			)}
+			footer={!pet.readOnly && <AddEntryButton petId={pet.id} type="weight" label="Add weight" />}
+			empty={
+				ready ? (
+					<EmptyState emoji="⚖️" title="No weights yet" message="Two weighings make a chart." />
+				) : null
+			}
+		>
+			{latest && (
+				<Card>
+					<Figures
+						items={[
+							{ value: formatWeight(latest.weightKg, weightUnit), label: formatDate(latest.date) },
+							{
+								value: changeAt(0) ?? '–',
+								label: before ? `Since ${formatDate(before.date)}` : 'Change',
+							},
+						]}
+					/>
+					{before && (
+						<WeightChart
+							weighings={weighings}
+							first={weighings.at(-1) ?? before}
+							last={latest}
+							unit={weightUnit}
+						/>
+					)}
+				</Card>
+			)}
+		</ListScreen>
+	)
+}

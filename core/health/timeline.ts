@@ -1,0 +1,59 @@
+// A pet's entries in the order in which they happened, and finding one among them.
+import type { EntryType, HealthEntry } from './schema'
+
+export function isNewer(a: HealthEntry, b: HealthEntry): boolean {
+	if (a.date !== b.date) return a.date > b.date
+	return a.createdAt === b.createdAt ? a.id > b.id : a.createdAt > b.createdAt
+}
+
+export const newestFirst = <Entry extends HealthEntry>(entries: readonly Entry[]): Entry[] =>
+	[...entries].sort((a, b) => (isNewer(a, b) ? -1 : 1))
+
+/** The first few of `newestFirst`, without sorting the rest. */
+export function newest<Entry extends HealthEntry>(
+	entries: readonly Entry[],
+	count: number,
+): Entry[] {
+	const kept: Entry[] = []
+	for (const entry of entries) {
+		const place = kept.findIndex((other) => isNewer(entry, other))
+		if (place >= 0) kept.splice(place, 0, entry)
+		else kept.push(entry)
+		if (kept.length > count) kept.pop()
+	}
+	return kept
+}
+
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" }
+
+/** Text without case or accents, for matching. Going through upper case turns ß into ss. */
+export const folded = (text: string): string =>
+	text
+		.toUpperCase()
+		.toLowerCase()
+		.normalize('NFKD')
+		.replace(/[\u0300-\u036f]/g, '')
+		.replace(/[øłđæœς’]/g, (letter) => PLAIN[letter] ?? letter)
+
+const searchTexts = new WeakMap<HealthEntry, string>()
+
+function searchTextOf(entry: HealthEntry): string {
+	const { title, clinic, batch, notes, date } = entry
+	const text = searchTexts.get(entry) ?? folded([title, clinic, batch, notes, date].join('\n'))
+	searchTexts.set(entry, text)
+	return text
+}
+
+/** The entries of a type that hold every word of the query, in the order given. */
+export function findEntries(
+	entries: readonly HealthEntry[],
+	query: string,
+	type?: EntryType,
+): HealthEntry[] {
+	const words = folded(query).split(/\s+/).filter(Boolean)
+	return entries.filter(
+		(entry) =>
+			(!type || entry.type === type) && words.every((word) => searchTextOf(entry).includes(word)),
+	)
+}

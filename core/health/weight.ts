@@ -1,0 +1,57 @@
+// Weights as people type and read them. They are stored in kilograms.
+import type { HealthEntry } from './schema'
+
+export type WeightUnit = 'kg' | 'lb'
+
+const KG_PER_LB = 0.45359237
+const KG_PER: Record<string, number> = {
+	kg: 1,
+	g: 0.001,
+	lb: KG_PER_LB,
+	lbs: KG_PER_LB,
+	oz: KG_PER_LB / 16,
+}
+
+// The zeros of Arabic, Persian, Devanagari, Bengali and Thai, whose keypads type their own digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50]
+
+function westernDigit(digit: string): string {
+	const code = digit.charCodeAt(0)
+	const zero = ZEROS.find((first) => code >= first && code < first + 10)
+	return zero ? String(code - zero) : digit
+}
+
+const rounded = (value: number, digits: number): number => Number(value.toFixed(digits))
+
+/**
+ * Kilograms, or undefined if the text is no weight. A lone comma or point is the decimal mark, so
+ * `1,250` is one and a quarter; a unit typed after the number wins over the chosen one.
+ */
+export function parseWeight(typed: string, unit: WeightUnit): number | undefined {
+	const text = typed
+		.normalize('NFKC')
+		.replace(/\p{Nd}/gu, westernDigit)
+		.replace('٫', '.')
+		.trim()
+	const [, number = '', typedUnit] = /^([\d.,\s]*?)\s*(kg|g|lbs?|oz)?$/i.exec(text) ?? []
+	const plain = /^(\d*)[.,]?(\d*)$/.exec(number)
+	const grouped =
+		/^(\d{1,3}(?: \d{3})|\d{1,3}(?:,\d{3})(?=\.)|\d{1,3}(?:\.\d{3})(?=,))(?:[.,](\d+))?$/
+	const [, whole = '', fraction = ''] = plain ?? grouped.exec(number) ?? []
+	if (!whole && !fraction) return undefined
+	const amount = Number(`${whole.replace(/\D/g, '')}.${fraction}`)
+	return rounded(amount * (KG_PER[typedUnit?.toLowerCase() ?? unit] ?? 1), 6)
+}
+
+/** To the gram or its like for small animals, and without noise for large ones. */
+export function inUnit(kg: number, unit: WeightUnit): number {
+	const amount = unit === 'lb' ? kg / KG_PER_LB : kg
+	const size = Math.abs(amount)
+	return rounded(amount, size < 0.1 ? 4 : size < 10 ? 3 : 2)
+}
+
+export type Weighing = HealthEntry & { weightKg: number }
+
+/** A weight noted at a vet visit counts too. */
+export const weighingsOf = (entries: readonly HealthEntry[]): Weighing[] =>
+	entries.filter((entry): entry is Weighing => entry.weightKg !== null)

@@ -1,0 +1,34 @@
+import type { HealthEntry } from '@pet-journal/core/health/schema'
+import { type SeriesStatus, seriesStatuses } from '@pet-journal/core/health/status'
+import { useMemo } from 'react'
+import { useAccount } from '@/contexts/AccountContext'
+import { restoreArgs } from '@/lib/writes/entries'
+import { useRecords } from './useRecords'
+import { useToday } from './useToday'
+
+export function useSeriesStatuses(petId: string): SeriesStatus[] {
+	const entries = useRecords('entries', petId)
+	const reminders = useRecords('reminders', petId)
+	const today = useToday()
+	return useMemo(() => seriesStatuses(entries, reminders, today), [entries, reminders, today])
+}
+
+/** The entries of all the pets that have this owner, as far as the user can see them. */
+export function useHouseholdEntries(ownerId: string): HealthEntry[] {
+	const pets = useRecords('pets')
+	const entries = useRecords('entries')
+	return useMemo(() => {
+		const petIds = new Set(pets.filter((pet) => pet.ownerId === ownerId).map((pet) => pet.id))
+		return entries.filter((entry) => petIds.has(entry.petId))
+	}, [entries, ownerId, pets])
+}
+
+/** Deletes an entry, and resolves to the function that brings it back with its reminder. */
+export function useDeleteEntry(): (id: string) => Promise<() => Promise<void>> {
+	const { journal } = useAccount()
+	return async (id) => {
+		const deleted = restoreArgs(journal.records, id)
+		await journal.write('deleteEntry', { id })
+		return () => journal.write('restoreEntry', deleted)
+	}
+}
