@@ -1,0 +1,71 @@
+import { BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { useState } from 'react'
+import { Alert, BackHandler } from 'react-native'
+import { PlatformRoot } from '@/components/shell/PlatformRoot'
+import { Button, confirm, Input, Sheet } from '.'
+
+function Example({ onClose }) {
+	const [open, setOpen] = useState(false)
+	return (
+		<PlatformRoot>
+			<Button label="Rename" onPress={() => setOpen(true)} />
+			<Sheet
+				open={open}
+				title="New name"
+				onClose={() => {
+					onClose()
+					setOpen(false)
+				}}
+			>
+				<Input aria-label="Name" />
+			</Sheet>
+		</PlatformRoot>
+	)
+}
+
+async function openSheet() {
+	const onClose = jest.fn()
+	render(<Example onClose={onClose} />)
+	expect(screen.queryByText('New name')).toBeNull()
+	fireEvent.press(screen.getByRole('button', { name: 'Rename' }))
+	await screen.findByText('New name')
+	return onClose
+}
+
+test('a field in a sheet is the kind that lifts the sheet above the keyboard', async () => {
+	await openSheet()
+	expect(screen.UNSAFE_getByType(BottomSheetTextInput.type).props['aria-label']).toBe('Name')
+})
+
+test('Close is reported once, not again when the sheet has slid away', async () => {
+	const onClose = await openSheet()
+	fireEvent.press(screen.getByRole('button', { name: 'Close' }))
+	act(() => screen.UNSAFE_getByType(BottomSheetModal.type).props.onDismiss())
+	expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+test('swiping it away is reported', async () => {
+	const onClose = await openSheet()
+	act(() => screen.UNSAFE_getByType(BottomSheetModal.type).props.onDismiss())
+	expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+test('the system’s back closes the sheet and not the screen', async () => {
+	const listen = jest.spyOn(BackHandler, 'addEventListener')
+	const onClose = await openSheet()
+	act(() => expect(listen.mock.lastCall[1]()).toBe(true))
+	expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+test('a question is the system’s alert, and only its second button says yes', async () => {
+	const alert = jest.spyOn(Alert, 'alert')
+	const answer = (respond) => {
+		const asked = confirm({ title: 'Delete?', message: '', confirmLabel: 'Delete', danger: true })
+		respond(alert.mock.lastCall[2], alert.mock.lastCall[3])
+		return asked
+	}
+	expect(await answer(([cancel]) => cancel.onPress())).toBe(false)
+	expect(await answer((_, { onDismiss }) => onDismiss())).toBe(false)
+	expect(await answer(([, go]) => go.onPress())).toBe(true)
+})
