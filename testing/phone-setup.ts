@@ -20,6 +20,10 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default,
 )
+// Android's date and time dialogs, which a test answers through `DateTimePickerAndroid.open`.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+	jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}))
+}
 
 require('react-native-reanimated').setUpTests()
 

@@ -5,6 +5,10 @@ import { Alert, BackHandler } from 'react-native'
 import { PlatformRoot } from '@/components/shell/PlatformRoot'
 import { Button, confirm, Input, Sheet } from '.'
 
+// The test renderer has no native views for the sheet to find, which it would warn about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+jest.useFakeTimers()
+
 function Example({ onClose }) {
 	const [open, setOpen] = useState(false)
 	return (
