@@ -2,8 +2,8 @@
 import { haversineM } from './geo'
 import { type Point, splitAtPauses } from './track'
 
-/** 32 km/h. Held for a minute, that is faster than the 400 m world record pace allows a pet owner. */
-const VEHICLE_SPEED = 9
+/** 29 km/h, in m/s. Nobody who is out with a pet runs that fast for a minute. */
+const VEHICLE_SPEED = 8
 const SUSTAINED_MS = 60_000
 const SUSTAINED_M = (VEHICLE_SPEED * SUSTAINED_MS) / 1000
 

@@ -4,6 +4,8 @@ import { mediansWithin, windowsAround } from './windows'
 
 /** A walker who turns leaves the line between two fixes by about this many metres a second. */
 const SWERVE_SPEED = 0.6
+/** Over a shorter time than this there is less room to turn. */
+const TURN_S = 10
 const SCATTER_WINDOW_S = 15
 /** About the length of a lead. */
 const SHORTEST_STEP_M = 3
@@ -19,7 +21,8 @@ export type NoisySample = Sample & { scatter: number }
 export function scatterAt(before: Sample, sample: Sample, after: Sample): number {
 	const seconds = after.s - before.s
 	const off = offPlace(sample, before, after, (sample.s - before.s) / seconds)
-	return Math.max(0, off - (SWERVE_SPEED * seconds) / 2)
+	const interval = seconds / 2
+	return Math.max(0, off - SWERVE_SPEED * interval * Math.min(1, interval / TURN_S))
 }
 
 /** Needs at least three fixes. */

@@ -11,13 +11,13 @@ import {
 	STRAY_RADII,
 } from './jitter'
 import { apart, type Place, type Sample, speedBetween } from './space'
-import { CONFIRM_S, SPRINT_SPEED, WALKING_SPEED } from './wild-fixes'
+import { CONFIRM_S, PACE_SLACK, SPRINT_SPEED, WALKING_SPEED } from './wild-fixes'
 
 /** Until then, a jump that the next fixes follow means that the first ones were wrong. */
 const WARM_UP_S = 60
 /** The weight of the newest fix in the running scatter. */
 const SCATTER_WEIGHT = 0.15
-const SPEED_MEMORY_S = 20
+const PACE_MARK_S = 30
 
 export class LiveLeg {
 	metres = 0
@@ -28,7 +28,8 @@ export class LiveLeg {
 	private last: Sample
 	private suspect: Sample | null = null
 	private scatter = 0
-	private speed = 0
+	/** Two fixes half a minute apart. Pace is taken as the crow flies from the older. */
+	private marks: [Sample, Sample]
 	private huddle: Huddle
 	private strays = 0
 	/** The place and the distance just before the huddle, to go back to if it turns out to be a stay. */
@@ -37,21 +38,24 @@ export class LiveLeg {
 
 	constructor(first: Sample) {
 		this.first = this.last = this.tip = this.stepFrom = first
+		this.marks = [first, first]
 		this.huddle = startHuddle({ ...first, scatter: 0 })
 	}
 
 	/** Answers false when the leg so far was wild, and should start again from this fix. */
 	add(sample: Sample): boolean {
 		const seconds = sample.s - this.last.s
+		const pace = this.marks[0] === this.last ? 0 : speedBetween(this.marks[0], this.last)
 		const reach =
-			1.5 * Math.max(WALKING_SPEED, this.speed) * seconds + this.last.doubt + sample.doubt
+			PACE_SLACK * Math.max(WALKING_SPEED, pace) * seconds + this.last.doubt + sample.doubt
 		if (apart(this.last, sample) > reach) {
 			if (!this.suspect || apart(this.suspect, sample) >= apart(this.last, sample))
 				this.suspect = sample
 			if (sample.s - this.suspect.s < CONFIRM_S) return true
 			if (this.wasFalseStart(this.suspect, sample)) return false
-			this.speed = speedBetween(this.suspect, sample)
+			this.marks = [this.suspect, sample]
 		}
+		if (sample.s - this.marks[1].s >= PACE_MARK_S) this.marks = [this.marks[1], sample]
 		this.suspect = null
 		if (this.beforeLast)
 			this.scatter +=
@@ -85,10 +89,7 @@ export class LiveLeg {
 			this.metres =
 				this.entry.metres + (this.entry.place ? apart(this.entry.place, this.stepFrom) : 0)
 		} else if (apart(this.stepFrom, sample) >= shortestStep(sample)) {
-			const seconds = sample.s - this.tip.s
 			this.metres += apart(this.stepFrom, sample)
-			this.speed +=
-				(speedBetween(this.tip, sample) - this.speed) * (seconds / (seconds + SPEED_MEMORY_S))
 			this.tip = this.stepFrom = sample
 		}
 	}

@@ -7,9 +7,11 @@ export const WALKING_SPEED = 1.3
 /** A sprint. Movement this fast that goes on is a vehicle's, and is believed at once. */
 export const SPRINT_SPEED = 7
 /** A walker's speed varies by about this factor around their pace. */
-const PACE_SLACK = 1.3
+export const PACE_SLACK = 1.3
 /** Movement counts as real once it has gone on for this long before a fix, and after it. */
 export const CONFIRM_S = 10
+/** A dash is believed when it covers this many times the fix's doubt in that time. */
+const CLEAR_DOUBTS = 3
 const PACE_WINDOW_S = 90
 /**
  * The price of leaving out a second of fixes, in unexplained metres, times their doubt: good fixes
@@ -47,9 +49,10 @@ function confirmedSpeeds(samples: readonly Sample[]): number[] {
 function believableSpeeds(samples: readonly Sample[]): number[] {
 	const speeds = confirmedSpeeds(samples)
 	const paces = mediansWithin(windowsAround(samples, PACE_WINDOW_S, 2), speeds)
-	return speeds.map(
-		(speed, i) => PACE_SLACK * Math.max(WALKING_SPEED, paces[i]!, speed > SPRINT_SPEED ? speed : 0),
-	)
+	return speeds.map((speed, i) => {
+		const beyondDoubt = speed > SPRINT_SPEED || speed * CONFIRM_S > CLEAR_DOUBTS * samples[i]!.doubt
+		return PACE_SLACK * Math.max(WALKING_SPEED, paces[i]!, beyondDoubt ? speed : 0)
+	})
 }
 
 /** Element `i` is the price of leaving out every fix before fix `i`. */
@@ -75,9 +78,13 @@ export function dropWildFixes<T extends Sample>(samples: readonly T[]): T[] {
 	const speeds = believableSpeeds(samples)
 	const skipped = runningSkipPrices(samples)
 	const secondsBetween = (a: number, b: number): number => samples[b]!.s - samples[a]!.s
-	const jumpsAfter = (i: number): boolean =>
-		apart(samples[i]!, samples[i + 1]!) >
-		Math.max(DETACHED_M, SPRINT_SPEED * secondsBetween(i, i + 1))
+	const jumpsAfter = (i: number): boolean => {
+		const impossible = Math.max(SPRINT_SPEED, 3 * speeds[i]!, 3 * speeds[i + 1]!)
+		return (
+			apart(samples[i]!, samples[i + 1]!) >
+			Math.max(DETACHED_M, impossible * secondsBetween(i, i + 1))
+		)
+	}
 	const mayStartAt = (i: number): boolean =>
 		i === 0 || (secondsBetween(0, i - 1) <= LONGEST_DETACHED_END_S && jumpsAfter(i - 1))
 	const mayEndAt = (i: number): boolean =>
