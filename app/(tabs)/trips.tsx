@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react'
-import { EmptyState, Screen } from '@/components/ui'
+import { StartTrip } from '@/components/trips/StartTrip'
+import { TripHistory } from '@/components/trips/TripHistory'
+import { useIsOnTrip } from '@/hooks/useRecorder'
+import { useMyTrips } from '@/hooks/useTrips'
 
 export default function TripsTab(): ReactNode {
+	const onTrip = useIsOnTrip()
 	return (
-		<Screen title="Trips" subtitle="Walks and the weekly board">
-			<EmptyState emoji="👟" title="No trips yet" message="Walks that you track appear here." />
-		</Screen>
+		<TripHistory
+			title="Trips"
+			subtitle="Walks and the weekly board"
+			trips={useMyTrips()}
+			footer={!onTrip && <StartTrip />}
+		/>
 	)
 }

@@ -1,7 +1,7 @@
 // The browser's location service. expo-location's web watcher drops errors and can cancel itself.
-import type { FixListener, LocationProblem, LocationSource } from './location-source'
+import type { FixListener, LocationSource } from './location-source'
 
-const FIRST_FIX_MS = 3000
+const FIRST_FIX_MS = 500
 
 let listener: FixListener | undefined
 let watch: number | undefined
@@ -13,18 +13,13 @@ function keepScreenOn(): void {
 	screenLock = navigator.wakeLock?.request().catch(() => undefined)
 }
 
-function problemOf(error: GeolocationPositionError): LocationProblem | undefined {
-	if (error.code === error.PERMISSION_DENIED) return 'denied'
-	// A timeout is no obstacle: the trip starts, and shows that it is searching.
-	return error.code === error.POSITION_UNAVAILABLE ? 'switchedOff' : undefined
-}
-
 export const locationSource: LocationSource = {
 	request: () =>
 		new Promise((answer) =>
 			navigator.geolocation.getCurrentPosition(
 				() => answer(undefined),
-				(error) => answer(problemOf(error)),
+				// A browser cannot tell a weak signal from none, so the trip starts and shows "Searching".
+				(error) => answer(error.code === error.PERMISSION_DENIED ? 'denied' : undefined),
 				{ maximumAge: 60_000, timeout: FIRST_FIX_MS },
 			),
 		),

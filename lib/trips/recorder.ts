@@ -1,7 +1,7 @@
 // One account's running trip, from Start until it is saved or discarded. It needs no screen.
 import { Refusal } from '@pet-journal/core/errors'
 import { isLongEnough, type MeasuredTrip, measureRecording } from '@pet-journal/core/trips/measure'
-import type { Fix } from '@pet-journal/core/trips/schema'
+import { type Fix, toMillis } from '@pet-journal/core/trips/schema'
 import { trimFixes } from '@pet-journal/core/trips/trim'
 import type { Device } from '../device/types'
 import type { Account } from '../session'
@@ -20,7 +20,7 @@ export interface RunningTrip {
 	phase: 'recording' | 'paused' | 'interrupted'
 	/** The device is full, so the newest part of the trip is only in memory. */
 	unstored: boolean
-	read(now: number): TrackFigures
+	read(): TrackFigures
 }
 
 export type Ending = { saved: true; id: string; distanceM: number } | { saved: false }
@@ -61,7 +61,14 @@ export class Recorder {
 			const startedAt = Date.now()
 			await this.startLocation()
 			const [id, timeZone] = [this.device.newId(), this.device.timeZone()]
-			this.track = new Track({ id, petIds, timeZone, week: weekAt(startedAt), startedAt, pauses: [] })
+			this.track = new Track({
+				id,
+				petIds,
+				timeZone,
+				week: weekAt(startedAt),
+				startedAt,
+				pauses: [],
+			})
 		})
 	}
 
@@ -70,7 +77,7 @@ export class Recorder {
 			// The system restarted the app in a pocket. Stopping to ask would lose the rest of the walk.
 			if (unattended && fixes.length > 0) this.interruptedAt = undefined
 			const { track, interruptedAt = Infinity } = this
-			track?.add(fixes.filter(({ t }) => new Date(t).getTime() < interruptedAt))
+			track?.add(fixes.filter(({ t }) => toMillis(t) < interruptedAt))
 			if (this.phase !== 'recording') await this.stopLocation()
 			else if (track?.isAtLimit(Date.now())) await this.endAtLimit()
 		})
@@ -116,7 +123,7 @@ export class Recorder {
 	}
 
 	private async hold(): Promise<void> {
-		this.track?.pause(this.phase === 'interrupted' ? this.track.lastHeard : Date.now())
+		this.track?.pause(this.phase === 'interrupted' ? this.track.lastActive : Date.now())
 		this.interruptedAt = undefined
 		await this.stopLocation()
 	}
@@ -205,7 +212,7 @@ export class Recorder {
 					startedAt: track.head.startedAt,
 					phase,
 					unstored,
-					read: (now) => track.read(phase === 'interrupted' ? track.lastHeard : now),
+					read: () => track.read(phase === 'interrupted' ? track.lastActive : Date.now()),
 				},
 		)
 		this.opened.set(true)

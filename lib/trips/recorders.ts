@@ -21,7 +21,8 @@ export function connectRecorders(
 	// account's store, and is offered back at the next sign-in.
 	async function stopIfSignedOut(): Promise<void> {
 		const { status } = session.state.get()
-		if (status === 'signedOut' || status === 'otherTab') await location.stop().catch(() => undefined)
+		if (status === 'signedOut' || status === 'otherTab')
+			await location.stop().catch(() => undefined)
 	}
 	session.state.subscribe(() => void stopIfSignedOut())
 

@@ -11,7 +11,13 @@ const FIXES_PER_PIECE = 32
 type Packed = [lat: number, lng: number, t: number, accuracy: number | null]
 
 const pack = ({ lat, lng, t, accuracy }: Point): Packed => [lat, lng, t, accuracy]
-const unpack = ([lat, lng, t, accuracy]: Packed): Point => ({ lat, lng, t, accuracy, resumed: false })
+const unpack = ([lat, lng, t, accuracy]: Packed): Point => ({
+	lat,
+	lng,
+	t,
+	accuracy,
+	resumed: false,
+})
 
 export class TrackStore {
 	private savedHead?: TrackHead
@@ -43,7 +49,8 @@ export class TrackStore {
 			const piece = fixes.slice(first, first + FIXES_PER_PIECE)
 			await this.values.write({ [`${PIECE}${head.id}.${number}`]: piece.map(pack) })
 			this.savedFixes = first + piece.length
-			if (piece.length === FIXES_PER_PIECE) this.piece = { number: number + 1, first: this.savedFixes }
+			if (piece.length === FIXES_PER_PIECE)
+				this.piece = { number: number + 1, first: this.savedFixes }
 		}
 	}
 

@@ -29,7 +29,7 @@ export class Track {
 	/** In order of arrival. */
 	readonly fixes: Point[]
 	/** The time of the newest fix, or of the start. */
-	lastHeard: number
+	private lastHeard: number
 	private readonly times: Set<number>
 	private readonly live: LiveTrip
 
@@ -51,6 +51,11 @@ export class Track {
 		return !!last && last.to === undefined
 	}
 
+	/** The last moment at which the trip is known to have been recording. */
+	get lastActive(): number {
+		return Math.max(this.lastHeard, this.head.pauses.at(-1)?.to ?? 0)
+	}
+
 	isAtLimit(now: number): boolean {
 		return this.fixes.length >= MAX_TRIP_POINTS || now >= this.head.startedAt + MAX_TRIP_MS
 	}
@@ -68,7 +73,8 @@ export class Track {
 	}
 
 	pause(now: number): void {
-		if (!this.paused) this.setPauses([...this.head.pauses, { from: Math.max(now, this.lastHeard) }])
+		if (!this.paused)
+			this.setPauses([...this.head.pauses, { from: Math.max(now, this.lastActive) }])
 	}
 
 	resume(now: number): void {
@@ -108,7 +114,7 @@ export class Track {
 
 	/** Nobody knows how the walker got from where the app died to here, so a long gap is a pause. */
 	private bridge(t: number): void {
-		const from = Math.max(this.lastHeard, this.head.pauses.at(-1)?.to ?? 0)
+		const from = this.lastActive
 		if (t - from > BRIEF_GAP_MS) this.setPauses([...this.head.pauses, { from, to: t }])
 		if (t >= this.reopenedAt!) this.reopenedAt = undefined
 	}

@@ -1,0 +1,50 @@
+import type { Trip } from '@pet-journal/core/trips/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { RouteCard } from '@/components/trips/RouteCard'
+import { TripFigures } from '@/components/trips/TripFigures'
+import { TripNotices } from '@/components/trips/TripNotices'
+import { WithTrip } from '@/components/trips/WithTrip'
+import { describeCompany, nameTrip, ROUTE_UNAVAILABLE } from '@/components/trips/words'
+import { attempt, Button, confirm, goBack, Screen, toast } from '@/components/ui'
+import { useCompany, useTripRoute } from '@/hooks/useTrips'
+import { useWrite } from '@/hooks/useWrite'
+import { formatMoment } from '@/lib/format'
+
+export default function TripScreen(): ReactNode {
+	return <WithTrip>{(trip) => <TripPage trip={trip} />}</WithTrip>
+}
+
+function TripPage({ trip }: { trip: Trip }): ReactNode {
+	const write = useWrite()
+	const company = describeCompany(useCompany(trip.petIds))
+	const read = useTripRoute(trip)
+	const route = read === 'unavailable' ? undefined : read
+	const trim = (): void => router.push(`/trips/${trip.id}/trim`)
+
+	async function remove(): Promise<void> {
+		const sure = await confirm({
+			title: 'Delete this trip?',
+			message: 'Its route is erased, and its distance comes off your boards.',
+			confirmLabel: 'Delete',
+			danger: true,
+		})
+		if (!sure || !(await attempt(() => write('deleteTrip', { id: trip.id })))) return
+		toast('Trip deleted')
+		goBack('/trips')
+	}
+
+	return (
+		<Screen
+			title={nameTrip(trip.startedAt)}
+			subtitle={[formatMoment(trip.startedAt), company].filter(Boolean).join(' · ')}
+			back="/trips"
+			action={route && <Button kind="outline" compact label="Trim" onPress={trim} />}
+		>
+			<TripFigures {...trip} />
+			<TripNotices trip={trip} route={route} />
+			<RouteCard path={route?.path ?? []} note={read ? ROUTE_UNAVAILABLE : 'Fetching the route…'} />
+			<Button kind="danger" label="Delete trip" onPress={remove} />
+		</Screen>
+	)
+}

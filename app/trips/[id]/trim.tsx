@@ -1,0 +1,24 @@
+import type { Trip } from '@pet-journal/core/trips/schema'
+import type { ReactNode } from 'react'
+import { TrimTrip } from '@/components/trips/TrimTrip'
+import { WithTrip } from '@/components/trips/WithTrip'
+import { ROUTE_UNAVAILABLE } from '@/components/trips/words'
+import { Banner, Loading, Screen } from '@/components/ui'
+import { useTripRoute } from '@/hooks/useTrips'
+
+export default function TrimScreen(): ReactNode {
+	return <WithTrip>{(trip) => <WithRoute trip={trip} />}</WithTrip>
+}
+
+function WithRoute({ trip }: { trip: Trip }): ReactNode {
+	const route = useTripRoute(trip)
+	if (typeof route === 'object') {
+		// A trim from another device starts the screen afresh, since the old ends no longer exist.
+		return <TrimTrip key={route.startedAt + route.endedAt} trip={trip} route={route} />
+	}
+	return (
+		<Screen title="Trim trip" back={`/trips/${trip.id}`}>
+			{route ? <Banner message={ROUTE_UNAVAILABLE} /> : <Loading label="Fetching the route" />}
+		</Screen>
+	)
+}

@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react'
+import { Platform, StyleSheet } from 'react-native'
+import { attempt, Banner, Button, Inline, Screen, Sheet, Text } from '@/components/ui'
+import { useLiveFigures, useRecorder } from '@/hooks/useRecorder'
+import { useCompany } from '@/hooks/useTrips'
+import { formatMoment } from '@/lib/format'
+import { locationSource } from '@/lib/trips/location'
+import type { LocationProblem } from '@/lib/trips/location-source'
+import type { RunningTrip } from '@/lib/trips/recorder'
+import { LiveCard } from './LiveCard'
+import { LocationHelp, PROBLEM_WORDS } from './LocationHelp'
+import { RouteCard } from './RouteCard'
+import { describeCompany } from './words'
+
+interface Props {
+	trip: RunningTrip
+	onStop: () => void
+	onDiscard: () => void
+}
+
+export function LiveTrip({ trip, onStop, onDiscard }: Props): ReactNode {
+	const recorder = useRecorder()
+	const figures = useLiveFigures(trip)
+	const company = describeCompany(useCompany(trip.petIds))
+	const [problem, setProblem] = useState<LocationProblem>()
+	const { phase } = trip
+
+	const pause = (): Promise<boolean> => attempt(() => recorder.pause())
+	// Taking the permission away is one of the things that kill an app.
+	const resume = (): Promise<boolean> =>
+		attempt(async () => {
+			const found = await locationSource.request()
+			setProblem(found)
+			if (!found) await recorder.resume()
+		})
+
+	return (
+		<Screen
+			title={company ?? 'Your trip'}
+			back="/trips"
+			action={
+				phase !== 'recording' && (
+					<Button kind="danger" compact label="Discard" onPress={onDiscard} />
+				)
+			}
+			footer={
+				<Inline>
+					<Button
+						kind="outline"
+						label={phase === 'recording' ? 'Pause' : 'Resume'}
+						onPress={phase === 'recording' ? pause : resume}
+						style={styles.half}
+					/>
+					<Button
+						label={phase === 'interrupted' ? 'Save' : 'Stop'}
+						onPress={onStop}
+						style={styles.half}
+					/>
+				</Inline>
+			}
+		>
+			{phase === 'interrupted' && (
+				<Banner
+					tone="caution"
+					title="Your trip was interrupted"
+					message={`The app closed during the trip you started on ${formatMoment(trip.startedAt)}. What it recorded is safe.`}
+				/>
+			)}
+			{trip.unstored && (
+				<Banner
+					tone="danger"
+					title="Your device is full"
+					message="The trip is still being recorded, but would be lost if the app closed. Free some space, or stop while you are online."
+				/>
+			)}
+			<LiveCard phase={phase} figures={figures} />
+			<RouteCard live path={figures.path} note="Your route appears here once GPS has found you." />
+			{phase === 'recording' && (
+				<Text variant="small" tone="quiet" center>
+					{Platform.OS === 'web'
+						? 'Keep this page open. A browser records only while it shows.'
+						: 'You can lock your phone. Recording goes on.'}
+				</Text>
+			)}
+			<Sheet
+				open={!!problem}
+				title={problem ? PROBLEM_WORDS[problem].title : ''}
+				onClose={() => setProblem(undefined)}
+			>
+				{problem && <LocationHelp problem={problem} onRetry={resume} />}
+			</Sheet>
+		</Screen>
+	)
+}
+
+const styles = StyleSheet.create({ half: { flex: 1, minHeight: 60 } })

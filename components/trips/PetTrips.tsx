@@ -1,0 +1,47 @@
+import { mondayOf } from '@pet-journal/core/dates'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Card, Figures, Section, Text } from '@/components/ui'
+import { useDistance } from '@/hooks/useDistance'
+import { useToday } from '@/hooks/useToday'
+import { usePetTrips } from '@/hooks/useTrips'
+import { formatNumber } from '@/lib/format'
+import { formatDuration } from '@/lib/trips/figures'
+import { totalsOf } from '@/lib/trips/history'
+import { TripRow } from './TripRow'
+
+const SHOWN = 2
+
+/** The Trips section of Pet detail. */
+export function PetTrips({ pet }: { pet: Pet }): ReactNode {
+	const trips = usePetTrips(pet.id)
+	const thisWeek = mondayOf(useToday())
+	const distance = useDistance()
+	const totals = totalsOf(trips.filter(({ week }) => week === thisWeek))
+	const seeAll = {
+		label: 'See all',
+		spokenLabel: 'See all trips',
+		onPress: () => router.push(`/trips/pet/${pet.id}`),
+	}
+	return (
+		<Section title="Trips" action={trips.length > SHOWN ? seeAll : undefined}>
+			<Card>
+				{trips.length === 0 ? (
+					<Text tone="quiet">Trips that {pet.name} comes along on appear here.</Text>
+				) : (
+					<Figures
+						items={[
+							{ label: 'This week', value: distance(totals.distanceM) },
+							{ label: totals.trips === 1 ? 'Trip' : 'Trips', value: formatNumber(totals.trips) },
+							{ label: 'Time out', value: formatDuration(totals.durationS) },
+						]}
+					/>
+				)}
+			</Card>
+			{trips.slice(0, SHOWN).map((trip) => (
+				<TripRow key={trip.id} trip={trip} />
+			))}
+		</Section>
+	)
+}

@@ -1,0 +1,64 @@
+import { mondayOf } from '@pet-journal/core/dates'
+import type { Trip } from '@pet-journal/core/trips/schema'
+import { type ComponentProps, type ReactNode, useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+import { Column, EmptyState, Inline, ListScreen, Loading, type Screen, Text } from '@/components/ui'
+import { useDistance } from '@/hooks/useDistance'
+import { useJournalReady } from '@/hooks/useRecords'
+import { useSync } from '@/hooks/useSync'
+import { useToday } from '@/hooks/useToday'
+import { countOf } from '@/lib/format'
+import { historyRows } from '@/lib/trips/history'
+import { space } from '@/styles'
+import { TripRow } from './TripRow'
+import { describeWeek } from './words'
+
+/** A screen that lists trips by week, below its children. */
+export function TripHistory({
+	trips,
+	...screen
+}: ComponentProps<typeof Screen> & { trips: Trip[] }): ReactNode {
+	const rows = useMemo(() => historyRows(trips), [trips])
+	const thisWeek = mondayOf(useToday())
+	const distance = useDistance()
+	const ready = useJournalReady()
+	return (
+		<ListScreen
+			{...screen}
+			onRefresh={useSync().refresh}
+			data={rows}
+			keyExtractor={({ trip }) => trip.id}
+			renderItem={({ item: { trip, weekTotals }, index }) => (
+				<Column>
+					{weekTotals && (
+						<Inline wrap gap="xs" style={[styles.week, index > 0 && styles.later]}>
+							<Text variant="section" heading={2}>
+								{describeWeek(trip.week, thisWeek)}
+							</Text>
+							<Text variant="label" tone="quiet">
+								{countOf(weekTotals.trips, 'trip')} · {distance(weekTotals.distanceM)}
+							</Text>
+						</Inline>
+					)}
+					<TripRow trip={trip} />
+				</Column>
+			)}
+			empty={
+				ready ? (
+					<EmptyState
+						emoji="👟"
+						title="No trips yet"
+						message="Start one as you head out, and it is measured while you walk."
+					/>
+				) : (
+					<Loading label="Fetching your trips" />
+				)
+			}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({
+	week: { alignItems: 'baseline', justifyContent: 'space-between' },
+	later: { marginTop: space.lg },
+})

@@ -1,0 +1,57 @@
+import type { Trip } from '@pet-journal/core/trips/schema'
+import { router } from 'expo-router'
+import { memo, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { SPECIES_WORDS } from '@/components/pets/words'
+import { Card, Column, EmojiCircle, Inline, Pill, Text } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { useDistance } from '@/hooks/useDistance'
+import { useCompany, useIsWaiting } from '@/hooks/useTrips'
+import { formatMoment } from '@/lib/format'
+import { formatDuration } from '@/lib/trips/figures'
+import { space } from '@/styles'
+import { describeCompany, FLAG_WORDS } from './words'
+
+/** Only the walker can open it, since its page shows the route. */
+export const TripRow = memo(function TripRow({ trip }: { trip: Trip }): ReactNode {
+	const mine = trip.userId === useAccount().userId
+	const pets = useCompany(trip.petIds)
+	const waiting = useIsWaiting(trip.id)
+	const distance = useDistance()
+	const company = mine ? describeCompany(pets) : 'Walked by someone else'
+	return (
+		<Card onPress={mine ? () => router.push(`/trips/${trip.id}`) : undefined} style={styles.card}>
+			<Inline>
+				<EmojiCircle emoji={pets[0] ? SPECIES_WORDS[pets[0].species].emoji : '👟'} size={40} />
+				<Column gap="xs" grow>
+					<Text variant="strong">{formatMoment(trip.startedAt)}</Text>
+					{company && (
+						<Text variant="small" tone="quiet" numberOfLines={2}>
+							{company}
+						</Text>
+					)}
+				</Column>
+				<Column gap="xs" style={styles.figures}>
+					<Text variant="strong" tone="brand">
+						{distance(trip.distanceM)}
+					</Text>
+					<Text variant="small" tone="quiet">
+						{formatDuration(trip.durationS)}
+					</Text>
+				</Column>
+			</Inline>
+			{(waiting || trip.flag) && (
+				<Inline wrap gap="sm" style={styles.marks}>
+					{waiting && <Pill label="Waiting to upload" />}
+					{trip.flag && <Pill tone="caution" label={FLAG_WORDS[trip.flag].label} />}
+				</Inline>
+			)}
+		</Card>
+	)
+})
+
+const styles = StyleSheet.create({
+	card: { gap: space.sm, padding: space.lg },
+	figures: { alignItems: 'flex-end' },
+	marks: { marginLeft: 40 + space.md },
+})

@@ -1,0 +1,61 @@
+// How trips are worded.
+import { addDays } from '@pet-journal/core/dates'
+import type { CalendarDate } from '@pet-journal/core/fields'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import type { SuggestedEnd } from '@pet-journal/core/trips/forgotten-stop'
+import type { Trip } from '@pet-journal/core/trips/schema'
+import { formatDate, formatTime, localTime } from '@/lib/format'
+import type { RunningTrip } from '@/lib/trips/recorder'
+import type { Tone } from '@/styles'
+
+export const TOO_SHORT = 'Too short to save. A trip must be at least 100 m and 1 minute long.'
+
+export const ROUTE_UNAVAILABLE =
+	'The route is not on this device yet. It appears once you are online.'
+
+export const PHASE_WORDS: Record<RunningTrip['phase'], { label: string; tone: Tone }> = {
+	recording: { label: 'Recording', tone: 'good' },
+	paused: { label: 'Paused', tone: 'caution' },
+	interrupted: { label: 'Interrupted', tone: 'caution' },
+}
+
+export const FLAG_WORDS: Record<NonNullable<Trip['flag']>, { label: string; message: string }> = {
+	vehicle: {
+		label: 'Looks like a drive',
+		message: 'Part of this trip was too fast for a walk. It counts, and your groups see a mark.',
+	},
+	overlap: {
+		label: 'Overlaps a trip',
+		message: 'Another of your trips covers the same time. Both count, and your groups see a mark.',
+	},
+}
+
+export const clockAt = (moment: string | number): string => formatTime(localTime(moment))
+
+export const describeEnd = ({ reason, endedAt }: SuggestedEnd): string =>
+	reason === 'drive'
+		? `The walk seems to end at ${clockAt(endedAt)}. What follows looks like a drive.`
+		: `The walk seems to end at ${clockAt(endedAt)}. After that you stayed in one place.`
+
+/** "With Luna and Max". Pets that are no longer in the journal are left out. */
+export function describeCompany(pets: readonly Pet[]): string | undefined {
+	const names = pets.map(({ name }) => name)
+	if (names.length > 3) names.splice(2, Infinity, `${names.length - 2} more`)
+	const last = names.pop()
+	return last && `With ${names.length > 0 ? `${names.join(', ')} and ` : ''}${last}`
+}
+
+export function describeWeek(week: CalendarDate, thisWeek: CalendarDate): string {
+	if (week === thisWeek) return 'This week'
+	if (week === addDays(thisWeek, -7)) return 'Last week'
+	const sunday = addDays(week, 6)
+	const isThisYear = sunday.slice(0, 4) === thisWeek.slice(0, 4)
+	return `${formatDate(week, 'day')} – ${formatDate(sunday, isThisYear ? 'day' : 'date')}`
+}
+
+/** "Morning trip" */
+export function nameTrip(startedAt: string): string {
+	const hour = new Date(startedAt).getHours()
+	if (hour < 5 || hour >= 22) return 'Night trip'
+	return hour < 12 ? 'Morning trip' : hour < 17 ? 'Afternoon trip' : 'Evening trip'
+}

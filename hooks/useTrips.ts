@@ -1,0 +1,55 @@
+import type { Pet } from '@pet-journal/core/pets/schema'
+import type { Trip } from '@pet-journal/core/trips/schema'
+import type { StoredTrip } from '@pet-journal/core/trips/trim'
+import { useEffect, useMemo, useState } from 'react'
+import { useAccount } from '@/contexts/AccountContext'
+import { newestFirst } from '@/lib/trips/history'
+import { readRoute } from '@/lib/trips/saved'
+import { useRecords } from './useRecords'
+import { useQueue, useSync } from './useSync'
+
+/** The user's own, newest first. The journal also holds other people's trips with shared pets. */
+export function useMyTrips(): Trip[] {
+	const { userId } = useAccount()
+	const trips = useRecords('trips')
+	return useMemo(() => newestFirst(trips.filter((trip) => trip.userId === userId)), [trips, userId])
+}
+
+/** Whoever walked them, newest first. */
+export function usePetTrips(petId: string): Trip[] {
+	const trips = useRecords('trips')
+	return useMemo(
+		() => newestFirst(trips.filter(({ petIds }) => petIds.includes(petId))),
+		[trips, petId],
+	)
+}
+
+/** True until the server has the trip. */
+export function useIsWaiting(tripId: string): boolean {
+	return useQueue().waiting.some(({ creates }) => creates.includes(tripId))
+}
+
+/** Undefined while it is being read. An unavailable one is asked for again after each sync. */
+export function useTripRoute(trip: Trip): StoredTrip | 'unavailable' | undefined {
+	const account = useAccount()
+	const { syncedAt } = useSync()
+	const [route, setRoute] = useState<StoredTrip | 'unavailable'>()
+	const retry = route === 'unavailable' && syncedAt
+	useEffect(() => {
+		let wanted = true
+		void readRoute(account, trip)
+			.catch(() => 'unavailable' as const)
+			.then((read) => wanted && setRoute(read))
+		return () => void (wanted = false)
+	}, [account, trip, retry])
+	return route
+}
+
+/** Those of a trip's pets that are still in the journal. */
+export function useCompany(petIds: readonly string[]): Pet[] {
+	const pets = useRecords('pets')
+	return useMemo(
+		() => petIds.flatMap((id) => pets.find((pet) => pet.id === id) ?? []),
+		[pets, petIds],
+	)
+}
