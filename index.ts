@@ -1,3 +1,4 @@
 // The entry. Background tasks are imported here, so that they exist when the system wakes the app
 // without a screen.
+import './lib/trips/app-recorder'
 import 'expo-router/entry'

@@ -5,6 +5,7 @@ import { NamePrompt } from '@/components/account/NamePrompt'
 import { AppFrame } from '@/components/shell/AppFrame'
 import { Gate, WhileSignedIn } from '@/components/shell/Gate'
 import { OfflineBanner } from '@/components/sync/OfflineBanner'
+import { TripWatch } from '@/components/trips/TripWatch'
 import { AccountProvider } from '@/contexts/AccountContext'
 import { PreferencesProvider } from '@/contexts/PreferencesContext'
 import { session } from '@/lib/app-session'
@@ -24,6 +25,7 @@ export default function App(): ReactNode {
 					<WhileSignedIn>
 						<OfflineBanner />
 						<NamePrompt />
+						<TripWatch />
 					</WhileSignedIn>
 					<Stack
 						screenOptions={{ headerShown: false }}

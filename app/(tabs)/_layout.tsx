@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { AboveTabBar, type Tab, TabBar } from '@/components/shell/TabBar'
+import { RunningTripBar } from '@/components/trips/RunningTripBar'
 
 export default function MainTabs(): ReactNode {
 	const tabs: Tab[] = [
@@ -14,7 +15,11 @@ export default function MainTabs(): ReactNode {
 		<Tabs
 			screenOptions={{ headerShown: false }}
 			screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-			tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+			tabBar={(bar) => (
+				<TabBar {...bar} tabs={tabs}>
+					<RunningTripBar />
+				</TabBar>
+			)}
 		>
 			{tabs.map(({ name }) => (
 				<Tabs.Screen key={name} name={name} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StandingCard } from '@/components/groups/StandingCard'
 import { StartTrip } from '@/components/trips/StartTrip'
 import { TripHistory } from '@/components/trips/TripHistory'
 import { useIsOnTrip } from '@/hooks/useRecorder'
@@ -12,6 +13,8 @@ export default function TripsTab(): ReactNode {
 			subtitle="Walks and the weekly board"
 			trips={useMyTrips()}
 			footer={!onTrip && <StartTrip />}
-		/>
+		>
+			<StandingCard />
+		</TripHistory>
 	)
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { attempt, Button, confirm } from '@/components/ui'
 import { useSession } from '@/contexts/AccountContext'
+import { useIsOnTrip } from '@/hooks/useRecorder'
 import { useQueue } from '@/hooks/useSync'
 import { countOf } from '@/lib/format'
 
@@ -8,12 +9,16 @@ export function SignOutButton(): ReactNode {
 	const { session } = useSession()
 	const { waiting, refused } = useQueue()
 	const unsent = waiting.length + refused.length
+	const atRisk = [
+		useIsOnTrip() && 'your unfinished trip',
+		unsent > 0 && countOf(unsent, 'unsent change'),
+	].filter(Boolean)
 
 	async function signOut(): Promise<void> {
 		const sure = await confirm(
-			unsent > 0
+			atRisk.length > 0
 				? {
-						title: `Lose ${countOf(unsent, 'unsent change')}?`,
+						title: `Lose ${atRisk.join(' and ')}?`,
 						message:
 							'Signing out erases this device’s copy of your journal, including what has not reached the server.',
 						confirmLabel: 'Sign out anyway',
