@@ -35,3 +35,5 @@ export const signedInSchema = z.object({
 	user: userSchema,
 })
 export type SignedIn = z.infer<typeof signedInSchema>
+
+export const renewSchema = z.object({ deviceKey: z.string('Send the device key.').max(200) })

@@ -1,0 +1,76 @@
+// Signing in and out, and the caller's own account.
+import {
+	codeRequestSchema,
+	codeVerifySchema,
+	renewSchema,
+	signedInSchema,
+	userPatchSchema,
+	userSchema,
+} from '@pet-journal/core/accounts/schema'
+import { eq } from 'drizzle-orm'
+import { build } from '../db/statement'
+import { transact } from '../db/transaction'
+import { publicRoute, route } from '../http/route'
+import { sendCode, signInWithCode } from './email-codes'
+import { endSession, renewSession } from './sessions'
+import { users } from './tables'
+import { readBearer } from './tokens'
+import { loadUser, toUser } from './users'
+
+export const accountRoutes = [
+	publicRoute({
+		method: 'POST',
+		url: '/auth/email/request',
+		summary: 'Send a sign-in code to an address',
+		body: codeRequestSchema,
+		handle: ({ services, body, request }) => sendCode(services, body.email, request.ip),
+	}),
+	publicRoute({
+		method: 'POST',
+		url: '/auth/email/verify',
+		summary: 'Sign in with the code',
+		body: codeVerifySchema,
+		reply: signedInSchema,
+		handle: ({ services, body, request }) =>
+			signInWithCode(services, body.email, body.code, request.ip),
+	}),
+	publicRoute({
+		method: 'POST',
+		url: '/auth/renew',
+		summary: 'Get a new token with a device key',
+		body: renewSchema,
+		reply: signedInSchema,
+		handle: ({ services: { driver, vault }, body }) =>
+			transact(driver, (tx) => renewSession(tx, vault, body.deviceKey)),
+	}),
+	route({
+		method: 'POST',
+		url: '/auth/sign-out',
+		summary: 'Revoke this device’s key and tokens',
+		handle: async ({ tx, vault, request }) =>
+			tx.defer(endSession, readBearer(vault, request.headers.authorization)),
+	}),
+	route({
+		method: 'GET',
+		url: '/me',
+		summary: 'The signed-in user',
+		reply: userSchema,
+		handle: loadUser,
+	}),
+	route({
+		method: 'PATCH',
+		url: '/me',
+		summary: 'Change the name or breeder mode',
+		body: userPatchSchema,
+		reply: userSchema,
+		table: users,
+		async handle(caller) {
+			const { tx, vault, userId, body } = caller
+			if (Object.keys(body).length === 0) return loadUser(caller)
+			const [row] = await tx.query(
+				build.update(users).set(body).where(eq(users.id, userId)).returning(),
+			)
+			return toUser(vault, row!)
+		},
+	}),
+]

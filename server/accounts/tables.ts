@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { bytes, changeStamp, moment } from '../db/columns'
+
+export const users = pgTable('users', {
+	id: uuid().primaryKey(),
+	/** Shown to groups and to people who share a pet, so it is not sealed. */
+	name: text().notNull().default(''),
+	/** `{ email, authId }` */
+	sealed: bytes().notNull(),
+	breederMode: boolean().notNull().default(false),
+	createdAt: moment()
+		.notNull()
+		.default(sql`now()`),
+	deletionRequestedAt: moment(),
+	...changeStamp,
+})
+
+/** The ways in to an account. For email the subject is the address; for a provider, its `sub`. */
+export const identities = pgTable(
+	'identities',
+	{
+		provider: text({ enum: ['email', 'apple', 'google'] }).notNull(),
+		subjectHash: bytes().notNull(),
+		userId: uuid()
+			.notNull()
+			.references(() => users.id, { onDelete: 'cascade' }),
+	},
+	(table) => [
+		primaryKey({ columns: [table.provider, table.subjectHash] }),
+		index().on(table.userId),
+	],
+)
+
+/** A signed-in device. */
+export const sessions = pgTable(
+	'sessions',
+	{
+		id: uuid().primaryKey(),
+		userId: uuid()
+			.notNull()
+			.references(() => users.id, { onDelete: 'cascade' }),
+		deviceKeyHash: bytes().notNull().unique(),
+		expiresAt: moment().notNull(),
+	},
+	(table) => [index().on(table.userId)],
+)
+
+export const tokens = pgTable(
+	'tokens',
+	{
+		hash: bytes().primaryKey(),
+		sessionId: uuid()
+			.notNull()
+			.references(() => sessions.id, { onDelete: 'cascade' }),
+		expiresAt: moment().notNull(),
+	},
+	(table) => [index().on(table.sessionId)],
+)
+
+export const emailCodes = pgTable('email_codes', {
+	emailHash: bytes().primaryKey(),
+	codeHash: bytes().notNull(),
+	triesLeft: integer().notNull(),
+	expiresAt: moment().notNull(),
+})

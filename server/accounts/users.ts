@@ -1,0 +1,80 @@
+// A user's row and record, and the account behind an identity.
+import { randomUUID } from 'node:crypto'
+import type { User } from '@pet-journal/core/accounts/schema'
+import { and, eq } from 'drizzle-orm'
+import type { Vault } from '../crypto/vault'
+import { build, param, statement } from '../db/statement'
+import type { Tx } from '../db/transaction'
+import { changedSince, CALLER_ID, syncedKind } from '../sync/kind'
+import { identities, users } from './tables'
+
+type UserText = Pick<User, 'email' | 'authId'>
+type Identity = {
+	provider: typeof identities.$inferSelect.provider
+	subject: string
+	email: string
+}
+
+export const toUser = (vault: Vault, row: typeof users.$inferSelect): User => ({
+	id: row.id,
+	name: row.name,
+	...vault.open<UserText>(`users:${row.id}`, row.sealed),
+	tier: 'free',
+	breederMode: row.breederMode,
+	createdAt: row.createdAt,
+	deletionRequestedAt: row.deletionRequestedAt,
+})
+
+const selectUser = statement(
+	'users.get',
+	build
+		.select()
+		.from(users)
+		.where(eq(users.id, param('userId'))),
+)
+
+export async function loadUser({
+	tx,
+	vault,
+	userId,
+}: {
+	tx: Tx
+	vault: Vault
+	userId: string
+}): Promise<User> {
+	const [row] = await tx.run(selectUser, { userId })
+	return toUser(vault, row!)
+}
+
+/** Gives the user's id. The first sign-in makes the account. */
+export async function findOrCreateUser(
+	tx: Tx,
+	vault: Vault,
+	{ provider, subject, email }: Identity,
+): Promise<string> {
+	const subjectHash = vault.hash(provider, subject)
+	tx.lock(`identity:${subjectHash.toString('hex')}`)
+	const [known] = await tx.query(
+		build
+			.select()
+			.from(identities)
+			.where(and(eq(identities.provider, provider), eq(identities.subjectHash, subjectHash))),
+	)
+	if (known) return known.userId
+
+	const id = randomUUID()
+	const text: UserText = { email, authId: `${provider}:${subject}` }
+	await Promise.all([
+		tx.query(build.insert(users).values({ id, sealed: vault.seal(`users:${id}`, text) })),
+		tx.query(build.insert(identities).values({ provider, subjectHash, userId: id })),
+	])
+	return id
+}
+
+export const syncedUsers = syncedKind(
+	'users',
+	users,
+	build.select().from(users).$dynamic(),
+	and(eq(users.id, CALLER_ID), changedSince(users)),
+	({ vault }, row) => toUser(vault, row),
+)

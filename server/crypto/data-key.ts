@@ -1,0 +1,19 @@
+// Without DATA_KEY, the server makes a key once and keeps it in its data folder.
+import { randomBytes } from 'node:crypto'
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { syncToDisk } from '../db/sync-to-disk'
+
+export function loadDataKey(dataDir: string): string {
+	const path = join(dataDir, 'data-key')
+	if (!existsSync(path)) {
+		mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+		const draft = `${path}.${process.pid}`
+		writeFileSync(draft, `${randomBytes(32).toString('hex')}\n`, { mode: 0o600, flush: true })
+		// A link appears whole or not at all and, unlike a rename, never replaces a key.
+		linkSync(draft, path)
+		rmSync(draft)
+		syncToDisk(dataDir)
+	}
+	return readFileSync(path, 'utf8').trim()
+}

@@ -1,0 +1,20 @@
+// Column types that every feature's tables share.
+import { sql } from 'drizzle-orm'
+import { customType } from 'drizzle-orm/pg-core'
+
+/** A sealed value or a keyed hash. */
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
+
+/** Read and written as ISO 8601 text. */
+export const moment = customType<{ data: string }>({
+	dataType: () => 'timestamp (3) with time zone',
+})
+
+const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' })
+
+/** The transaction that last wrote the row. `track_changes` in access.sql keeps it current. */
+export const changeStamp = {
+	changedIn: transactionId()
+		.notNull()
+		.default(sql`pg_current_xact_id()`),
+}

@@ -1,0 +1,320 @@
+-- Written by `npm run db:generate`. Edit the tables.ts and access.sql of a feature instead.
+
+CREATE TABLE "installation" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"key_check" "bytea" NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"home" text NOT NULL
+);
+
+CREATE TABLE "email_codes" (
+	"email_hash" "bytea" PRIMARY KEY NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject_hash" "bytea" NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_hash_pk" PRIMARY KEY("provider","subject_hash")
+);
+
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_key_hash" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_deviceKeyHash_unique" UNIQUE("device_key_hash")
+);
+
+CREATE TABLE "tokens" (
+	"hash" "bytea" PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"breeder_mode" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "tombstones" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"user_id" uuid,
+	"pet_id" uuid,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "pets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"species" text NOT NULL,
+	"sex" text NOT NULL,
+	"birth_date" date,
+	"photo_key" text,
+	"sire_id" uuid,
+	"dam_id" uuid,
+	"litter_id" uuid,
+	"archived" boolean DEFAULT false NOT NULL,
+	"sold" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"invitee_email_hash" "bytea" NOT NULL,
+	"invitee_id" uuid,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" date,
+	"ends_at" timestamp (3) with time zone,
+	"alerts" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "applied_writes" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" "bytea" NOT NULL,
+	"record_id" uuid,
+	"sealed_reply" "bytea",
+	CONSTRAINT "applied_writes_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+
+CREATE TABLE "throttles" (
+	"key_hash" "bytea" PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "pets" ADD CONSTRAINT "pets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "shares" ADD CONSTRAINT "shares_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "shares" ADD CONSTRAINT "shares_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
+
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+
+CREATE INDEX "tokens_session_id_index" ON "tokens" USING btree ("session_id");
+
+CREATE INDEX "tombstones_user_id_changed_in_index" ON "tombstones" USING btree ("user_id","changed_in");
+
+CREATE INDEX "tombstones_pet_id_changed_in_index" ON "tombstones" USING btree ("pet_id","changed_in");
+
+CREATE INDEX "pets_owner_id_index" ON "pets" USING btree ("owner_id");
+
+CREATE INDEX "shares_pet_id_index" ON "shares" USING btree ("pet_id");
+
+CREATE INDEX "shares_invitee_id_index" ON "shares" USING btree ("invitee_id");
+
+CREATE INDEX "shares_invitee_email_hash_index" ON "shares" USING btree ("invitee_email_hash");
+
+CREATE UNIQUE INDEX "shares_one_active" ON "shares" USING btree ("invitee_id","pet_id") WHERE status = 'active';
+
+CREATE INDEX "applied_writes_record_id_index" ON "applied_writes" USING btree ("record_id");
+
+-- db/access.sql
+-- Functions may call ones that a later file declares.
+set local check_function_bodies = off;
+
+-- Roles belong to the whole PostgreSQL server, so another database may have made this one.
+do $$
+begin
+	if not exists (select from pg_roles where rolname = 'pet_journal_user') then
+		create role pet_journal_user nologin;
+	end if;
+exception when duplicate_object or unique_violation then null;
+end $$;
+
+-- An owner that is no superuser needs membership before it can take the role.
+do $$
+begin
+	set local role pet_journal_user;
+	reset role;
+exception when insufficient_privilege then
+	grant pet_journal_user to current_user;
+end $$;
+
+create function caller_id() returns uuid language sql stable
+as $$ select nullif(current_setting('pet_journal.caller_id', true), '')::uuid $$;
+
+alter table installation enable row level security;
+
+-- accounts/access.sql
+alter table users enable row level security;
+grant select, update (name, breeder_mode) on users to pet_journal_user;
+create policy own on users using (id = caller_id());
+
+-- Only the server itself reads these: the restricted role has no grant on them.
+alter table identities enable row level security;
+alter table sessions enable row level security;
+alter table tokens enable row level security;
+alter table email_codes enable row level security;
+
+-- sync/access.sql
+create function stamp_change() returns trigger language plpgsql as $$
+begin
+	new.changed_in := pg_current_xact_id();
+	return new;
+end $$;
+
+-- A deleted record's text must not live on in the stored replies to its writes.
+create function erase_replies() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update applied_writes set sealed_reply = null where record_id = old.id and sealed_reply is not null;
+	return null;
+end $$;
+
+-- For a table with an id and a changeStamp.
+create procedure track_changes(target regclass) language plpgsql as $$
+begin
+	execute format('create trigger stamp_change before update on %s for each row execute function stamp_change()', target);
+	execute format('create trigger erase_replies after delete on %s for each row execute function erase_replies()', target);
+end $$;
+
+-- Trigger arguments: the kind, the column with the record's id, and the column with whom to tell.
+-- A column named pet_id tells everyone who can see that pet; any other holds a user's id.
+-- Nothing is written for a pet or user that is itself being deleted.
+create function leave_tombstone() returns trigger language plpgsql security definer
+set search_path from current as $$
+declare
+	fields jsonb := to_jsonb(old);
+	gone uuid := fields ->> tg_argv[1];
+	audience uuid := fields ->> tg_argv[2];
+begin
+	if tg_argv[2] = 'pet_id' then
+		insert into tombstones (kind, record_id, pet_id) select tg_argv[0], gone, id from pets where id = audience;
+	else
+		insert into tombstones (kind, record_id, user_id) select tg_argv[0], gone, id from users where id = audience;
+	end if;
+	return null;
+end $$;
+
+create procedure track_deletes(target regclass, kind text, id_column text, audience_column text)
+language plpgsql as $$
+begin
+	execute format(
+		'create trigger %I after delete on %s for each row execute function leave_tombstone(%L, %L, %L)',
+		concat_ws('_', 'tombstone', kind, audience_column), target, kind, id_column, audience_column);
+end $$;
+
+-- After a restore, transaction ids from before mean nothing. Every device starts afresh.
+create function start_new_epoch() returns void language plpgsql as $$
+declare
+	target regclass;
+begin
+	delete from tombstones;
+	for target in
+		select attrelid from pg_attribute join pg_class on pg_class.oid = attrelid
+		where attname = 'changed_in' and relkind = 'r' and relnamespace = current_schema()::regnamespace
+	loop
+		execute format('update %s set changed_in = pg_current_xact_id()', target);
+	end loop;
+	update installation set epoch = gen_random_uuid();
+end $$;
+revoke all on function start_new_epoch from public;
+
+call track_changes('users');
+
+-- Its policy is in pets/access.sql, which declares my_pets.
+alter table tombstones enable row level security;
+grant select on tombstones to pet_journal_user;
+
+-- pets/access.sql
+-- Who may do what with a pet, written once. Policies of a pet's records read this view:
+--   to read:  pet_id in (select pet_id from my_pets)
+--   to write: pet_id in (select pet_id from my_pets where not read_only)
+-- A view reads its tables as their owner, so policies do not recurse, and unlike a
+-- security definer function it is planned as part of the query that uses it.
+create view my_pets as
+	select id as pet_id, owner_id, 'owner' as role, archived or sold as read_only,
+		not (archived or sold) as alerts
+	from pets
+	where owner_id = caller_id()
+	union all
+	select pets.id, pets.owner_id, shares.role, shares.role = 'viewer' or pets.archived or pets.sold,
+		shares.alerts and not (pets.archived or pets.sold)
+	from shares join pets on pets.id = shares.pet_id
+	where shares.invitee_id = caller_id() and shares.status = 'active'
+		and (shares.ends_at is null or shares.ends_at > now())
+		and pets.owner_id <> shares.invitee_id;
+grant select on my_pets to pet_journal_user;
+
+alter table pets enable row level security;
+grant select, insert, update, delete on pets to pet_journal_user;
+create policy own on pets using (owner_id = caller_id());
+create policy shared on pets for select using (id in (select pet_id from my_pets));
+call track_changes('pets');
+call track_deletes('pets', 'pets', 'id', 'owner_id');
+
+alter table shares enable row level security;
+grant select on shares to pet_journal_user;
+create policy owner_or_invitee on shares for select
+	using (invitee_id = caller_id() or pet_id in (select pet_id from my_pets where role = 'owner'));
+call track_changes('shares');
+
+-- When a share stops being active, the pet leaves the invitee's devices.
+create trigger share_ended after update of status on shares for each row
+	when (old.status = 'active' and new.status <> 'active')
+	execute function leave_tombstone('pets', 'pet_id', 'invitee_id');
+create trigger share_deleted after delete on shares for each row when (old.status = 'active')
+	execute function leave_tombstone('pets', 'pet_id', 'invitee_id');
+
+create policy addressed on tombstones for select
+	using (user_id = caller_id() or pet_id in (select pet_id from my_pets));
+
+-- http/access.sql
+alter table throttles enable row level security;
+
+alter table applied_writes enable row level security;
+grant select, insert on applied_writes to pet_journal_user;
+create policy own on applied_writes using (user_id = caller_id());
+
+-- The first statement of every signed-in request. It checks the session, holds the
+-- Idempotency-Key against a simultaneous repeat, and drops to the restricted role.
+-- An error here skips the statements that were sent along with it.
+create function enter_request(token_hash bytea, caller uuid, write_key text) returns void
+language plpgsql as $$
+begin
+	if not exists (select from tokens where hash = token_hash and expires_at > now()) then
+		raise 'signed out' using errcode = 'PJ001';
+	end if;
+	if write_key is not null then
+		perform pg_advisory_xact_lock(hashtextextended(caller || write_key, 1));
+		if exists (select from applied_writes where user_id = caller and key = write_key) then
+			raise 'already applied' using errcode = 'PJ002';
+		end if;
+	end if;
+	perform set_config('pet_journal.caller_id', caller::text, true),
+		set_config('role', 'pet_journal_user', true);
+end $$;
+revoke all on function enter_request from public;

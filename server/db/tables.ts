@@ -1,0 +1,13 @@
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { bytes } from './columns'
+
+/** One row about the database itself. */
+export const installation = pgTable('installation', {
+	only: boolean().primaryKey().default(true),
+	/** A keyed hash of a fixed text, which tells a wrong DATA_KEY at the start. */
+	keyCheck: bytes().notNull(),
+	/** Refresh cursors hold only within one epoch. */
+	epoch: uuid().notNull().defaultRandom(),
+	/** The cluster and table that the epoch was made in. A restored dump has others. */
+	home: text().notNull(),
+})

@@ -1,0 +1,170 @@
+// The runner. Statements asked for in the same tick travel to the database together.
+import { sql, type SQLWrapper } from 'drizzle-orm'
+import type { Connection, Driver } from './driver'
+import { compile, param, statement, type RowOf, type Statement, type Values } from './statement'
+import type { Call } from './wire'
+
+export type Tx = {
+	/** Start several before awaiting any, as with `Promise.all`, and they share one round trip. */
+	run<Row>(statement: Statement<Row>, values?: Values): Promise<Row[]>
+	/** A one-off query, for work that is not busy. */
+	query<Query extends SQLWrapper>(query: Query): Promise<RowOf<Query>[]>
+	/** A write whose result is not needed. It travels with the next batch, or with the commit. */
+	defer(statement: Statement, values?: Values): void
+	/** Holds other transactions that lock the same name until this one ends. Costs no round trip. */
+	lock(name: string): void
+}
+
+type Waiting = { index: number; resolve: (rows: never[]) => void; reject: (error: unknown) => void }
+
+export const callOf = (statement: Statement, values: Values = {}): Call => ({
+	statement,
+	values: statement.bind(values),
+})
+
+const BEGIN = callOf(statement('begin', sql`begin`))
+const COMMIT = callOf(statement('commit', sql`commit`))
+const ROLLBACK = callOf(statement('rollback', sql`rollback`))
+const AS_OWNER = callOf(statement('as-owner', sql`select set_config('role', 'none', true)`))
+const AS_CALLER = callOf(
+	statement('as-caller', sql`select set_config('role', 'pet_journal_user', true)`),
+)
+const takeLock = statement(
+	'lock',
+	sql`select pg_advisory_xact_lock(hashtextextended(${param('name')}, 0))`,
+)
+
+export type TransactionOptions = {
+	/** The call that checks the session and takes the restricted role. Without one, policies do not apply. */
+	entry?: Call
+	/**
+	 * Each batch is a transaction of its own, so a read needs no BEGIN or COMMIT. It sees the
+	 * same as it would in one transaction, where each statement also takes a new snapshot.
+	 */
+	readOnly?: boolean
+}
+
+class Transaction implements Tx {
+	#calls: Call[] = []
+	#waiting: Waiting[] = []
+	#connection?: Connection
+	#sent: Promise<void> = Promise.resolve()
+	#entered = false
+	#ended = false
+	#failure?: { error: unknown }
+
+	constructor(
+		private readonly driver: Driver,
+		private readonly options: TransactionOptions,
+	) {}
+
+	run<Row>(statement: Statement<Row>, values?: Values): Promise<Row[]> {
+		const rows = new Promise<Row[]>((resolve, reject) => {
+			const index = this.#add(statement, values)
+			if (this.#waiting.push({ index, resolve, reject }) === 1)
+				process.nextTick(() => this.#flush())
+		})
+		// A failed batch fails the whole transaction, even if its caller has stopped listening.
+		rows.catch(() => {})
+		return rows
+	}
+
+	query<Query extends SQLWrapper>(query: Query): Promise<RowOf<Query>[]> {
+		return this.run(compile(query))
+	}
+
+	defer(statement: Statement, values?: Values): void {
+		this.#add(statement, values)
+	}
+
+	lock(name: string): void {
+		this.#add(takeLock, { name })
+	}
+
+	async commit(): Promise<void> {
+		this.#ended = true
+		if (!this.options.readOnly) this.#calls.push(COMMIT)
+		this.#flush()
+		await this.#sent
+		if (!this.#entered) await this.#send([], [])
+		if (this.#failure) throw this.#failure.error
+		this.#connection?.release()
+	}
+
+	/** Gives the error to report: a refused session outranks whatever the work went on to throw. */
+	async rollBack(error: unknown): Promise<unknown> {
+		this.#ended = true
+		for (const { reject } of this.#waiting.splice(0)) reject(error)
+		this.#calls = []
+		await this.#sent
+		if (!this.#entered && this.options.entry) await this.#send([], [])
+		// Only a lost connection fails here, and its server rolls back unasked.
+		await this.#connection?.send([ROLLBACK]).catch(() => {})
+		this.#connection?.release()
+		return this.#failure ? this.#failure.error : error
+	}
+
+	#add(statement: Statement, values?: Values): number {
+		if (this.#ended) throw new Error('This transaction has ended.')
+		const call = callOf(statement, values)
+		if (!statement.privileged || !this.options.entry) return this.#calls.push(call) - 1
+		return this.#calls.push(AS_OWNER, call, AS_CALLER) - 2
+	}
+
+	#flush(): void {
+		if (this.#calls.length === 0) return
+		const [calls, waiting] = [this.#calls.splice(0), this.#waiting.splice(0)]
+		this.#sent = this.#sent.then(() => this.#send(calls, waiting))
+	}
+
+	async #send(calls: Call[], waiting: Waiting[]): Promise<void> {
+		const { entry, readOnly } = this.options
+		const opening: Call[] = []
+		if (!readOnly && !this.#entered) opening.push(BEGIN)
+		if (entry && (readOnly || !this.#entered)) opening.push(entry)
+		this.#entered = true
+		try {
+			if (this.#failure) throw this.#failure.error
+			this.#connection ??= await this.driver.connect()
+			const results = await this.#connection.send([...opening, ...calls])
+			for (const { index, resolve } of waiting) resolve(results[opening.length + index] as never[])
+		} catch (error) {
+			this.#failure = { error }
+			for (const { reject } of waiting) reject(error)
+		}
+		if (readOnly) {
+			this.#connection?.release()
+			this.#connection = undefined
+		}
+	}
+}
+
+/** Never start one inside another: the embedded database has a single connection. */
+export async function transact<Result>(
+	driver: Driver,
+	work: (tx: Tx) => Promise<Result>,
+	options: TransactionOptions = {},
+): Promise<Result> {
+	const tx = new Transaction(driver, options)
+	try {
+		const result = await work(tx)
+		await tx.commit()
+		return result
+	} catch (error) {
+		throw await tx.rollBack(error)
+	}
+}
+
+/** One statement as the tables' owner, in one round trip. */
+export async function runAlone<Row>(
+	driver: Driver,
+	statement: Statement<Row>,
+	values?: Values,
+): Promise<Row[]> {
+	const connection = await driver.connect()
+	try {
+		return (await connection.send([callOf(statement, values)]))[0] as Row[]
+	} finally {
+		connection.release()
+	}
+}

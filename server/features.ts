@@ -1,0 +1,21 @@
+// Every feature's routes and synced kinds. Tables and policies are found by `npm run db:generate`.
+import { accountRoutes } from './accounts/routes'
+import { syncedUsers } from './accounts/users'
+import type { Route } from './http/route'
+import { syncedPets } from './pets/queries'
+import { petRoutes } from './pets/routes'
+import { changesRoute } from './sync/changes'
+
+/** A device receives them in this order, so a record comes after what it belongs to. */
+const SYNCED_KINDS = [
+	syncedUsers,
+	syncedPets,
+	// Add kinds above this line.
+]
+
+export const ROUTES: Route[] = [
+	...accountRoutes,
+	...petRoutes,
+	changesRoute(SYNCED_KINDS),
+	// Add routes above this line.
+]

@@ -1,0 +1,34 @@
+// Runs work as a signed-in user: under the restricted role, with policies deciding what it sees.
+import { sql } from 'drizzle-orm'
+import type { Bearer } from '../accounts/tokens'
+import type { Vault } from '../crypto/vault'
+import { param, statement } from '../db/statement'
+import { callOf, transact, type Tx } from '../db/transaction'
+import type { Services } from '../services'
+
+export type Caller = {
+	tx: Tx
+	vault: Vault
+	userId: string
+	/** From the Time-Zone header. */
+	timeZone: string
+	now: Date
+}
+
+const enterRequest = statement(
+	'enter-request',
+	sql`select enter_request(${param('tokenHash')}, ${param('userId')}, ${param('writeKey')})`,
+)
+
+export function asCaller<Result>(
+	{ driver, vault }: Services,
+	{ userId, tokenHash }: Bearer,
+	{ timeZone, readOnly, writeKey }: { timeZone: string; readOnly?: boolean; writeKey?: string },
+	work: (caller: Caller) => Promise<Result>,
+): Promise<Result> {
+	const entry = callOf(enterRequest, { tokenHash, userId, writeKey })
+	return transact(driver, (tx) => work({ tx, vault, userId, timeZone, now: new Date() }), {
+		entry,
+		readOnly,
+	})
+}

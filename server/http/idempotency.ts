@@ -1,0 +1,82 @@
+// Applies a write once per Idempotency-Key. `enter_request` holds the key and spots a repeat.
+import { Refusal } from '@pet-journal/core/errors'
+import { and, eq, sql } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import type { FastifyRequest } from 'fastify'
+import { build, params, statement } from '../db/statement'
+import type { Caller } from './caller'
+import { noAccess } from './errors'
+import { appliedWrites } from './tables'
+
+export type RecordTable = PgTable & { id: PgColumn }
+export type KeyedWrite = { key: string; request: string }
+
+export const ALREADY_APPLIED = 'PJ002'
+
+export function readKeyedWrite({
+	method,
+	url,
+	headers,
+	body,
+}: FastifyRequest): KeyedWrite | undefined {
+	const key = headers['idempotency-key']
+	if (!key) return undefined
+	if (typeof key !== 'string' || !/^[ -~]{1,255}$/.test(key)) {
+		throw new Refusal(
+			'invalid',
+			'Idempotency-Key must be at most 255 ASCII characters.',
+			'Idempotency-Key',
+		)
+	}
+	return { key, request: `${method} ${url} ${JSON.stringify(body)}` }
+}
+
+const insertWrite = statement(
+	'applied-writes.insert',
+	build
+		.insert(appliedWrites)
+		.values(params('userId', 'key', 'requestHash', 'recordId', 'sealedReply')),
+)
+
+export function rememberWrite(
+	{ tx, vault, userId }: Caller,
+	{ key, request }: KeyedWrite,
+	reply: unknown,
+): void {
+	tx.defer(insertWrite, {
+		userId,
+		key,
+		requestHash: vault.hash('write', request),
+		recordId: (reply as { id?: string } | undefined)?.id,
+		sealedReply: vault.seal(`applied_writes:${userId}:${key}`, { reply }),
+	})
+}
+
+/** The first reply, provided that the caller can still see the record in it. */
+export async function recallWrite(
+	{ tx, vault, userId }: Caller,
+	{ key, request }: KeyedWrite,
+	table?: RecordTable,
+): Promise<unknown> {
+	const [write] = await tx.query(
+		build
+			.select()
+			.from(appliedWrites)
+			.where(and(eq(appliedWrites.userId, userId), eq(appliedWrites.key, key))),
+	)
+	if (!write?.requestHash.equals(vault.hash('write', request))) {
+		throw new Refusal(
+			'conflict',
+			'This Idempotency-Key was already used for a different request.',
+			'Idempotency-Key',
+		)
+	}
+	if (!write.sealedReply) throw noAccess()
+	if (table && write.recordId) {
+		const visible = await tx.query(
+			sql`select 1 from ${table} where ${table.id} = ${write.recordId}`,
+		)
+		if (visible.length === 0) throw noAccess()
+	}
+	return vault.open<{ reply: unknown }>(`applied_writes:${userId}:${key}`, write.sealedReply).reply
+}

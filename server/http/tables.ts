@@ -1,0 +1,25 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { users } from '../accounts/tables'
+import { bytes, moment } from '../db/columns'
+
+/** Every write that carried an Idempotency-Key. Kept for as long as the account. */
+export const appliedWrites = pgTable(
+	'applied_writes',
+	{
+		userId: uuid()
+			.notNull()
+			.references(() => users.id, { onDelete: 'cascade' }),
+		key: text().notNull(),
+		requestHash: bytes().notNull(),
+		/** The record in the reply, if any. Deleting it erases the reply. */
+		recordId: uuid(),
+		sealedReply: bytes(),
+	},
+	(table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.recordId)],
+)
+
+export const throttles = pgTable('throttles', {
+	keyHash: bytes().primaryKey(),
+	count: integer().notNull(),
+	resetsAt: moment().notNull(),
+})

@@ -1,0 +1,91 @@
+// Limits on guessable or costly actions. The counts are in the database, so all servers share them.
+import { Refusal } from '@pet-journal/core/errors'
+import { eq, sql } from 'drizzle-orm'
+import { build, param, statement } from '../db/statement'
+import { runAlone } from '../db/transaction'
+import type { Services } from '../services'
+import { throttles } from './tables'
+
+export type Throttle = {
+	name: string
+	perAccount: number
+	perIp: number
+	windowS: number
+	/** Count only the attempts that were refused, such as wrong codes. */
+	failuresOnly?: boolean
+}
+
+export class SlowDown extends Refusal {
+	constructor(readonly retryAfterS: number) {
+		const minutes = Math.ceil(retryAfterS / 60)
+		super(
+			'slow_down',
+			`Too many tries. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`,
+		)
+	}
+}
+
+const lapsed = sql`${throttles.resetsAt} <= now()`
+const countAttempt = statement(
+	'throttles.count',
+	build
+		.insert(throttles)
+		.values({
+			keyHash: param('keyHash'),
+			count: 1,
+			resetsAt: sql`now() + make_interval(secs => ${param('windowS')})`,
+		})
+		.onConflictDoUpdate({
+			target: throttles.keyHash,
+			set: {
+				count: sql`case when ${lapsed} then 1 else ${throttles.count} + 1 end`,
+				resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${throttles.resetsAt} end`,
+			},
+		})
+		.returning({
+			count: throttles.count,
+			waitS: sql<number>`ceil(extract(epoch from resets_at - now()))`,
+		}),
+)
+
+const forgiveAttempt = statement(
+	'throttles.forgive',
+	build
+		.update(throttles)
+		.set({ count: sql`greatest(${throttles.count} - 1, 0)` })
+		.where(eq(throttles.keyHash, param('keyHash'))),
+)
+
+/** An attempt is counted before it runs, so simultaneous ones cannot pass the limit together. */
+export async function throttled<Result>(
+	{ driver, vault, standIn }: Services,
+	{ name, perAccount, perIp, windowS, failuresOnly }: Throttle,
+	who: { account: string; ip: string },
+	attempt: () => Promise<Result>,
+): Promise<Result> {
+	const limits = [
+		...(standIn ? [] : [{ keyHash: vault.hash(`${name} by ip`, who.ip), most: perIp }]),
+		{ keyHash: vault.hash(`${name} by account`, who.account), most: perAccount },
+	]
+	const counted: Buffer[] = []
+	const forgive = async (): Promise<void> => {
+		// The attempt's own outcome matters more than a count that is one too high.
+		for (const keyHash of counted)
+			await runAlone(driver, forgiveAttempt, { keyHash }).catch(() => {})
+	}
+	try {
+		for (const { keyHash, most } of limits) {
+			const [row] = await runAlone(driver, countAttempt, { keyHash, windowS })
+			counted.push(keyHash)
+			if (row!.count > most) throw new SlowDown(row!.waitS)
+		}
+		const result = await attempt()
+		if (failuresOnly) await forgive()
+		return result
+	} catch (error) {
+		// Being told to wait, or a fault of the server's, is no attempt.
+		if (!(error instanceof Refusal) || error instanceof SlowDown || error.code === 'unavailable')
+			await forgive()
+		throw error
+	}
+}

@@ -1,0 +1,118 @@
+// Pets: the caller's own, and those shared with them.
+import { randomUUID } from 'node:crypto'
+import { latestDateOnEarth } from '@pet-journal/core/dates'
+import { Refusal } from '@pet-journal/core/errors'
+import { id, instant } from '@pet-journal/core/fields'
+import { createPet, patchPet } from '@pet-journal/core/pets/rules'
+import {
+	newPetSchema,
+	petPatchSchema,
+	petSchema,
+	type PetPatch,
+} from '@pet-journal/core/pets/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { checkAccess, lockPet, requirePet } from './access'
+import {
+	deletePet,
+	insertPet,
+	selectPet,
+	selectPets,
+	toPet,
+	toPetValues,
+	updatePet,
+} from './queries'
+import { pets } from './tables'
+
+const sortKey = z.tuple([instant, id])
+
+function checkBirthDate({ birthDate }: PetPatch, now: Date): void {
+	if (birthDate && birthDate > latestDateOnEarth(now)) {
+		throw new Refusal('invalid', 'The birth date cannot be in the future.', 'birthDate')
+	}
+}
+
+export const petRoutes = [
+	route({
+		method: 'GET',
+		url: '/pets',
+		summary: 'Owned and shared pets, oldest record first',
+		query: pageQuery,
+		reply: pageSchema(petSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
+			const rows = await caller.tx.run(selectPets, { createdAt, id, limit: limit + 1 })
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.createdAt, row.id],
+				(row) => toPet(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/pets',
+		summary: 'Add a pet',
+		body: newPetSchema,
+		reply: petSchema,
+		status: 201,
+		table: pets,
+		async handle(caller) {
+			const { tx, body, userId, now } = caller
+			checkBirthDate(body, now)
+			const pet = createPet({ ...body, id: body.id ?? randomUUID() }, userId, now.toISOString())
+			tx.defer(insertPet, toPetValues(caller, pet))
+			// If the id was taken, this finds the caller's earlier pet, or nothing of theirs.
+			const [row] = await tx.run(selectPet, pet)
+			if (row?.role !== 'owner') throw noAccess()
+			return toPet(caller, row)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/pets/:id',
+		summary: 'One pet',
+		params: idParams,
+		reply: petSchema,
+		async handle(caller) {
+			const [row] = await caller.tx.run(selectPet, caller.params)
+			return toPet(caller, checkAccess(row, 'read'))
+		},
+	}),
+	route({
+		method: 'PATCH',
+		url: '/pets/:id',
+		summary: 'Change, archive or bring back a pet',
+		params: idParams,
+		body: petPatchSchema,
+		reply: petSchema,
+		table: pets,
+		async handle(caller) {
+			const { tx, params, body, now } = caller
+			lockPet(caller, params.id)
+			const [found] = await tx.run(selectPet, params)
+			const row = checkAccess(found, 'own')
+			if (row.sold) checkAccess(row, 'write')
+			checkBirthDate(body, now)
+			const pet = patchPet(toPet(caller, row), body)
+			tx.defer(updatePet, toPetValues(caller, pet))
+			return pet
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/pets/:id',
+		summary: 'Delete a pet and its journal',
+		params: idParams,
+		async handle(caller) {
+			lockPet(caller, caller.params.id)
+			await requirePet(caller, caller.params.id, 'own')
+			caller.tx.defer(deletePet, caller.params)
+		},
+	}),
+]

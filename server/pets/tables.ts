@@ -1,0 +1,73 @@
+import { SEXES, SPECIES } from '@pet-journal/core/pets/schema'
+import { sql } from 'drizzle-orm'
+import { boolean, date, index, pgTable, pgView, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { users } from '../accounts/tables'
+import { bytes, changeStamp, moment } from '../db/columns'
+
+export const pets = pgTable(
+	'pets',
+	{
+		id: uuid().primaryKey(),
+		ownerId: uuid()
+			.notNull()
+			.references(() => users.id, { onDelete: 'cascade' }),
+		/** `{ name, breed, chipNo }` */
+		sealed: bytes().notNull(),
+		species: text({ enum: SPECIES }).notNull(),
+		sex: text({ enum: SEXES }).notNull(),
+		birthDate: date(),
+		photoKey: text(),
+		sireId: uuid(),
+		damId: uuid(),
+		litterId: uuid(),
+		archived: boolean().notNull().default(false),
+		/** Set on the breeder's record of an animal that has gone to its buyer. */
+		sold: boolean().notNull().default(false),
+		createdAt: moment().notNull(),
+		...changeStamp,
+	},
+	(table) => [index().on(table.ownerId)],
+)
+
+export const shares = pgTable(
+	'shares',
+	{
+		id: uuid().primaryKey(),
+		petId: uuid()
+			.notNull()
+			.references(() => pets.id, { onDelete: 'cascade' }),
+		/** `{ inviteeEmail }` */
+		sealed: bytes().notNull(),
+		inviteeEmailHash: bytes().notNull(),
+		inviteeId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+		role: text({ enum: ['viewer', 'editor'] }).notNull(),
+		/** An active share past `endsAt` gives no access, whether or not it is marked expired. */
+		status: text({ enum: ['invited', 'active', 'revoked', 'expired'] }).notNull(),
+		expiresAt: date(),
+		/** The moment that `expiresAt` ends in the owner's zone. */
+		endsAt: moment(),
+		/** The invitee has asked for this pet's alerts. */
+		alerts: boolean().notNull().default(false),
+		createdAt: moment()
+			.notNull()
+			.default(sql`now()`),
+		...changeStamp,
+	},
+	(table) => [
+		index().on(table.petId),
+		index().on(table.inviteeId),
+		index().on(table.inviteeEmailHash),
+		uniqueIndex('shares_one_active')
+			.on(table.inviteeId, table.petId)
+			.where(sql`status = 'active'`),
+	],
+)
+
+/** The pets that the caller can see at this moment. Declared in access.sql. */
+export const myPets = pgView('my_pets', {
+	petId: uuid('pet_id').notNull(),
+	ownerId: uuid('owner_id').notNull(),
+	role: text('role', { enum: ['owner', 'editor', 'viewer'] }).notNull(),
+	readOnly: boolean('read_only').notNull(),
+	alerts: boolean('alerts').notNull(),
+}).existing()

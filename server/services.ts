@@ -1,0 +1,16 @@
+// What routes are given to work with.
+import type { Vault } from './crypto/vault'
+import type { Driver } from './db/driver'
+import type { Mailer } from './mail/mailer'
+
+export type Services = {
+	driver: Driver
+	vault: Vault
+	mailer: Mailer
+	/** See `installation.epoch`. */
+	epoch: string
+	/** Set on a public server only. */
+	publicUrl?: string
+	/** The stand-in takes code 000000 for any address and has no per-IP limits. */
+	standIn: boolean
+}

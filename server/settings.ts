@@ -1,0 +1,55 @@
+// The server's settings, from the environment.
+import { join, resolve } from 'node:path'
+import { z } from 'zod'
+import { StartupError } from './startup-error'
+
+const PORT_RULE = 'must be a number from 0 to 65535'
+
+const environmentSchema = z.object({
+	PORT: z.coerce
+		.number(PORT_RULE)
+		.int(PORT_RULE)
+		.min(0, PORT_RULE)
+		.max(65535, PORT_RULE)
+		.default(4000),
+	HOST: z.string().default('127.0.0.1'),
+	DATA_DIR: z
+		.string()
+		.default('data')
+		.transform((path) => resolve(path)),
+	WEB_DIR: z
+		.string()
+		.default(join(import.meta.dirname, '../dist/web'))
+		.transform((path) => resolve(path)),
+	DATABASE_URL: z
+		.string()
+		.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+		.optional(),
+	SMTP_URL: z
+		.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
+		.optional(),
+	MAIL_FROM: z.string().optional(),
+	PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// address' }).optional(),
+	DATA_KEY: z
+		.string()
+		.trim()
+		.min(32, 'must be at least 32 random characters; `openssl rand -hex 32` makes one')
+		.optional(),
+	TRUST_PROXY: z.string().optional(),
+})
+
+export type Settings = z.infer<typeof environmentSchema>
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+	const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+	const { data, error } = environmentSchema.safeParse(given)
+	if (error)
+		throw new StartupError(
+			error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '),
+		)
+	const missing = (['DATABASE_URL', 'SMTP_URL', 'DATA_KEY'] as const).filter((name) => !data[name])
+	if (data.PUBLIC_URL && missing.length > 0) {
+		throw new StartupError(`A public server (PUBLIC_URL) also needs ${missing.join(', ')}.`)
+	}
+	return data
+}

@@ -1,0 +1,68 @@
+create function stamp_change() returns trigger language plpgsql as $$
+begin
+	new.changed_in := pg_current_xact_id();
+	return new;
+end $$;
+
+-- A deleted record's text must not live on in the stored replies to its writes.
+create function erase_replies() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update applied_writes set sealed_reply = null where record_id = old.id and sealed_reply is not null;
+	return null;
+end $$;
+
+-- For a table with an id and a changeStamp.
+create procedure track_changes(target regclass) language plpgsql as $$
+begin
+	execute format('create trigger stamp_change before update on %s for each row execute function stamp_change()', target);
+	execute format('create trigger erase_replies after delete on %s for each row execute function erase_replies()', target);
+end $$;
+
+-- Trigger arguments: the kind, the column with the record's id, and the column with whom to tell.
+-- A column named pet_id tells everyone who can see that pet; any other holds a user's id.
+-- Nothing is written for a pet or user that is itself being deleted.
+create function leave_tombstone() returns trigger language plpgsql security definer
+set search_path from current as $$
+declare
+	fields jsonb := to_jsonb(old);
+	gone uuid := fields ->> tg_argv[1];
+	audience uuid := fields ->> tg_argv[2];
+begin
+	if tg_argv[2] = 'pet_id' then
+		insert into tombstones (kind, record_id, pet_id) select tg_argv[0], gone, id from pets where id = audience;
+	else
+		insert into tombstones (kind, record_id, user_id) select tg_argv[0], gone, id from users where id = audience;
+	end if;
+	return null;
+end $$;
+
+create procedure track_deletes(target regclass, kind text, id_column text, audience_column text)
+language plpgsql as $$
+begin
+	execute format(
+		'create trigger %I after delete on %s for each row execute function leave_tombstone(%L, %L, %L)',
+		concat_ws('_', 'tombstone', kind, audience_column), target, kind, id_column, audience_column);
+end $$;
+
+-- After a restore, transaction ids from before mean nothing. Every device starts afresh.
+create function start_new_epoch() returns void language plpgsql as $$
+declare
+	target regclass;
+begin
+	delete from tombstones;
+	for target in
+		select attrelid from pg_attribute join pg_class on pg_class.oid = attrelid
+		where attname = 'changed_in' and relkind = 'r' and relnamespace = current_schema()::regnamespace
+	loop
+		execute format('update %s set changed_in = pg_current_xact_id()', target);
+	end loop;
+	update installation set epoch = gen_random_uuid();
+end $$;
+revoke all on function start_new_epoch from public;
+
+call track_changes('users');
+
+-- Its policy is in pets/access.sql, which declares my_pets.
+alter table tombstones enable row level security;
+grant select on tombstones to pet_journal_user;

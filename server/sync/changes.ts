@@ -1,0 +1,118 @@
+// `GET /changes`. A round notes which transactions have committed, then pages through every row
+// that the previous round's note did not cover. Whatever commits later, even with an earlier
+// transaction id, is missing from the note and so comes in the next round.
+import { changesSchema, type Changes, type SyncedKind } from '@pet-journal/core/sync/changes'
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { build, param, statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { route, type Route } from '../http/route'
+import { shares } from '../pets/tables'
+import { readCursor, writeCursor, type Cursor, type Look } from './cursor'
+import { CALLER_ID, changedSince, MY_PET_IDS, PAGE_ROWS, pageStatement, type Kind } from './kind'
+import { tombstones } from './tables'
+
+const GONE = 'gone'
+/** A snapshot in which nothing has committed. */
+const NOTHING = '1:1:'
+const START = { afterChange: '0', afterId: NIL }
+
+const takeLook = statement(
+	'changes.look',
+	sql<Look>`select pg_current_snapshot()::text as snapshot, now() as at`,
+)
+
+const tombstonePage = pageStatement(
+	GONE,
+	tombstones,
+	build.select().from(tombstones).$dynamic(),
+	or(
+		and(eq(tombstones.userId, CALLER_ID), changedSince(tombstones)),
+		and(sql`${tombstones.petId} = any(${MY_PET_IDS})`, changedSince(tombstones)),
+	),
+)
+
+/** A share runs out without any write, so it leaves no tombstone. */
+const lapsedShares = statement(
+	'changes.lapsed-shares',
+	build
+		.select({ petId: shares.petId })
+		.from(shares)
+		.where(
+			and(
+				eq(shares.inviteeId, CALLER_ID),
+				eq(shares.status, 'active'),
+				lte(shares.endsAt, sql`now()`),
+				or(gt(shares.endsAt, param('sinceAt')), changedSince(shares)),
+			),
+		),
+)
+
+const nextTransactionIn = ({ snapshot }: Look): bigint => BigInt(snapshot.split(':')[1]!)
+
+async function readPage(
+	caller: Caller,
+	kinds: Kind[],
+	{ since, round }: Cursor,
+): Promise<(Pick<Changes, 'gone' | 'changed'> & { next: Cursor }) | undefined> {
+	const { tx } = caller
+	const allSteps = [...(since ? [{ name: GONE, page: tombstonePage } as const] : []), ...kinds]
+	const first = round ? allSteps.findIndex(({ name }) => name === round.step) : 0
+	if (first < 0) return undefined
+	const steps = allSteps.slice(first)
+	const values = { since: since?.snapshot ?? NOTHING, sinceAt: since?.at }
+	// The look goes first: the reads after it see at least what it says has committed.
+	const [[look], lapsed, ...pages] = await Promise.all([
+		tx.run(takeLook),
+		since && !round ? tx.run(lapsedShares, values) : [],
+		...steps.map(({ page }, index) =>
+			tx.run(page, { ...values, ...(index === 0 && round ? round : START) }),
+		),
+	])
+	// A cursor from the future: the database has been put back to an earlier copy.
+	const latest = round?.began ?? since
+	if (latest && nextTransactionIn(latest) > nextTransactionIn(look!)) return undefined
+
+	const began = round?.began ?? look!
+	const gone: Changes['gone'] = lapsed.length > 0 ? { pets: lapsed.map(({ petId }) => petId) } : {}
+	const changed: Record<string, unknown[]> = {}
+	for (const [index, step] of steps.entries()) {
+		const rows = pages[index]!
+		if (step.name === GONE) {
+			for (const { kind, recordId } of rows as (typeof tombstones.$inferSelect)[]) {
+				;(gone[kind as SyncedKind] ??= []).push(recordId)
+			}
+		} else if (rows.length > 0) {
+			changed[step.name] = rows.map((row) => step.toRecord(caller, row as never))
+		}
+		const last = rows[PAGE_ROWS - 1]
+		if (last) {
+			const position = { step: step.name, afterChange: last.changedIn, afterId: last.id }
+			return { gone, changed, next: { since, round: { began, ...position } } }
+		}
+	}
+	return { gone, changed, next: { since: began } }
+}
+
+export const changesRoute = (kinds: Kind[]): Route =>
+	route({
+		method: 'GET',
+		url: '/changes',
+		summary: 'The caller’s records that changed or went since a cursor',
+		query: z.object({ since: z.string().optional() }),
+		reply: changesSchema,
+		async handle(caller) {
+			const { epoch } = caller.services
+			const cursor = readCursor(caller, epoch, caller.query.since)
+			const continued = cursor && (await readPage(caller, kinds, cursor))
+			const { gone, changed, next } = continued ?? (await readPage(caller, kinds, {}))!
+			return {
+				reset: !continued,
+				gone,
+				changed,
+				cursor: writeCursor(caller, epoch, next),
+				more: !!next.round,
+			}
+		},
+	})

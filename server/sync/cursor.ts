@@ -1,0 +1,27 @@
+// The refresh cursor. It is sealed to one user and one epoch, so any other is simply not ours.
+import type { Caller } from '../http/caller'
+
+/** Which transactions had committed, and the time, at one look at the database. */
+export type Look = { snapshot: string; at: string }
+
+export type Cursor = {
+	/** What the device holds in full. Absent until its first round is complete. */
+	since?: Look
+	/** Present between the pages of a round. */
+	round?: { began: Look; step: string; afterChange: string; afterId: string }
+}
+
+export const writeCursor = ({ vault, userId }: Caller, epoch: string, cursor: Cursor): string =>
+	vault.seal(`cursor:${epoch}:${userId}`, cursor).toString('base64url')
+
+export function readCursor(
+	{ vault, userId }: Caller,
+	epoch: string,
+	text = '',
+): Cursor | undefined {
+	try {
+		return vault.open(`cursor:${epoch}:${userId}`, Buffer.from(text, 'base64url'))
+	} catch {
+		return undefined
+	}
+}

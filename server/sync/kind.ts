@@ -1,0 +1,66 @@
+// How a feature tells `GET /changes` about one kind of record.
+import type { SyncedKind, SyncedRecords } from '@pet-journal/core/sync/changes'
+import { and, sql, type SQL } from 'drizzle-orm'
+import type { PgColumn, PgSelect } from 'drizzle-orm/pg-core'
+import { param, statement, type RowOf, type Statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { shares } from '../pets/tables'
+
+export const PAGE_ROWS = 1000
+
+type Stamped = { id: PgColumn; changedIn: PgColumn }
+export type StampedRow = { id: string; changedIn: string }
+
+export const CALLER_ID = sql<string>`caller_id()`
+
+/** Written by a transaction that had not committed when the device last looked. */
+export function changedSince({ changedIn }: { changedIn: PgColumn }): SQL {
+	const since = sql`${param('since')}::pg_snapshot`
+	return sql`(${changedIn} >= pg_snapshot_xmin(${since}) and not pg_visible_in_snapshot(${changedIn}, ${since}))`
+}
+
+/** As `uuid[]`, which an index can be probed with. */
+export const MY_PET_IDS = sql`array(select pet_id from my_pets)`
+
+/** The pets whose whole journal the device needs, because their share began or changed. */
+export const NEWLY_SHARED_PET_IDS = sql`array(select ${shares.petId} from ${shares} where ${shares.inviteeId} = ${CALLER_ID} and ${shares.status} = 'active' and ${changedSince(shares)})`
+
+/** The `where` of a kind that belongs to a pet. Give its table an index on (petId, changedIn). */
+export const changedForMyPets = (table: { changedIn: PgColumn }, petId: PgColumn): SQL =>
+	sql`((${petId} = any(${MY_PET_IDS}) and ${changedSince(table)}) or ${petId} = any(${NEWLY_SHARED_PET_IDS}))`
+
+/** One page of the rows that match, in the order in which they were written. */
+export function pageStatement<Select extends PgSelect>(
+	name: string,
+	{ id, changedIn }: Stamped,
+	select: Select,
+	where: SQL | undefined,
+): Statement<RowOf<Select>> {
+	const after = sql`(${changedIn}, ${id}) > (${param('afterChange')}::xid8, ${param('afterId')}::uuid)`
+	const page = select.where(and(where, after)).orderBy(changedIn, id).limit(PAGE_ROWS)
+	return statement(`changes.${name}`, page) as Statement<RowOf<Select>>
+}
+
+export type Kind = {
+	name: SyncedKind
+	page: Statement<StampedRow>
+	toRecord: (caller: Caller, row: never) => unknown
+}
+
+/**
+ * `select` is `build.select(…).from(table).$dynamic()`, and includes `id` and `changedIn`.
+ * `where` picks the caller's rows that the device lacks, through an index.
+ */
+export function syncedKind<Name extends SyncedKind, Select extends PgSelect>(
+	name: Name,
+	table: Stamped,
+	select: Select & (RowOf<Select> extends StampedRow ? unknown : 'Select id and changedIn.'),
+	where: SQL | undefined,
+	toRecord: (caller: Caller, row: RowOf<Select>) => SyncedRecords[Name],
+): Kind {
+	return {
+		name,
+		page: pageStatement(name, table, select, where) as Statement<StampedRow>,
+		toRecord,
+	}
+}

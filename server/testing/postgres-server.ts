@@ -1,0 +1,89 @@
+// A throwaway PostgreSQL server on a free loopback port.
+import { execFileSync, spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { createServer } from 'node:net'
+import { tmpdir } from 'node:os'
+import { delimiter, join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+import pg from 'pg'
+
+function findBinaries() {
+	const debian = '/usr/lib/postgresql'
+	const versions = existsSync(debian)
+		? readdirSync(debian).sort((a, b) => Number(b) - Number(a))
+		: []
+	const folders = [
+		...(process.env.PATH ?? '').split(delimiter),
+		...versions.map((version) => join(debian, version, 'bin')),
+	]
+	const found = folders.find((folder) =>
+		['initdb', 'postgres'].every((name) => existsSync(join(folder, name))),
+	)
+	if (!found)
+		throw new Error(
+			'The API tests need PostgreSQL: install it (Debian: apt-get install postgresql).',
+		)
+	return found
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+	if (process.getuid?.() !== 0) return undefined
+	const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }))
+	return { uid: idOf('-u'), gid: idOf('-g') }
+}
+
+export async function freePort(): Promise<number> {
+	const probe = createServer().listen(0, '127.0.0.1')
+	await once(probe, 'listening')
+	const { port } = probe.address() as { port: number }
+	await new Promise((resolve) => probe.close(resolve))
+	return port
+}
+
+export async function runSql(url: string, text: string) {
+	const client = new pg.Client(url)
+	await client.connect()
+	try {
+		return await client.query(text)
+	} finally {
+		await client.end()
+	}
+}
+
+/** `url` is the superuser's. Pass `durable` to keep fsync on, as a benchmark should. */
+export async function startPostgres({ durable = false } = {}) {
+	const binaries = findBinaries()
+	const user = unprivilegedUser()
+	const folder = mkdtempSync(join(tmpdir(), 'pet-journal-postgres-'))
+	if (user) chownSync(folder, user.uid, user.gid)
+	const options = { ...user, cwd: folder }
+	execFileSync(
+		join(binaries, 'initdb'),
+		['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync'],
+		options,
+	)
+
+	const port = await freePort()
+	const url = `postgres://postgres@127.0.0.1:${port}/postgres`
+	const settings = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', `fsync=${durable}`]
+	const server = spawn(
+		join(binaries, 'postgres'),
+		['-D', folder, '-p', String(port), ...settings.flatMap((setting) => ['-c', setting])],
+		{ ...options, stdio: 'ignore' },
+	)
+	const exited = once(server, 'exit')
+	while (!(await runSql(url, 'select 1').catch(() => false))) {
+		if (server.exitCode !== null) throw new Error('PostgreSQL stopped as it started.')
+		await sleep(50)
+	}
+	return {
+		url,
+		async stop() {
+			server.kill('SIGQUIT')
+			await exited
+			rmSync(folder, { recursive: true, force: true })
+		},
+	}
+}
