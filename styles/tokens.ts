@@ -11,6 +11,8 @@ export const TARGET = 44
 /** On a tablet or a desktop, content keeps to a column this wide. */
 export const COLUMN = 640
 
+export const centredColumn = { width: '100%', maxWidth: COLUMN, alignSelf: 'center' } as const
+
 export const textStyles = {
 	title: { fontSize: 32, lineHeight: 38, fontWeight: '800' },
 	figure: { fontSize: 28, lineHeight: 34, fontWeight: '700', fontVariant: ['tabular-nums'] },

@@ -40,7 +40,7 @@ export default function PetsTab(): ReactNode {
 					<EmptyState
 						emoji="🐶"
 						title="Add your first pet"
-						message="Keep vaccines, vet visits and walks in one journal, and be reminded before anything is due."
+						message="Keep vaccines, vet visits and walks in one journal that reminds you in time."
 						action={{ label: 'Add a pet', onPress: addPet }}
 					/>
 				) : (

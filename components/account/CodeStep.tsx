@@ -54,7 +54,7 @@ export function CodeStep({
 	return (
 		<Welcome
 			title="Check your email"
-			message={`We sent a code to ${email}. It works for ten minutes.`}
+			message={`We sent a code to ${email}.\nIt works for ten minutes.`}
 		>
 			<TextField
 				control={form.control}

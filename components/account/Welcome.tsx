@@ -14,7 +14,7 @@ interface Props {
 export function Welcome({ title, message, children }: Props): ReactNode {
 	const { height } = useWindowDimensions()
 	return (
-		<Screen title="Sign in" headless>
+		<Screen title="Sign in" headless keyboardRoom={140}>
 			<Column gap="xxl" style={styles.column}>
 				<Column gap="sm" style={styles.hero}>
 					<PawMark size={height < 700 ? 104 : 168} />

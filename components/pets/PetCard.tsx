@@ -24,7 +24,10 @@ export function PetCard({ pet, today }: Props): ReactNode {
 			<Inline gap="lg">
 				<PetAvatar pet={pet} size={pet.archived ? 48 : 64} />
 				<View style={styles.words}>
-					<Text variant={pet.archived ? 'card' : 'section'} numberOfLines={2}>
+					<Text
+						variant={pet.archived || pet.name.length > 10 ? 'card' : 'section'}
+						numberOfLines={2}
+					>
 						{pet.name}
 					</Text>
 					<Text variant="small" tone="quiet" numberOfLines={2}>

@@ -62,7 +62,7 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 	return (
 		<Screen
 			title={opened ? 'Edit pet' : 'New pet'}
-			subtitle={opened ? undefined : 'A name and a species are enough to start'}
+			subtitle={opened ? undefined : 'A name and a species are enough'}
 			back={opened ? `/pets/${opened.id}` : '/pets'}
 			footer={
 				<>
@@ -72,7 +72,13 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 			}
 		>
 			<TextField control={control} name="name" label="Name" keypad="name" autoComplete="off" />
-			<ChoiceField control={control} name="species" label="Species" options={SPECIES_OPTIONS} />
+			<ChoiceField
+				control={control}
+				name="species"
+				label="Species"
+				options={SPECIES_OPTIONS}
+				even
+			/>
 			<TextField control={control} name="breed" label="Breed" keypad="name" optional />
 			<ChoiceField control={control} name="sex" label="Sex" options={SEX_OPTIONS} segmented />
 			<DateField control={control} name="birthDate" label="Birth date" max={today} optional />

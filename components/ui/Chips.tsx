@@ -17,6 +17,8 @@ export interface ChoiceProps<T> {
 	options: readonly Option<T>[]
 	value: T | null | undefined
 	onChange: (value: T) => void
+	/** Chips of equal width, three to a line. */
+	even?: boolean
 }
 
 interface ChipProps {
@@ -26,9 +28,10 @@ interface ChipProps {
 	/** Left out, the chip is a plain button; given, it is a checkbox unless `role` says radio. */
 	selected?: boolean
 	role?: 'radio'
+	even?: boolean
 }
 
-export function Chip({ label, emoji, onPress, selected, role }: ChipProps): ReactNode {
+export function Chip({ label, emoji, onPress, selected, role, even }: ChipProps): ReactNode {
 	const styles = useStyles()
 	return (
 		<Tappable
@@ -36,7 +39,7 @@ export function Chip({ label, emoji, onPress, selected, role }: ChipProps): Reac
 			aria-checked={selected}
 			aria-label={label}
 			onPress={() => onPress()}
-			style={[styles.chip, selected && styles.selected]}
+			style={[styles.chip, even && styles.even, selected && styles.selected]}
 		>
 			<Text variant="label" tone={selected ? 'onAction' : undefined} numberOfLines={2}>
 				{emoji ? `${emoji}  ${label}` : label}
@@ -47,7 +50,7 @@ export function Chip({ label, emoji, onPress, selected, role }: ChipProps): Reac
 
 /** One of several, as chips that wrap, or with `scroll` keep to one line across the screen. */
 export function Choices<T>(props: ChoiceProps<T> & { scroll?: boolean }): ReactNode {
-	const { label, options, value, onChange, scroll } = props
+	const { label, options, value, onChange, scroll, even } = props
 	const styles = useStyles()
 	const chips = (
 		<View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapping]}>
@@ -57,6 +60,7 @@ export function Choices<T>(props: ChoiceProps<T> & { scroll?: boolean }): ReactN
 					role="radio"
 					label={option.label}
 					emoji={option.emoji}
+					even={even}
 					selected={option.value === value}
 					onPress={() => onChange(option.value)}
 				/>
@@ -115,6 +119,7 @@ const useStyles = makeStyles((palette) => ({
 		borderColor: palette.tint,
 		backgroundColor: palette.wash,
 	},
+	even: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: space.sm },
 	selected: { backgroundColor: palette.action, borderColor: palette.action },
 	track: {
 		flexDirection: 'row',

@@ -1,16 +1,27 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import {
+	type ComponentRef,
+	type ReactElement,
+	type ReactNode,
+	useCallback,
+	useRef,
+	useState,
+} from 'react'
 import {
 	FlatList,
 	type FlatListProps,
+	Platform,
 	RefreshControl,
 	type RefreshControlProps,
+	type ScrollViewProps,
 	View,
+	type ViewStyle,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles, usePalette } from '@/hooks/usePalette'
-import { COLUMN, space } from '@/styles'
+import { centredColumn, space } from '@/styles'
+import { Reveal } from './form/Field'
 import { AboveKeyboard, Page, PageScroll } from './Page'
-import { type HeaderProps, ScreenHeader } from './ScreenHeader'
+import { BackBar, type HeaderProps, ScreenHeader } from './ScreenHeader'
 
 interface Props extends HeaderProps {
 	children?: ReactNode
@@ -20,31 +31,48 @@ interface Props extends HeaderProps {
 	onRefresh?: () => Promise<unknown>
 	/** The children draw their own heading. */
 	headless?: boolean
+	/** How much stays in view between the caret and the keyboard. The default fits an error. */
+	keyboardRoom?: number
 }
 
 /** A scrolling screen. Its children are spaced evenly, so they need no margins. */
-export function Screen({ children, footer, onRefresh, headless, ...header }: Props): ReactNode {
+export function Screen(props: Props): ReactNode {
+	const { children, footer, onRefresh, headless, keyboardRoom = 48, ...header } = props
 	const styles = useStyles()
-	const { bottom } = useSafeAreaInsets()
+	const { scrolled, bottomPadding, scrolling } = useScrolling(props)
 	const [footerHeight, setFooterHeight] = useState(0)
+	const scroll = useRef<ComponentRef<typeof PageScroll>>(null)
+	const content = useRef<View>(null)
+
+	const reveal = useCallback((view: View): void => {
+		if (!content.current) return
+		view.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y: y - space.xl }))
+	}, [])
+
 	return (
 		<Page title={header.title}>
+			<BackBar {...header} ruled={scrolled} />
 			<PageScroll
-				// Leaves room under the caret for the field's error.
-				bottomOffset={(footer ? footerHeight : 0) + 48}
-				keyboardShouldPersistTaps="handled"
-				refreshControl={usePullToRefresh(onRefresh)}
-				contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + space.huge }]}
+				{...scrolling}
+				ref={scroll}
+				bottomOffset={(footer ? footerHeight : 0) + keyboardRoom}
+				contentContainerStyle={styles.fill}
 			>
-				{!headless && <ScreenHeader {...header} />}
-				{children}
+				<View
+					ref={content}
+					collapsable={false}
+					style={[styles.content, styles.spaced, bottomPadding]}
+				>
+					{!headless && <ScreenHeader {...header} />}
+					<Reveal value={reveal}>{children}</Reveal>
+				</View>
 			</PageScroll>
 			{footer && <Footer onHeight={setFooterHeight}>{footer}</Footer>}
 		</Page>
 	)
 }
 
-type ListProps<T> = Omit<Props, 'headless'> &
+type ListProps<T> = Omit<Props, 'headless' | 'keyboardRoom'> &
 	Pick<FlatListProps<T>, 'data' | 'renderItem' | 'extraData' | 'onEndReached'> & {
 		keyExtractor: (item: T) => string
 		/** Shown in place of an empty list. */
@@ -58,10 +86,12 @@ export function ListScreen<T>(props: ListProps<T>): ReactNode {
 	const { title, subtitle, back, action, leading, ...rest } = props
 	const { children, footer, onRefresh, empty, after, ...list } = rest
 	const styles = useStyles()
-	const { bottom } = useSafeAreaInsets()
+	const { scrolled, bottomPadding, scrolling } = useScrolling({ footer, onRefresh })
 	return (
 		<Page title={title}>
+			<BackBar {...{ title, back, action }} ruled={scrolled} />
 			<FlatList
+				{...scrolling}
 				{...list}
 				ListHeaderComponent={
 					<View style={{ gap: space.lg, marginBottom: space.lg }}>
@@ -74,15 +104,9 @@ export function ListScreen<T>(props: ListProps<T>): ReactNode {
 				ListFooterComponentStyle={{ marginTop: space.lg }}
 				windowSize={7}
 				automaticallyAdjustKeyboardInsets
-				keyboardShouldPersistTaps="handled"
-				refreshControl={usePullToRefresh(onRefresh)}
 				// A separator, since the list cannot measure a flex gap between the rows it leaves out.
 				ItemSeparatorComponent={Gap}
-				contentContainerStyle={[
-					styles.content,
-					{ gap: 0 },
-					!footer && { paddingBottom: bottom + space.huge },
-				]}
+				contentContainerStyle={[styles.content, bottomPadding]}
 			/>
 			{footer && <Footer>{footer}</Footer>}
 		</Page>
@@ -106,6 +130,28 @@ function Footer(props: { children: ReactNode; onHeight?: (height: number) => voi
 	)
 }
 
+/** What the plain screen and the list share. */
+function useScrolling({ footer, onRefresh }: Pick<Props, 'footer' | 'onRefresh'>): {
+	scrolled: boolean
+	bottomPadding: ViewStyle
+	scrolling: ScrollViewProps
+} {
+	const { bottom } = useSafeAreaInsets()
+	const [scrolled, setScrolled] = useState(false)
+	return {
+		scrolled,
+		bottomPadding: { paddingBottom: footer ? space.xl : bottom + space.huge },
+		scrolling: {
+			keyboardShouldPersistTaps: 'handled',
+			refreshControl: usePullToRefresh(onRefresh),
+			scrollEventThrottle: 50,
+			onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.sm),
+			// So that the arrow keys can scroll a screen that holds no control.
+			...(Platform.OS === 'web' && { tabIndex: 0 }),
+		},
+	}
+}
+
 function usePullToRefresh(
 	refresh: Props['onRefresh'],
 ): ReactElement<RefreshControlProps> | undefined {
@@ -126,13 +172,13 @@ function usePullToRefresh(
 	)
 }
 
-const column = { width: '100%', maxWidth: COLUMN, alignSelf: 'center' } as const
-
 const useStyles = makeStyles((palette) => ({
-	content: { ...column, flexGrow: 1, gap: space.lg, padding: space.xl },
+	content: { ...centredColumn, flexGrow: 1, padding: space.xl },
+	fill: { flexGrow: 1 },
+	spaced: { gap: space.lg },
 	footer: { borderTopWidth: 1, borderTopColor: palette.tint, backgroundColor: palette.page },
 	footerColumn: {
-		...column,
+		...centredColumn,
 		gap: space.sm,
 		paddingVertical: space.md,
 		paddingHorizontal: space.xl,

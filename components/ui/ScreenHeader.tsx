@@ -1,7 +1,8 @@
 import { type Href, router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { space } from '@/styles'
+import { useWindowDimensions, View } from 'react-native'
+import { makeStyles } from '@/hooks/usePalette'
+import { centredColumn, space } from '@/styles'
 import { IconButton } from './Button'
 import { Column, Inline } from './Layout'
 import { Text } from './Text'
@@ -17,35 +18,57 @@ export interface HeaderProps {
 	leading?: ReactNode
 }
 
+/** The mean width of a character at the title's size. */
+const TITLE_CHARACTER = 16
+
 export function goBack(fallback: Href): void {
 	if (router.canGoBack()) router.back()
 	else router.replace(fallback)
 }
 
-export function ScreenHeader({ title, subtitle, back, action, leading }: HeaderProps): ReactNode {
+/** Stays put while the screen scrolls, so the way back is always in reach. */
+export function BackBar({ back, action, ruled }: HeaderProps & { ruled: boolean }): ReactNode {
+	const styles = useStyles()
+	if (!back) return null
 	return (
-		<Column gap="lg" style={styles.header}>
-			{back && (
-				<Inline style={styles.bar}>
-					<IconButton icon="back" label="Back" onPress={() => goBack(back)} />
-					{action}
-				</Inline>
-			)}
-			<Inline gap="lg">
-				{leading}
-				<Column gap="xs" grow>
-					<Text variant={title.length > 24 ? 'section' : 'title'} heading={1}>
-						{title}
-					</Text>
-					{subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
-				</Column>
-				{!back && action}
+		<View style={[styles.bar, ruled && styles.ruled]}>
+			<Inline style={styles.controls}>
+				<IconButton icon="back" label="Back" onPress={() => goBack(back)} />
+				{action}
 			</Inline>
-		</Column>
+		</View>
 	)
 }
 
-const styles = StyleSheet.create({
+export function ScreenHeader({ title, subtitle, back, action, leading }: HeaderProps): ReactNode {
+	const styles = useStyles()
+	const { width } = useWindowDimensions()
+	// A long name steps down a size sooner than break in the middle.
+	const fitsOneLine = title.length * TITLE_CHARACTER < width - (leading ? 128 : 40)
+	return (
+		<Inline gap="lg" style={[styles.header, back && styles.belowBar]}>
+			{leading}
+			<Column gap="xs" grow>
+				<Text variant={fitsOneLine ? 'title' : 'section'} heading={1}>
+					{title}
+				</Text>
+				{subtitle ? <Text tone="quiet">{subtitle}</Text> : null}
+			</Column>
+			{!back && action}
+		</Inline>
+	)
+}
+
+const useStyles = makeStyles((palette) => ({
 	header: { marginBottom: space.xs },
-	bar: { justifyContent: 'space-between' },
-})
+	belowBar: { marginTop: -space.sm },
+	bar: { borderBottomWidth: 1, borderBottomColor: palette.page },
+	ruled: { borderBottomColor: palette.tint },
+	controls: {
+		...centredColumn,
+		justifyContent: 'space-between',
+		paddingTop: space.md,
+		paddingBottom: space.sm,
+		paddingHorizontal: space.xl,
+	},
+}))

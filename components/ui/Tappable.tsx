@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
 import {
+	type GestureResponderEvent,
+	Platform,
 	Pressable,
 	type PressableProps,
 	type StyleProp,
@@ -14,9 +16,19 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a role, a thumb-sized target and a pressed state. */
 export function Tappable({ style, ...rest }: Props): ReactNode {
+	// A browser's user expects Space to tick a choice, but react-native-web gives it only to buttons.
+	const spacebar = Platform.OS === 'web' &&
+		rest['aria-checked'] !== undefined && {
+			onKeyDown(event: GestureResponderEvent & { key: string }): void {
+				if (event.key !== ' ') return
+				event.preventDefault()
+				rest.onPress?.(event)
+			},
+		}
 	return (
 		<Pressable
 			role="button"
+			{...spacebar}
 			style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
 			{...rest}
 		/>

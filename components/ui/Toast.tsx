@@ -20,6 +20,8 @@ export function toast(message: string, action?: Action): void {
 	AccessibilityInfo.announceForAccessibility(message)
 }
 
+export const clearToast = (): void => shown.set(undefined)
+
 export const messageOf = (error: unknown): string =>
 	error instanceof Refusal || error instanceof Unreachable || error instanceof DeviceFull
 		? error.message
@@ -46,7 +48,7 @@ export function ToastHost(): ReactNode {
 
 	useEffect(() => {
 		if (!current) return
-		const timer = setTimeout(() => shown.set(undefined), current.action ? 8000 : 4000)
+		const timer = setTimeout(clearToast, current.action ? 8000 : 4000)
 		return () => clearTimeout(timer)
 	}, [current])
 
@@ -61,7 +63,7 @@ export function ToastHost(): ReactNode {
 						<Tappable
 							style={styles.action}
 							onPress={() => {
-								shown.set(undefined)
+								clearToast()
 								void attempt(() => current.action?.onPress())
 							}}
 						>

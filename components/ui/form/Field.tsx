@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react'
-import { Column } from '../Layout'
+import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react'
+import { View } from 'react-native'
+import { space } from '@/styles'
 import { Text } from '../Text'
+
+/** Scrolls the screen to one of its views. */
+export const Reveal = createContext<((view: View) => void) | undefined>(undefined)
 
 export interface Labelled {
 	label: string
@@ -11,13 +15,20 @@ export interface Labelled {
 
 interface Props extends Labelled {
 	error?: string
+	/** A form focuses its first mistake. A field without a caret scrolls into view instead. */
+	ref?: Ref<{ focus: () => void }>
 	children: ReactNode
 }
 
 /** A label above a control, and its hint or error below. */
-export function Field({ label, hint, optional, error, children }: Props): ReactNode {
+export function Field({ label, hint, optional, error, ref, children }: Props): ReactNode {
+	const view = useRef<View>(null)
+	const reveal = use(Reveal)
+	useImperativeHandle(ref, () => ({ focus: () => view.current && reveal?.(view.current) }), [
+		reveal,
+	])
 	return (
-		<Column gap="xs">
+		<View ref={view} collapsable={false} style={{ gap: space.xs }}>
 			<Text variant="label">
 				{label}
 				{optional && (
@@ -36,6 +47,6 @@ export function Field({ label, hint, optional, error, children }: Props): ReactN
 					{hint}
 				</Text>
 			) : null}
-		</Column>
+		</View>
 	)
 }

@@ -37,7 +37,7 @@ export function Picker(props: PickerProps): ReactNode {
 					border: 0,
 					outline: 0,
 					background: 'none',
-					font: `${textStyles.body.fontSize}px system-ui, sans-serif`,
+					font: `${textStyles.body.fontSize}px -apple-system, 'Segoe UI', Roboto, sans-serif`,
 					color: value ? palette.text : palette.quiet,
 				}}
 			/>

@@ -75,14 +75,27 @@ export function TextField<Typed extends FieldValues, Saved>(
 }
 
 export function ChoiceField<Typed extends FieldValues, Saved, Value>(
-	props: Bound<Typed, Saved> & { options: readonly Option<Value>[]; segmented?: boolean },
+	props: Bound<Typed, Saved> & {
+		options: readonly Option<Value>[]
+		segmented?: boolean
+		even?: boolean
+	},
 ): ReactNode {
-	const { control, name, options, segmented, ...labelled } = props
-	const { field, fieldState } = useController({ control, name })
+	const { control, name, options, segmented, even, ...labelled } = props
+	const {
+		field: { ref, ...field },
+		fieldState,
+	} = useController({ control, name })
 	const Group = segmented ? Segmented : Choices
 	return (
-		<Field {...labelled} error={fieldState.error?.message}>
-			<Group label={props.label} options={options} value={field.value} onChange={field.onChange} />
+		<Field {...labelled} ref={ref} error={fieldState.error?.message}>
+			<Group
+				even={even}
+				label={props.label}
+				options={options}
+				value={field.value}
+				onChange={field.onChange}
+			/>
 		</Field>
 	)
 }
@@ -92,9 +105,12 @@ export function DateField<Typed extends FieldValues, Saved>(
 	props: Bound<Typed, Saved> & Partial<Pick<PickerProps, 'mode' | 'min' | 'max'>>,
 ): ReactNode {
 	const { control, name, mode = 'date', min, max, ...labelled } = props
-	const { field, fieldState } = useController({ control, name })
+	const {
+		field: { ref, ...field },
+		fieldState,
+	} = useController({ control, name })
 	return (
-		<Field {...labelled} error={fieldState.error?.message}>
+		<Field {...labelled} ref={ref} error={fieldState.error?.message}>
 			<Picker
 				{...{ mode, min, max }}
 				label={props.label}
