@@ -48,7 +48,11 @@ const config: ExpoConfig = {
 			monochromeImage: './assets/adaptive-icon.png',
 			backgroundColor: BRAND,
 		},
-		permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+		permissions: [
+			'android.permission.RECEIVE_BOOT_COMPLETED',
+			// Without it, an alert for a pill can be an hour late.
+			'android.permission.SCHEDULE_EXACT_ALARM',
+		],
 		blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
 	},
 	web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },

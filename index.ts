@@ -2,3 +2,4 @@
 // without a screen.
 import './lib/trips/app-recorder'
 import 'expo-router/entry'
+import './lib/alerts/start'

@@ -2,6 +2,8 @@ import { Stack } from 'expo-router'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
 import { NamePrompt } from '@/components/account/NamePrompt'
+import { AlertOpener } from '@/components/reminders/AlertOpener'
+import { FiredAlerts } from '@/components/reminders/FiredAlerts'
 import { AppFrame } from '@/components/shell/AppFrame'
 import { Gate, WhileSignedIn } from '@/components/shell/Gate'
 import { OfflineBanner } from '@/components/sync/OfflineBanner'
@@ -24,6 +26,8 @@ export default function App(): ReactNode {
 				<AppFrame>
 					<WhileSignedIn>
 						<OfflineBanner />
+						<FiredAlerts />
+						<AlertOpener />
 						<NamePrompt />
 						<TripWatch />
 					</WhileSignedIn>

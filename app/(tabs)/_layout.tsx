@@ -2,12 +2,14 @@ import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 import { AboveTabBar, type Tab, TabBar } from '@/components/shell/TabBar'
 import { RunningTripBar } from '@/components/trips/RunningTripBar'
+import { useOverdueCount } from '@/hooks/useReminders'
 
 export default function MainTabs(): ReactNode {
+	const overdue = { count: useOverdueCount(), meaning: 'overdue' }
 	const tabs: Tab[] = [
 		{ name: 'pets', label: 'Pets', emoji: '🐶' },
 		{ name: 'trips', label: 'Trips', emoji: '👟' },
-		{ name: 'reminders', label: 'Reminders', emoji: '🔔' },
+		{ name: 'reminders', label: 'Reminders', emoji: '🔔', badge: overdue },
 		{ name: 'messages', label: 'Messages', emoji: '💬' },
 		{ name: 'profile', label: 'Profile', emoji: '🙂' },
 	]

@@ -1,14 +1,73 @@
-import type { ReactNode } from 'react'
-import { EmptyState, Screen } from '@/components/ui'
+import { router } from 'expo-router'
+import { type ReactNode, useMemo, useState } from 'react'
+import { AlertsOffBanner } from '@/components/reminders/AlertsOffBanner'
+import { doneLines, upcomingLines } from '@/components/reminders/lines'
+import { NoReminders } from '@/components/reminders/NoReminders'
+import { ReminderCard } from '@/components/reminders/ReminderCard'
+import { petOption } from '@/components/reminders/words'
+import { Choices, Column, IconButton, ListScreen, Section, Segmented } from '@/components/ui'
+import { usePetsInCare, useReminders } from '@/hooks/useReminders'
+import { useSync } from '@/hooks/useSync'
+import { useToday } from '@/hooks/useToday'
+
+const LISTS = [
+	{ value: false, label: 'Upcoming' },
+	{ value: true, label: 'Done' },
+]
 
 export default function RemindersTab(): ReactNode {
+	const pets = usePetsInCare()
+	const today = useToday()
+	const [history, setHistory] = useState(false)
+	const [chosenId, setChosenId] = useState('')
+	const chosen = pets.find(({ id }) => id === chosenId)
+	const reminders = useReminders(chosen?.id)
+	const lines = useMemo(
+		() => (history ? doneLines(reminders) : upcomingLines(reminders, today)),
+		[history, reminders, today],
+	)
+	const add = (chosen ? [chosen] : pets).some((pet) => !pet.readOnly)
+		? () => router.push({ pathname: '/reminders/new', params: chosen && { petId: chosen.id } })
+		: undefined
+
 	return (
-		<Screen title="Reminders" subtitle="What is due, and when">
-			<EmptyState
-				emoji="🔔"
-				title="Nothing is due"
-				message="A health entry with a next due date makes a reminder."
-			/>
-		</Screen>
+		<ListScreen
+			title="Reminders"
+			subtitle="What is due, and when"
+			action={
+				add && (
+					<IconButton
+						icon="add"
+						kind={reminders.length ? 'primary' : 'outline'}
+						label="New reminder"
+						onPress={add}
+					/>
+				)
+			}
+			onRefresh={useSync().refresh}
+			data={lines}
+			keyExtractor={({ reminder }) => reminder.id}
+			renderItem={({ item }) => (
+				<Column>
+					{item.heading && <Section title={item.heading} />}
+					<ReminderCard reminder={item.reminder} today={today} />
+				</Column>
+			)}
+			empty={<NoReminders hasPets={pets.length > 0} history={history} onAdd={add} />}
+		>
+			{(history || reminders.length > 0 || pets.length > 1) && (
+				<Segmented label="Show" options={LISTS} value={history} onChange={setHistory} />
+			)}
+			{pets.length > 1 && (
+				<Choices
+					scroll
+					label="Pet"
+					value={chosen?.id ?? ''}
+					onChange={setChosenId}
+					options={[{ value: '', label: 'All pets' }, ...pets.map(petOption)]}
+				/>
+			)}
+			{!history && lines.length > 0 && <AlertsOffBanner />}
+		</ListScreen>
 	)
 }

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { NoReminders } from '@/components/reminders/NoReminders'
+import { ReminderForm } from '@/components/reminders/ReminderForm'
+import { Screen } from '@/components/ui'
+import { usePetsInCare } from '@/hooks/useReminders'
+
+export default function NewReminder(): ReactNode {
+	const { petId } = useLocalSearchParams<{ petId?: string }>()
+	const pets = usePetsInCare().filter((pet) => !pet.readOnly)
+	if (pets.length > 0) return <ReminderForm pets={pets} petId={petId} />
+	return (
+		<Screen title="New reminder" back="/reminders">
+			<NoReminders hasPets={false} />
+		</Screen>
+	)
+}

@@ -1,0 +1,24 @@
+import { subjectOf } from '@pet-journal/core/reminders/alerts'
+import { router, usePathname } from 'expo-router'
+import { useEffect } from 'react'
+import { useAccount } from '@/contexts/AccountContext'
+import { notifier } from '@/lib/alerts/notifier'
+
+/** These redirect as soon as they are up, which would replace whatever an alert had opened. */
+const PASSING_THROUGH = ['/', '/sign-in']
+
+/** Takes a tapped alert to its reminder, also when the tap launched the app. */
+export function AlertOpener(): null {
+	const account = useAccount()
+	const settled = !PASSING_THROUGH.includes(usePathname())
+	useEffect(() => {
+		if (!settled) return
+		return notifier.onOpen((id) => {
+			const { userId, reminderId, date } = subjectOf(id)
+			if (userId !== account.userId) return
+			if (reminderId) router.push(`/reminders/${reminderId}?alert=${date}`)
+			else router.navigate('/reminders')
+		})
+	}, [account, settled])
+	return null
+}

@@ -1,0 +1,4 @@
+/** A phone shows fired alerts itself. */
+export function FiredAlerts(): null {
+	return null
+}

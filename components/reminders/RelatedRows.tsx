@@ -1,0 +1,43 @@
+import type { Pet } from '@pet-journal/core/pets/schema'
+import type { Reminder } from '@pet-journal/core/reminders/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { SPECIES_WORDS } from '@/components/pets/words'
+import { Row, RowGroup } from '@/components/ui'
+import { useRecord } from '@/hooks/useRecords'
+import { useSuccessor } from '@/hooks/useReminders'
+import { useToday } from '@/hooks/useToday'
+import { formatDate } from '@/lib/format'
+import { describeDay } from './words'
+
+/** The ways on from a reminder: the next one, its health record, and the pet. */
+export function RelatedRows({ reminder, pet }: { reminder: Reminder; pet: Pet }): ReactNode {
+	const today = useToday()
+	const next = useSuccessor(reminder)
+	const entry = useRecord('entries', reminder.closedByEntryId ?? reminder.sourceEntryId)
+	return (
+		<RowGroup>
+			{next && (
+				<Row
+					emoji="🔁"
+					title="Next reminder"
+					detail={`${next.status === 'done' ? 'Done. It was due' : 'Due'} ${describeDay(next.dueDate, today)}`}
+					onPress={() => router.replace(`/reminders/${next.id}`)}
+				/>
+			)}
+			{entry && (
+				<Row
+					emoji="📋"
+					title={reminder.closedByEntryId ? 'The record' : 'Last time'}
+					detail={[formatDate(entry.date), entry.clinic, entry.batch].filter(Boolean).join(' · ')}
+					onPress={() => router.push(`/entries/${entry.id}`)}
+				/>
+			)}
+			<Row
+				emoji={SPECIES_WORDS[pet.species].emoji}
+				title={`${pet.name}’s journal`}
+				onPress={() => router.push(`/pets/${pet.id}`)}
+			/>
+		</RowGroup>
+	)
+}

@@ -1,0 +1,66 @@
+import { addDays } from '@pet-journal/core/dates'
+import { calendarDate, type CalendarDate } from '@pet-journal/core/fields'
+import type { Reminder } from '@pet-journal/core/reminders/schema'
+import { type ReactNode, useState } from 'react'
+import { Button, Column, Field, Picker, Row, Sheet, Text } from '@/components/ui'
+import { useToday } from '@/hooks/useToday'
+import { useReminderActions } from './useReminderActions'
+import { describeDay } from './words'
+
+const STEPS = [
+	{ title: 'For a day', emoji: '🌙', days: 1 },
+	{ title: 'For a week', emoji: '📅', days: 7 },
+]
+
+export function SnoozeButton({ reminder }: { reminder: Reminder }): ReactNode {
+	const actions = useReminderActions(reminder)
+	const today = useToday()
+	const [open, setOpen] = useState(false)
+	const [picked, setPicked] = useState<string | null>(null)
+	const from = reminder.dueDate > today ? reminder.dueDate : today
+	const typed = calendarDate.safeParse(picked).data
+	const chosen = typed && typed > today ? typed : undefined
+	const snooze = (until: CalendarDate): void => {
+		setOpen(false)
+		setPicked(null)
+		void actions.snooze(until)
+	}
+	return (
+		<>
+			<Button kind="outline" label="Snooze" onPress={() => setOpen(true)} />
+			<Sheet open={open} title="Snooze" onClose={() => setOpen(false)}>
+				{reminder.repeat !== 'none' && (
+					<Text tone="quiet">Only this one moves. The series keeps its dates.</Text>
+				)}
+				<Column gap="xs">
+					{STEPS.map(({ days, ...step }) => (
+						<Row
+							key={days}
+							{...step}
+							detail={`Until ${describeDay(addDays(from, days), today)}`}
+							onPress={() => snooze(addDays(from, days))}
+						/>
+					))}
+				</Column>
+				<Field
+					label="Until a date"
+					error={picked !== null && !chosen ? 'Choose a date after today.' : undefined}
+				>
+					<Picker
+						mode="date"
+						label="Until a date"
+						value={picked}
+						onChange={setPicked}
+						min={addDays(today, 1)}
+					/>
+				</Field>
+				{chosen && (
+					<Button
+						label={`Snooze until ${describeDay(chosen, today)}`}
+						onPress={() => snooze(chosen)}
+					/>
+				)}
+			</Sheet>
+		</>
+	)
+}

@@ -1,0 +1,37 @@
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { alertsOf, type ReminderAlert } from '@pet-journal/core/reminders/alerts'
+import { isShortRepeat } from '@pet-journal/core/reminders/repeats'
+import type { Reminder } from '@pet-journal/core/reminders/schema'
+import { useEffect, useState } from 'react'
+import { useAccount } from '@/contexts/AccountContext'
+import { alerts } from '@/lib/alerts/app-alerts'
+import { useSignal } from './useSignal'
+import { useMinute } from './useToday'
+
+/** How long an opened alert waits for the server before it trusts this device. */
+const PATIENCE_MS = 3000
+
+/** The alerts still to come; of a short repeat, which never runs out, the first `repeats`. */
+export function useComingAlerts(pet: Pet, reminder: Reminder, repeats: number): ReminderAlert[] {
+	const count = isShortRepeat(reminder) ? repeats : 2
+	return alertsOf(useAccount().userId, pet, reminder, new Date(useMinute()), count)
+}
+
+export function useAlertsAreOff(): boolean {
+	const permission = useSignal(alerts.permission)
+	return permission === 'askable' || permission === 'blocked'
+}
+
+/** Refreshes when `opened` is set, and is true meanwhile, for a few seconds at most. */
+export function useRefreshFirst(opened: string | undefined): boolean {
+	const { sync } = useAccount()
+	const [checked, setChecked] = useState<string>()
+	useEffect(() => {
+		if (!opened) return
+		const finish = (): void => setChecked(opened)
+		const timer = setTimeout(finish, PATIENCE_MS)
+		void sync.now().finally(finish)
+		return () => clearTimeout(timer)
+	}, [opened, sync])
+	return !!opened && checked !== opened
+}
