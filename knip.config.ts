@@ -16,7 +16,6 @@ const config: KnipConfig = {
 				// Started through scripts/run.sh.
 				'scripts/{build-web.ts,lint.ts,phone.ts,start.ts,test.ts,end-with-parent.mjs}',
 				'bench/main.ts',
-				'scripts/draw-icons.mts',
 			],
 			jest: { config: 'jest.config.js', entry: '**/*.phone.test.{ts,tsx}' },
 		},

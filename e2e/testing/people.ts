@@ -5,7 +5,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test'
 import { PHONE } from './browser'
 import { installGps } from './gps'
 import { restClient } from './rest'
-import type { Server } from './server'
+import { ownClientAddress, type Server } from './server'
 
 export interface AccountOptions {
 	/** A new address by default. Give an earlier account's to sign in to it again. */
@@ -15,16 +15,17 @@ export interface AccountOptions {
 
 export type Account = Awaited<ReturnType<typeof createAccount>>
 
-export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`
+const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`
 
 /** Signs in over REST, in a session that the account's phones know nothing of. */
 export async function createAccount(server: Server, options: AccountOptions = {}) {
 	const { email = newEmail(), name } = options
-	const anonymous = restClient(server.url)
+	const address = ownClientAddress()
+	const anonymous = restClient(server.url, address)
 	await anonymous.post('/auth/email/request', { email })
 	const code = await server.codeFor(email)
 	const { token, user } = await anonymous.post('/auth/email/verify', { email, code })
-	const api = restClient(server.url, { Authorization: `Bearer ${token}` })
+	const api = restClient(server.url, { ...address, Authorization: `Bearer ${token}` })
 	return { email, api, user: (name ? await api.patch('/me', { name }) : user) as User }
 }
 
@@ -42,7 +43,12 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>
 /** A browser context of its own, with one blank page. */
 export async function openPhone(browser: Browser, server: Server, options: PhoneOptions = {}) {
 	const { location, now, device } = options
-	const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...device })
+	const context = await browser.newContext({
+		...PHONE,
+		baseURL: server.url,
+		extraHTTPHeaders: ownClientAddress(),
+		...device,
+	})
 	if (location) await context.grantPermissions(location === 'granted' ? ['geolocation'] : [])
 	if (now || location === 'granted') await context.clock.install({ time: now })
 	await installGps(context)

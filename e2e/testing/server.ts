@@ -10,6 +10,16 @@ import { NODE_ARGS, ROOT } from '../../scripts/processes'
 
 const PATIENCE_MS = 90_000
 
+let clients = 0
+
+/**
+ * Headers that make one more client count as its own address, as it would behind a proxy. All of
+ * them come from loopback, and together they would use up one address's sign-in codes.
+ */
+export const ownClientAddress = () => ({
+	'X-Forwarded-For': `2001:db8:${(clients++).toString(16)}::1`,
+})
+
 export type Server = Awaited<ReturnType<typeof startServer>>
 
 /** Takes settings such as DATABASE_URL. None of the developer's own reach the server. */
@@ -32,7 +42,7 @@ export async function startServer(settings: Record<string, string> = {}) {
 	async function launch(PORT: string) {
 		child = spawn(process.execPath, [...NODE_ARGS, 'server/main.ts'], {
 			cwd: ROOT,
-			env: { PATH: process.env.PATH, PORT, DATA_DIR: dataDir, ...settings } as any,
+			env: { PORT, DATA_DIR: dataDir, TRUST_PROXY: '127.0.0.1', ...settings } as any,
 			stdio: ['ignore', 'pipe', 'pipe'],
 		})
 		for (const input of [child.stdout!, child.stderr!]) {
@@ -51,7 +61,6 @@ export async function startServer(settings: Record<string, string> = {}) {
 	const url = await launch('0')
 	return {
 		url,
-		pid: () => child.pid!,
 		/** The next code that the server prints for this address. */
 		async codeFor(email: string) {
 			const start = `Sign-in code for ${email.trim().toLowerCase()}: `
