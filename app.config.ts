@@ -21,6 +21,8 @@ const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined
 const BRAND = '#059669'
 const PAGE = { light: '#f8fffe', dark: '#1a2f2a' }
 
+const CAMERA_REASON = 'Pet Journal uses the camera to photograph your pets and their documents.'
+
 // Android's AsyncStorage holds 6 MB unless told otherwise, which years of records would pass.
 const withRoomForTheCache: ConfigPlugin = (base) =>
 	withGradleProperties(base, (gradle) => {
@@ -72,6 +74,17 @@ const config: ExpoConfig = {
 				// These keep a started trip recording behind a locked screen, on the while-in-use permission.
 				isIosBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,
+			},
+		],
+		// Both would ask for the microphone, which the app never uses.
+		['expo-camera', { cameraPermission: CAMERA_REASON, recordAudioAndroid: false }],
+		[
+			'expo-image-picker',
+			{
+				cameraPermission: CAMERA_REASON,
+				photosPermission:
+					'Pet Journal adds the photos that you pick to a pet’s journal or a message.',
+				microphonePermission: false,
 			},
 		],
 		['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],

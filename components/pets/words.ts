@@ -19,11 +19,14 @@ export const SEX_WORDS: Record<Pet['sex'], string> = {
 	unknown: 'Unknown',
 }
 
-/** "Dog · Beagle · 3 years" */
-export function describePet(pet: Pet, today: CalendarDate): string {
+/** "Dog · Beagle", and given the date, "Dog · Beagle · 3 years" */
+export function describePet(pet: Pet, today?: CalendarDate): string {
 	const species = pet.species === 'other' && pet.breed ? null : SPECIES_WORDS[pet.species].label
 	const age =
-		pet.birthDate && !pet.archived && formatAge(pet.birthDate, today).replace(' ', '\u00a0')
+		today &&
+		pet.birthDate &&
+		!pet.archived &&
+		formatAge(pet.birthDate, today).replace(' ', '\u00a0')
 	return [species, pet.breed, age].filter(Boolean).join(' · ')
 }
 

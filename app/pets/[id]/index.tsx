@@ -11,7 +11,6 @@ import { describePet } from '@/components/pets/words'
 import { PetTrips } from '@/components/trips/PetTrips'
 import { Button, Screen } from '@/components/ui'
 import { useSync } from '@/hooks/useSync'
-import { useToday } from '@/hooks/useToday'
 
 export default function PetDetail(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>()
@@ -23,7 +22,7 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 	return (
 		<Screen
 			title={pet.name}
-			subtitle={describePet(pet, useToday())}
+			subtitle={describePet(pet)}
 			leading={<PetAvatar pet={pet} size={72} />}
 			back="/pets"
 			action={
