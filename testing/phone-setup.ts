@@ -13,6 +13,21 @@ jest.mock(
 	'../node_modules/expo-secure-store/build/ExpoSecureStore',
 	() => require('./native-keychain').keychain,
 )
+for (const half of [
+	'NotificationChannelGroupManager',
+	'NotificationChannelManager',
+	'NotificationPermissionsModule',
+	'NotificationPresenterModule',
+	'NotificationScheduler',
+	'NotificationsEmitterModule',
+	'NotificationsHandlerModule',
+]) {
+	jest.doMock(`expo-notifications/build/${half}`, () => ({
+		__esModule: true,
+		default: require('./native-notifications').native,
+	}))
+}
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}))
 jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 )
@@ -30,6 +45,7 @@ require('react-native-reanimated').setUpTests()
 beforeEach(async () => {
 	await require('@react-native-async-storage/async-storage').clear()
 	require('./native-keychain').items.clear()
+	require('./native-notifications').system.reset()
 	// expo-file-system ships an in-memory native half, which jest-expo finds by itself.
 	require('../node_modules/expo-file-system/mocks/FileSystem').__resetMockFileSystem()
 })
