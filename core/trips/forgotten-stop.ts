@@ -1,6 +1,6 @@
 // "Forgot to stop?": finds where the walk ended when the recording ran on in a car or at home.
-import { findDrives } from './drives'
-import { haversineM, pathLengthM } from './geo'
+import { holdsDrive } from './drives'
+import { haversineM } from './geo'
 import { isLongEnough } from './measure'
 import { toInstant, toMillis } from './schema'
 import { type Point, toPoint, unpausedMs } from './track'
@@ -12,50 +12,42 @@ export type SuggestedEnd = { endedAt: string; reason: 'drive' | 'standstill' }
 const STANDSTILL_MS = 10 * 60_000
 /** A house, and the error of a fix taken indoors. */
 const STANDSTILL_RADIUS_M = 60
-/** From the parked car to the door. */
-const AFTER_DRIVE_M = 300
-/** Fast stretches closer than this are one drive, with traffic lights and slow streets between. */
-const TRAFFIC_MS = 5 * 60_000
-/** 14 km/h: above this, the car is already rolling. */
-const ROLLING_SPEED = 4
+/** In m/s: pottering about is slower than this on average, and playing in a garden is faster. */
+const POTTERING_SPEED = 0.3
+/** 18 km/h: above this, a car is rolling. */
+const ROLLING_SPEED = 5
+/** A drive may hold this much at walking speed in a row: a queue, or the way from car to door. */
+const CRAWL_M = 250
 
-/** The index of the point where the walker reached the place that the path ends in. */
-function arrival(path: readonly Point[]): number {
-	const last = path[path.length - 1]!
-	let index = path.length - 1
-	while (index > 0 && haversineM(path[index - 1]!, last) <= STANDSTILL_RADIUS_M) index--
-	// The last steps to the door lie inside the circle, and belong to the walk.
-	while (
-		index < path.length - 1 &&
-		haversineM(path[index + 1]!, last) < haversineM(path[index]!, last) &&
-		path[index + 1]!.t - path[index]!.t < 60_000 &&
-		haversineM(path[index]!, last) > 15
-	)
-		index++
-	return index
+function stepAfter(path: readonly Point[], index: number): { metres: number; seconds: number } {
+	const [from, to] = [path[index]!, path[index + 1]!]
+	if (to.resumed) return { metres: 0, seconds: 0 }
+	return { metres: haversineM(from, to), seconds: (to.t - from.t) / 1000 }
 }
 
-/** The index of the point where the drive that ends the path set off. */
-function departure(path: readonly Point[]): number | null {
-	const drives = findDrives(path)
-	let drive = drives.pop()
-	if (
-		!drive ||
-		pathLengthM(path.slice(drive.to, Math.max(drive.to, arrival(path)) + 1)) > AFTER_DRIVE_M
-	)
-		return null
-	while (
-		drives.length > 0 &&
-		path[drive.from]!.t - path[drives[drives.length - 1]!.to]!.t <= TRAFFIC_MS
-	)
-		drive = drives.pop()!
-	const isRolling = (i: number): boolean =>
-		!path[i + 1]!.resumed &&
-		haversineM(path[i]!, path[i + 1]!) * 1000 > ROLLING_SPEED * (path[i + 1]!.t - path[i]!.t)
-	let index = drive.from
-	while (index < drive.to && !isRolling(index)) index++
-	while (index > 0 && isRolling(index - 1)) index--
-	return index
+/** Of the points in the place where the path ends, the one after which least happens in most time. */
+function arrivalIndex(path: readonly Point[]): number {
+	const last = path[path.length - 1]!
+	let arrival = path.length - 1
+	let [idleness, most] = [0, 0]
+	for (let i = path.length - 2; i >= 0 && haversineM(path[i]!, last) <= STANDSTILL_RADIUS_M; i--) {
+		const { metres, seconds } = stepAfter(path, i)
+		idleness += POTTERING_SPEED * seconds - metres
+		if (idleness > most) [arrival, most] = [i, idleness]
+	}
+	return arrival
+}
+
+/** Where the drive that ends the path set off, if there is one. */
+function departureIndex(path: readonly Point[]): number | null {
+	let departure = path.length
+	let crawled = 0
+	for (let i = arrivalIndex(path) - 1; i >= 0 && crawled <= CRAWL_M; i--) {
+		const { metres, seconds } = stepAfter(path, i)
+		if (metres > ROLLING_SPEED * seconds) [departure, crawled] = [i, 0]
+		else crawled += metres
+	}
+	return holdsDrive(path.slice(departure)) ? departure : null
 }
 
 /**
@@ -65,13 +57,13 @@ function departure(path: readonly Point[]): number | null {
 export function suggestEnd(trip: StoredTrip): SuggestedEnd | null {
 	const path = trip.path.map(toPoint)
 	if (path.length === 0) return null
-	const setOff = departure(path)
-	const walk = setOff === null ? path : path.slice(0, setOff + 1)
-	const walkEnd = setOff === null ? toMillis(trip.endedAt) : path[setOff]!.t
-	const arrived = walk[arrival(walk)]!.t
+	const departure = departureIndex(path)
+	const walk = departure === null ? path : path.slice(0, departure + 1)
+	const walkEnd = departure === null ? toMillis(trip.endedAt) : path[departure]!.t
+	const arrived = walk[arrivalIndex(walk)]!.t
 	const stoodStill = unpausedMs(walk, arrived, walkEnd) >= STANDSTILL_MS
-	if (setOff === null && !stoodStill) return null
+	if (departure === null && !stoodStill) return null
 	const endedAt = toInstant(stoodStill ? arrived : walkEnd)
 	if (!isLongEnough(cutTrip(trip, { endedAt }))) return null
-	return { endedAt, reason: setOff === null ? 'standstill' : 'drive' }
+	return { endedAt, reason: departure === null ? 'standstill' : 'drive' }
 }

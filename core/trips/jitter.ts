@@ -1,5 +1,13 @@
 // Takes out the metres that come from the receiver and not from the walker.
-import { apart, offPlace, offSegment, type Place, recentre, type Sample } from './space'
+import {
+	apart,
+	offPlace,
+	offSegment,
+	type Place,
+	recentre,
+	type Sample,
+	speedBetween,
+} from './space'
 import { mediansWithin, windowsAround } from './windows'
 
 /** A walker who turns leaves the line between two fixes by about this many metres a second. */
@@ -11,6 +19,8 @@ const SCATTER_WINDOW_S = 15
 const SHORTEST_STEP_M = 3
 /** Slower than this across the circle of doubt, in m/s, is standing. */
 const CREEPING_SPEED = 0.3
+/** A run, in m/s. */
+const LEAP_SPEED = 3
 /** A stay survives a fix or two up to this many radii from its centre. */
 export const STRAY_RADII = 1.5
 
@@ -94,6 +104,16 @@ function arrivalAt(centre: Place, members: readonly NoisySample[]): NoisySample 
 	return members.find((member) => apart(centre, member) <= nearest + 1)!
 }
 
+/** Both ends of a leap are kept, or a wait and the drive beside it would pass for one slow step. */
+function bordersLeap(samples: readonly NoisySample[], index: number): boolean {
+	const isLeap = (from?: NoisySample, to?: NoisySample): boolean =>
+		!!from &&
+		!!to &&
+		apart(from, to) > 3 * stayRadius(samples[index]!) &&
+		speedBetween(from, to) > LEAP_SPEED
+	return isLeap(samples[index - 1], samples[index]) || isLeap(samples[index], samples[index + 1])
+}
+
 /** Keeps one fix of each stay. */
 export function collapseStays(samples: readonly NoisySample[]): NoisySample[] {
 	const belongs = (huddle: Huddle, i: number): boolean => {
@@ -108,8 +128,9 @@ export function collapseStays(samples: readonly NoisySample[]): NoisySample[] {
 		const huddle = startHuddle(samples[from]!)
 		while (to < samples.length && belongs(huddle, to)) joinHuddle(huddle, samples[to++]!)
 		const members = samples.slice(from, to)
-		if (isStay(huddle)) kept.push(arrivalAt(huddle.centre, members))
-		else for (const member of members) kept.push(member)
+		const arrival = isStay(huddle) ? arrivalAt(huddle.centre, members) : null
+		for (let i = from; i < to; i++)
+			if (!arrival || samples[i] === arrival || bordersLeap(samples, i)) kept.push(samples[i]!)
 	}
 	return kept
 }
@@ -120,7 +141,8 @@ export function thinSteps(samples: readonly NoisySample[]): NoisySample[] {
 	for (let from = 0, to = 1; to < samples.length; to++) {
 		const start = samples[from]!
 		const end = samples[to]!
-		if (to < samples.length - 1 && apart(start, end) < shortestStep(end)) continue
+		const isShort = apart(start, end) < shortestStep(end)
+		if (isShort && to < samples.length - 1 && !bordersLeap(samples, to)) continue
 		let corner: NoisySample | null = null
 		let farthest = Math.max(SHORTEST_STEP_M / 2, 3 * end.scatter)
 		for (let i = from + 1; i < to; i++) {

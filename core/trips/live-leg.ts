@@ -11,12 +11,14 @@ import {
 	STRAY_RADII,
 } from './jitter'
 import { apart, type Place, type Sample, speedBetween } from './space'
-import { CONFIRM_S, PACE_SLACK, SPRINT_SPEED, WALKING_SPEED } from './wild-fixes'
+import { CONFIRM_S, SPRINT_SPEED, WALKING_SPEED } from './wild-fixes'
 
 /** Until then, a jump that the next fixes follow means that the first ones were wrong. */
 const WARM_UP_S = 60
 /** The weight of the newest fix in the running scatter. */
 const SCATTER_WEIGHT = 0.15
+/** Looser than the filter's, which can weigh a fix against those after it. */
+const PACE_SLACK = 1.8
 const PACE_MARK_S = 30
 
 export class LiveLeg {
@@ -47,7 +49,7 @@ export class LiveLeg {
 		const seconds = sample.s - this.last.s
 		const pace = this.marks[0] === this.last ? 0 : speedBetween(this.marks[0], this.last)
 		const reach =
-			PACE_SLACK * Math.max(WALKING_SPEED, pace) * seconds + this.last.doubt + sample.doubt
+			PACE_SLACK * Math.max(WALKING_SPEED, pace) * seconds + Math.min(this.last.doubt, sample.doubt)
 		if (apart(this.last, sample) > reach) {
 			if (!this.suspect || apart(this.suspect, sample) >= apart(this.last, sample))
 				this.suspect = sample

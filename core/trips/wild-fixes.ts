@@ -7,7 +7,7 @@ export const WALKING_SPEED = 1.3
 /** A sprint. Movement this fast that goes on is a vehicle's, and is believed at once. */
 export const SPRINT_SPEED = 7
 /** A walker's speed varies by about this factor around their pace. */
-export const PACE_SLACK = 1.3
+const PACE_SLACK = 1.3
 /** Movement counts as real once it has gone on for this long before a fix, and after it. */
 export const CONFIRM_S = 10
 /** A dash is believed when it covers this many times the fix's doubt in that time. */
