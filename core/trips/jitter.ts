@@ -54,7 +54,7 @@ export function withScatter(samples: readonly Sample[]): NoisySample[] {
 }
 
 /** The circle that a resting phone's fixes keep to. */
-export const stayRadius = ({ doubt, scatter }: NoisySample): number =>
+const stayRadius = ({ doubt, scatter }: NoisySample): number =>
 	Math.max(1.3 * doubt, Math.min(2 * doubt, 3 * scatter))
 
 /** Scatter adds only a few percent to a step this long. */

@@ -28,9 +28,12 @@ export function createTrail(): Trail {
 	return {
 		extend(point) {
 			const [before, tip] = [points[points.length - 2], points[points.length - 1]]
-			// The tip follows the walker until it is far enough from the point before to stay.
-			if (before && tip && !tip.resumed && !point.resumed && haversineM(before, tip) < spacingM)
-				points.pop()
+			if (tip && !point.resumed) {
+				// A move too small to see at the trail's scale is not worth a redraw.
+				if (haversineM(tip, point) < spacingM / 4) return
+				// The tip follows the walker until it is far enough from the point before to stay.
+				if (before && !tip.resumed && haversineM(before, tip) < spacingM) points.pop()
+			}
 			if (points.length >= MAX_POINTS) [points, spacingM] = [halve(points), spacingM * 2]
 			points.push(point)
 			shown = null
