@@ -21,6 +21,7 @@ const TRUST = 16
 const LONGEST_SAY_S = 60
 /** Fixes that stay somewhere else for longer than this are not wild: the walker is there. */
 const LONGEST_SKIP_S = 180
+const LONGEST_SKIP_FIXES = 1000
 const LONGEST_DETACHED_END_S = 60
 /** Leaving out an end shortens the trip, so it takes a jump that no accepted fix's error explains. */
 const DETACHED_M = 100
@@ -97,7 +98,7 @@ export function dropWildFixes<T extends Sample>(samples: readonly T[]): T[] {
 	for (let to = 0; to < count; to++) {
 		prices[to] = mayStartAt(to) ? skipped[to]! : Infinity
 		// Ever longer strides keep the search short at any rate of fixes.
-		for (let back = 1; back <= to; back += 1 + (back >> 3)) {
+		for (let back = 1; back <= Math.min(to, LONGEST_SKIP_FIXES); back += 1 + (back >> 3)) {
 			const from = to - back
 			const seconds = secondsBetween(from, to)
 			if (back > ALWAYS_SKIPPABLE + 1 && seconds > LONGEST_SKIP_S) break
