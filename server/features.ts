@@ -1,15 +1,21 @@
 // Every feature's routes and synced kinds. Tables and policies are found by `npm run db:generate`.
 import { accountRoutes } from './accounts/routes'
 import { syncedUsers } from './accounts/users'
+import { syncedEntries } from './health/queries'
+import { entryRoutes } from './health/routes'
 import type { Route } from './http/route'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
+import { syncedReminders } from './reminders/queries'
+import { reminderRoutes } from './reminders/routes'
 import { changesRoute } from './sync/changes'
 
 /** A device receives them in this order, so a record comes after what it belongs to. */
 const SYNCED_KINDS = [
 	syncedUsers,
 	syncedPets,
+	syncedEntries,
+	syncedReminders,
 	// Add kinds above this line.
 ]
 
@@ -17,5 +23,7 @@ export const ROUTES: Route[] = [
 	...accountRoutes,
 	...petRoutes,
 	changesRoute(SYNCED_KINDS),
+	...entryRoutes,
+	...reminderRoutes,
 	// Add routes above this line.
 ]

@@ -62,7 +62,7 @@ export function closerFinder(series: readonly HealthEntry[]): CloserFinder {
 	let furthest: HealthEntry | undefined
 	for (const dose of newestFirst) {
 		if (next && furthest && dose.date !== next.date) {
-			candidatesAfter.set(dose.date, [next, furthest, newestFirst[0]!])
+			candidatesAfter.set(dose.date, [next, newestFirst[0]!, furthest])
 		}
 		next = dose
 		if (!furthest || (dose.nextDue ?? '') >= (furthest.nextDue ?? '')) furthest = dose

@@ -16,7 +16,6 @@ export const addEntry: Write<NewEntry & { id: string; petId: string }> = {
 		title: `Add ${titleWithPet(records, { petId: input.petId, title: input.title || type })}`,
 		typed: typedValues(input),
 	}),
-	subject: ({ petId }) => ['pets', petId],
 }
 
 export const editEntry: Write<{ id: string; patch: EntryPatch }> = {

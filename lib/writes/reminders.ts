@@ -23,7 +23,6 @@ export const addReminder: Write<NewReminder & { id: string }> = {
 		title: `Add the reminder ${titleWithPet(records, input)}`,
 		typed: typedValues(input),
 	}),
-	subject: ({ petId }) => ['pets', petId],
 }
 
 function onReminder<Args extends { id: string }>(write: {

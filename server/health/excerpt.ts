@@ -1,0 +1,169 @@
+// The part of one pet's records that a write bears on: read under the pet's lock, handed to the
+// rules in core/, and changed as they say.
+import type { HealthRecords, Outcome, Writer } from '@pet-journal/core/health/records'
+import type { HealthEntry } from '@pet-journal/core/health/schema'
+import type { Reminder } from '@pet-journal/core/reminders/schema'
+import { eq, sql, type SQL } from 'drizzle-orm'
+import { users } from '../accounts/tables'
+import { build, param, statement, type Statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { checkAccess, type PetAccess } from '../pets/access'
+import { myPets } from '../pets/tables'
+import {
+	deleteReminderRow,
+	insertReminder,
+	reminderColumns,
+	selectReminder,
+	toReminder,
+	toReminderValues,
+	updateReminderRow,
+	type ReminderRow,
+} from '../reminders/queries'
+import { reminders } from '../reminders/tables'
+import {
+	deleteEntryRow,
+	entryColumns,
+	insertEntry,
+	selectEntry,
+	seriesHashOf,
+	toEntry,
+	toEntryValues,
+	updateEntryRow,
+} from './queries'
+import { deletedEntries, entries } from './tables'
+
+type Standing = PetAccess & { writerName: string | null }
+type WayIn = { lock: Statement; standing: Statement<Standing> }
+
+/** The lock is `lockPet`'s, taken in SQL so that finding the pet costs no round trip. */
+const wayIn = (name: string, petId: SQL): WayIn => ({
+	lock: statement(
+		`health.lock-by-${name}`,
+		sql`select pg_advisory_xact_lock(hashtextextended('pet:' || ${petId}, 0))`,
+	),
+	standing: statement(
+		`health.standing-by-${name}`,
+		sql<Standing>`select *, (select nullif(name, '') from ${users} where id = caller_id()) as writer_name from ${myPets} where pet_id = ${petId}`,
+	),
+})
+
+const petIdIn = (table: typeof entries | typeof reminders | typeof deletedEntries): SQL =>
+	sql`(select pet_id from ${table} where id = ${param('id')})`
+
+const WAYS_IN = {
+	pet: wayIn('pet', sql`${param('id')}::uuid`),
+	entry: wayIn('entry', petIdIn(entries)),
+	reminder: wayIn('reminder', petIdIn(reminders)),
+	deletedEntry: wayIn(
+		'deleted-entry',
+		sql`coalesce(${petIdIn(deletedEntries)}, ${petIdIn(entries)})`,
+	),
+}
+
+const REMINDER_FIELDS = Object.keys(reminderColumns) as (keyof ReminderRow)[]
+
+const selectAround = statement(
+	'entries.around',
+	build
+		.select({
+			...entryColumns,
+			...Object.fromEntries(
+				REMINDER_FIELDS.map((field) => [`reminder.${field}`, reminderColumns[field]]),
+			),
+		})
+		.from(entries)
+		.leftJoin(reminders, eq(reminders.sourceEntryId, entries.id))
+		.where(
+			sql`${entries.id} = any(array(select unnest(entries_around(${param('id')}, ${param('seriesHash')}, ${param('date')}, ${param('nextDue')}, ${param('leaving')}))))`,
+		),
+)
+
+type Place = Pick<HealthEntry, 'id' | 'petId' | 'type' | 'title' | 'date' | 'nextDue'>
+
+export class Excerpt {
+	readonly #entries = new Map<string, HealthEntry>()
+	readonly #reminders = new Map<string, Reminder>()
+	#standing!: Standing
+
+	constructor(private readonly caller: Caller) {}
+
+	/** Locks the pet that `id` leads to. Put it first in a `Promise.all` with the first reads. */
+	async open(by: keyof typeof WAYS_IN, id: string): Promise<void> {
+		const { tx } = this.caller
+		tx.defer(WAYS_IN[by].lock, { id })
+		const [standing] = await tx.run(WAYS_IN[by].standing, { id })
+		this.#standing = checkAccess(standing, 'write')
+	}
+
+	get writer(): Writer {
+		const { userId, now } = this.caller
+		return { userId, name: this.#standing.writerName, at: now.toISOString() }
+	}
+
+	get records(): HealthRecords {
+		const { petId, ownerId, role, readOnly } = this.#standing
+		// An id that the caller chose may belong to another of their pets.
+		const ofPet = (record: { petId: string }): boolean => record.petId === petId
+		return {
+			pet: { id: petId, ownerId, role, readOnly },
+			entries: [...this.#entries.values()].filter(ofPet),
+			reminders: [...this.#reminders.values()].filter(ofPet),
+		}
+	}
+
+	entry = (id: string): HealthEntry => this.#entries.get(id)!
+	reminder = (id: string): Reminder => this.#reminders.get(id)!
+
+	async readEntry(id: string | null): Promise<HealthEntry | undefined> {
+		const [row] = await this.caller.tx.run(selectEntry, { id })
+		if (row) this.#entries.set(row.id, toEntry(this.caller, row))
+		return row && this.entry(row.id)
+	}
+
+	async readReminder(id: string): Promise<void> {
+		const [row] = await this.caller.tx.run(selectReminder, { id })
+		if (row) this.#reminders.set(id, toReminder(this.caller, row))
+	}
+
+	/** Reads the entry and the doses that its arriving at or leaving this place bears on, each with its reminders. */
+	async readAround(place: Place, move: 'arriving' | 'leaving'): Promise<void> {
+		const { caller } = this
+		const values = {
+			...place,
+			seriesHash: seriesHashOf(caller, place),
+			leaving: move === 'leaving',
+		}
+		for (const row of await caller.tx.run(selectAround, values)) {
+			if (!this.#entries.has(row.id)) this.#entries.set(row.id, toEntry(caller, row))
+			const cells = row as Record<string, unknown>
+			const joined = Object.fromEntries(
+				REMINDER_FIELDS.map((field) => [field, cells[`reminder.${field}`]]),
+			) as ReminderRow
+			if (joined.id && !this.#reminders.has(joined.id))
+				this.#reminders.set(joined.id, toReminder(caller, joined))
+		}
+	}
+
+	/** Runs a rule over what was read. Its changes travel with the commit. */
+	apply(rule: (records: HealthRecords, writer: Writer) => Outcome): void {
+		const { caller } = this
+		const { tx } = caller
+		const outcome = rule(this.records, this.writer)
+		for (const id of outcome.goneReminders) tx.defer(deleteReminderRow, { id })
+		for (const id of outcome.goneEntries) tx.defer(deleteEntryRow, { id })
+		for (const entry of outcome.entries) {
+			const known = this.#entries.get(entry.id)?.petId === entry.petId
+			tx.defer(known ? updateEntryRow : insertEntry, toEntryValues(caller, entry))
+			this.#entries.set(entry.id, entry)
+		}
+		for (const reminder of outcome.reminders) {
+			const read = this.#reminders.get(reminder.id)
+			const before = read?.petId === reminder.petId ? read : undefined
+			tx.defer(
+				before ? updateReminderRow : insertReminder,
+				toReminderValues(caller, reminder, before),
+			)
+			this.#reminders.set(reminder.id, reminder)
+		}
+	}
+}

@@ -1,0 +1,160 @@
+// Health entries. Each write also makes, moves, closes or reopens the pet's reminders.
+import { randomUUID } from 'node:crypto'
+import { calendarDate, id, instant } from '@pet-journal/core/fields'
+import {
+	createEntry,
+	deleteEntry,
+	keepForUndo,
+	patchedEntry,
+	restoreEntry,
+	updateEntry,
+} from '@pet-journal/core/health/entries'
+import { requireOwn } from '@pet-journal/core/health/records'
+import {
+	entryPatchSchema,
+	entrySchema,
+	newEntrySchema,
+	type HealthEntry,
+} from '@pet-journal/core/health/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { requirePet } from '../pets/access'
+import { Excerpt } from './excerpt'
+import { selectEntries, selectEntry, toEntry } from './queries'
+import { entries } from './tables'
+import { keepDeleted, takeDeleted } from './undo'
+
+const sortKey = z.tuple([calendarDate, instant, id])
+
+async function openOwnEntry(excerpt: Excerpt, id: string): Promise<HealthEntry> {
+	const [, entry] = await Promise.all([excerpt.open('entry', id), excerpt.readEntry(id)])
+	if (!entry) throw noAccess()
+	requireOwn(excerpt.records.pet, excerpt.writer, entry)
+	return entry
+}
+
+export const entryRoutes = [
+	route({
+		method: 'GET',
+		url: '/pets/:id/entries',
+		summary: 'A pet’s health entries, latest date first',
+		params: idParams,
+		query: pageQuery,
+		reply: pageSchema(entrySchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const petId = caller.params.id
+			const [date, createdAt, id] = readAfter(after, sortKey) ?? ['infinity', 'infinity', NIL]
+			const rows = await caller.tx.run(selectEntries, {
+				petId,
+				date,
+				createdAt,
+				id,
+				limit: limit + 1,
+			})
+			// Any row at all shows that the policies let the caller in.
+			if (rows.length === 0) await requirePet(caller, petId, 'read')
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.date, row.createdAt, row.id],
+				(row) => toEntry(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/pets/:id/entries',
+		summary: 'Add a health entry; a next due date makes its reminder',
+		params: idParams,
+		body: newEntrySchema,
+		reply: entrySchema,
+		status: 201,
+		table: entries,
+		async handle(caller) {
+			const input = { ...caller.body, id: caller.body.id ?? randomUUID() }
+			const petId = caller.params.id
+			const place = { ...input, petId, title: input.title ?? '', nextDue: input.nextDue ?? null }
+			const excerpt = new Excerpt(caller)
+			await Promise.all([excerpt.open('pet', petId), excerpt.readAround(place, 'arriving')])
+			excerpt.apply((records, writer) => createEntry(records, writer, input))
+			return excerpt.entry(input.id)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/entries/:id',
+		summary: 'One health entry',
+		params: idParams,
+		reply: entrySchema,
+		async handle(caller) {
+			const [row] = await caller.tx.run(selectEntry, caller.params)
+			if (!row) throw noAccess()
+			return toEntry(caller, row)
+		},
+	}),
+	route({
+		method: 'PATCH',
+		url: '/entries/:id',
+		summary: 'Change a health entry',
+		params: idParams,
+		body: entryPatchSchema,
+		reply: entrySchema,
+		table: entries,
+		async handle(caller) {
+			const excerpt = new Excerpt(caller)
+			const before = await openOwnEntry(excerpt, caller.params.id)
+			const after = patchedEntry(before, caller.body, excerpt.writer)
+			if (
+				(['type', 'title', 'date', 'nextDue'] as const).some(
+					(field) => before[field] !== after[field],
+				)
+			) {
+				await Promise.all([
+					excerpt.readAround(before, 'leaving'),
+					excerpt.readAround(after, 'arriving'),
+				])
+			}
+			excerpt.apply((records, writer) => updateEntry(records, writer, before.id, caller.body))
+			return after
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/entries/:id',
+		summary: 'Delete a health entry with its reminder, and reopen what it closed',
+		params: idParams,
+		async handle(caller) {
+			const excerpt = new Excerpt(caller)
+			const entry = await openOwnEntry(excerpt, caller.params.id)
+			await excerpt.readAround(entry, 'leaving')
+			keepDeleted(caller, keepForUndo(excerpt.records, entry))
+			excerpt.apply((records, writer) => deleteEntry(records, writer, entry.id))
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/entries/:id/restore',
+		summary: 'Undo a delete of the last seven days, with the reminder as it was',
+		params: idParams,
+		reply: entrySchema,
+		table: entries,
+		async handle(caller) {
+			const { id } = caller.params
+			const excerpt = new Excerpt(caller)
+			const [, present, deleted] = await Promise.all([
+				excerpt.open('deletedEntry', id),
+				excerpt.readEntry(id),
+				takeDeleted(caller, id),
+			])
+			if (present) return present
+			if (!deleted) throw noAccess()
+			await excerpt.readAround(deleted.entry, 'arriving')
+			excerpt.apply((records, writer) => restoreEntry(records, writer, deleted))
+			return deleted.entry
+		},
+	}),
+]

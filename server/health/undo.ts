@@ -1,0 +1,72 @@
+// Keeps a deleted entry just long enough for its delete to be undone.
+import type { DeletedEntry } from '@pet-journal/core/health/entries'
+import { and, eq, gt, isNull, sql } from 'drizzle-orm'
+import { users } from '../accounts/tables'
+import { build, param, params, privilegedStatement, statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { deletedEntries } from './tables'
+
+const byId = eq(deletedEntries.id, param('id'))
+
+/** An undo comes within seconds, but a phone may lose its signal between the two for days. */
+const insertKept = statement(
+	'deleted-entries.insert',
+	build
+		.insert(deletedEntries)
+		.values({ ...params('id', 'petId', 'sealed'), expiresAt: sql`now() + interval '7 days'` }),
+)
+const deleteKept = statement('deleted-entries.delete', build.delete(deletedEntries).where(byId))
+const takeKept = statement(
+	'deleted-entries.take',
+	build
+		.delete(deletedEntries)
+		.where(and(byId, gt(deletedEntries.expiresAt, sql`now()`)))
+		.returning({ sealed: deletedEntries.sealed }),
+)
+
+const selectNames = privilegedStatement(
+	'deleted-entries.names',
+	build
+		.select({ id: users.id, name: users.name })
+		.from(users)
+		.where(and(sql`${users.id} = any(${param('ids')}::uuid[])`, isNull(users.deletionRequestedAt))),
+)
+
+export function keepDeleted({ tx, vault }: Caller, { entry, reminders }: DeletedEntry): void {
+	const nameless: DeletedEntry = {
+		entry: { ...entry, createdByName: null },
+		reminders: reminders.map((reminder) => ({ ...reminder, doneByName: null })),
+	}
+	tx.defer(deleteKept, entry)
+	tx.defer(insertKept, { ...entry, sealed: vault.seal(`deleted_entries:${entry.id}`, nameless) })
+}
+
+/** With its authors as they are now: one may have changed their name or left since. */
+export async function takeDeleted(
+	{ tx, vault }: Caller,
+	id: string,
+): Promise<DeletedEntry | undefined> {
+	const [row] = await tx.run(takeKept, { id })
+	if (!row) return undefined
+	const { entry, reminders } = vault.open<DeletedEntry>(`deleted_entries:${id}`, row.sealed)
+	const ids = [...new Set([entry.createdBy, ...reminders.map(({ doneBy }) => doneBy)])].filter(
+		Boolean,
+	)
+	const people = await tx.run(selectNames, { ids })
+	const person = (userId: string | null): (typeof people)[number] | undefined =>
+		people.find((each) => each.id === userId)
+	const author = person(entry.createdBy)
+	const createdBy = author?.id ?? null
+	return {
+		entry: { ...entry, createdBy, createdByName: author?.name || null },
+		reminders: reminders.map((reminder) => {
+			const ticker = person(reminder.doneBy)
+			return {
+				...reminder,
+				createdBy,
+				doneBy: ticker?.id ?? null,
+				doneByName: ticker?.name || null,
+			}
+		}),
+	}
+}

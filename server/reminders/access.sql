@@ -1,0 +1,49 @@
+alter table reminders enable row level security;
+grant select, insert, delete, update (
+	sealed, due_date, due_time, repeat, every, series_start, snoozed_from, untouched_copy,
+	status, closed_by_entry_id, done_at, done_by, done_by_name
+) on reminders to pet_journal_user;
+create policy readable on reminders for select using (pet_id in (select pet_id from my_pets));
+
+-- An editor's tick or dose closes anyone's reminder, and adds or takes back its next copy.
+create policy addable on reminders for insert with check (
+	exists (select from my_pets p where p.pet_id = reminders.pet_id and not p.read_only));
+create policy changeable on reminders for update using (
+	exists (select from my_pets p where p.pet_id = reminders.pet_id and not p.read_only));
+create policy removable on reminders for delete using (
+	exists (select from my_pets p where p.pet_id = reminders.pet_id and not p.read_only
+		and (p.role = 'owner' or reminders.created_by = caller_id() or reminders.untouched_copy)));
+
+-- Beyond that, an editor changes only their own. A policy cannot compare old with new. A reminder
+-- that two equal doses share may go back to their next due date.
+create function guard_others_reminder() returns trigger language plpgsql as $$
+begin
+	if (new.sealed, new.due_time, new.repeat, new.every) <> (old.sealed, old.due_time, old.repeat, old.every)
+		or new.due_date <> old.due_date
+			and new.due_date is distinct from (select next_due from entries where id = new.source_entry_id)
+	then
+		raise insufficient_privilege;
+	end if;
+	return new;
+end $$;
+create trigger guard_others before update on reminders for each row
+	when (old.user_id <> caller_id() and old.created_by is distinct from caller_id())
+	execute function guard_others_reminder();
+
+call track_changes('reminders');
+call track_deletes('reminders', 'reminders', 'id', 'pet_id');
+
+create function copy_series_hash() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	if tg_table_name = 'reminders' then
+		select series_hash into new.series_hash from entries where id = new.source_entry_id;
+	else
+		update reminders set series_hash = new.series_hash where source_entry_id = new.id;
+	end if;
+	return new;
+end $$;
+create trigger series_of_source before insert on reminders for each row
+	when (new.source_entry_id is not null) execute function copy_series_hash();
+create trigger series_changed after update of series_hash on entries for each row
+	when (old.series_hash is distinct from new.series_hash) execute function copy_series_hash();

@@ -1,0 +1,192 @@
+// Reminders: listing, changing, ticking, snoozing, and recording a dose as given.
+import { randomUUID } from 'node:crypto'
+import { calendarDate, clockTime, id } from '@pet-journal/core/fields'
+import { doseFor, giveDose, givenDoseId } from '@pet-journal/core/health/given'
+import { entrySchema, givenSchema } from '@pet-journal/core/health/schema'
+import { nextCopyIdOf } from '@pet-journal/core/reminders/ids'
+import {
+	createReminder,
+	deleteReminder,
+	snoozeReminder,
+	updateReminder,
+} from '@pet-journal/core/reminders/reminders'
+import {
+	newReminderSchema,
+	reminderPatchSchema,
+	reminderStatus,
+	snoozeSchema,
+	type Reminder,
+} from '@pet-journal/core/reminders/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { Excerpt } from '../health/excerpt'
+import { entries } from '../health/tables'
+import type { Caller } from '../http/caller'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { requirePet } from '../pets/access'
+import { selectReminder, selectReminders, toReminder } from './queries'
+import { reminders } from './tables'
+import { wallClockAt, withDueAt, zonedReminderSchema } from './zoned'
+
+const sortKey = z.tuple([calendarDate, clockTime, id])
+
+async function openReminder(caller: Caller, id: string, alsoId?: string): Promise<Excerpt> {
+	const excerpt = new Excerpt(caller)
+	await Promise.all([
+		excerpt.open('reminder', id),
+		excerpt.readReminder(id),
+		alsoId && excerpt.readReminder(alsoId),
+	])
+	if (!excerpt.reminder(id)) throw noAccess()
+	return excerpt
+}
+
+/** Reads entries for as long as the rule's answer is an id that may be taken. */
+async function readDoseId(excerpt: Excerpt, reminder: Reminder): Promise<string> {
+	for (;;) {
+		const id = givenDoseId(excerpt.records.entries, reminder)
+		if (!(await excerpt.readEntry(id)) || reminder.status === 'done') return id
+	}
+}
+
+export const reminderRoutes = [
+	route({
+		method: 'GET',
+		url: '/reminders',
+		summary: 'The reminders of owned and shared pets, earliest due first',
+		query: pageQuery.extend({ status: reminderStatus.optional(), petId: id.optional() }),
+		reply: pageSchema(zonedReminderSchema),
+		async handle(caller) {
+			const { after, limit, status, petId } = caller.query
+			const [dueDate, dueTime, id] = readAfter(after, sortKey) ?? ['-infinity', '', NIL]
+			const statuses = status ? [status] : reminderStatus.options
+			const [, rows] = await Promise.all([
+				petId && requirePet(caller, petId, 'read'),
+				caller.tx.run(selectReminders, { petId, statuses, dueDate, dueTime, id, limit: limit + 1 }),
+			])
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.dueDate, row.dueTime, row.id],
+				(row) => withDueAt(toReminder(caller, row), caller.timeZone),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/reminders',
+		summary: 'Add a reminder',
+		body: newReminderSchema,
+		reply: zonedReminderSchema,
+		status: 201,
+		table: reminders,
+		async handle(caller) {
+			const { body, timeZone } = caller
+			const input = { ...body, id: body.id ?? randomUUID() }
+			const excerpt = new Excerpt(caller)
+			await Promise.all([excerpt.open('pet', body.petId), body.id && excerpt.readReminder(body.id)])
+			excerpt.apply((records, writer) => createReminder(records, writer, input))
+			return withDueAt(excerpt.reminder(input.id), timeZone)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/reminders/:id',
+		summary: 'One reminder',
+		params: idParams,
+		reply: zonedReminderSchema,
+		async handle(caller) {
+			const [row] = await caller.tx.run(selectReminder, caller.params)
+			if (!row) throw noAccess()
+			return withDueAt(toReminder(caller, row), caller.timeZone)
+		},
+	}),
+	route({
+		method: 'PATCH',
+		url: '/reminders/:id',
+		summary: 'Change a reminder, tick it, or undo the tick',
+		params: idParams,
+		body: reminderPatchSchema,
+		reply: zonedReminderSchema,
+		table: reminders,
+		async handle(caller) {
+			const {
+				params: { id },
+				body,
+				timeZone,
+			} = caller
+			const excerpt = await openReminder(caller, id, body.status && nextCopyIdOf(id))
+			const { sourceEntryId } = excerpt.reminder(id)
+			if (body.status === 'pending' && sourceEntryId) {
+				// A later dose may have answered it while it was ticked.
+				await excerpt.readAround((await excerpt.readEntry(sourceEntryId))!, 'arriving')
+			}
+			excerpt.apply((records, writer) =>
+				updateReminder(records, writer, id, body, (at) => wallClockAt(at, timeZone)),
+			)
+			return withDueAt(excerpt.reminder(id), timeZone)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/reminders/:id/snooze',
+		summary: 'Move this occurrence of a reminder, and leave its series',
+		params: idParams,
+		body: snoozeSchema,
+		reply: zonedReminderSchema,
+		table: reminders,
+		async handle(caller) {
+			const {
+				params: { id },
+				body,
+				timeZone,
+			} = caller
+			const excerpt = await openReminder(caller, id)
+			excerpt.apply((records, writer) => snoozeReminder(records, writer, id, body.until))
+			return withDueAt(excerpt.reminder(id), timeZone)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/reminders/:id/given',
+		summary:
+			'Record the dose that a reminder asked for, and set the next. Deleting the dose undoes it',
+		params: idParams,
+		body: givenSchema,
+		reply: entrySchema,
+		status: 201,
+		table: entries,
+		async handle(caller) {
+			const { params, body, timeZone, now } = caller
+			const excerpt = await openReminder(caller, params.id)
+			const reminder = excerpt.reminder(params.id)
+			const [source, id] = await Promise.all([
+				excerpt.readEntry(reminder.sourceEntryId),
+				body.id ?? readDoseId(excerpt, reminder),
+				body.id && excerpt.readEntry(body.id),
+			])
+			if (excerpt.entry(id)?.petId === reminder.petId) return excerpt.entry(id)
+			const given = {
+				...body,
+				id,
+				date: body.date ?? wallClockAt(now.toISOString(), timeZone).date,
+			}
+			await excerpt.readAround(doseFor(source, excerpt.writer, given), 'arriving')
+			excerpt.apply((records, writer) => giveDose(records, writer, reminder.id, given))
+			return excerpt.entry(id)
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/reminders/:id',
+		summary: 'Delete a reminder; its entry stays as it is',
+		params: idParams,
+		async handle(caller) {
+			const { id } = caller.params
+			const excerpt = await openReminder(caller, id)
+			excerpt.apply((records, writer) => deleteReminder(records, writer, id))
+		},
+	}),
+]

@@ -1,0 +1,30 @@
+// A reminder's wall-clock time against real instants, in the caller's named zone.
+import { tzOffset } from '@date-fns/tz'
+import { instant } from '@pet-journal/core/fields'
+import { reminderSchema, type Reminder, type WallClock } from '@pet-journal/core/reminders/schema'
+import type { z } from 'zod'
+
+const DAY_MS = 86_400_000
+
+export const zonedReminderSchema = reminderSchema.extend({ dueAt: instant })
+
+const offsetMs = (timeZone: string, at: number): number =>
+	Math.round(tzOffset(timeZone, new Date(at)) * 60_000)
+
+/** As on a phone: a time that comes twice is the first, and a skipped one falls after the change. */
+export function withDueAt(
+	reminder: Reminder,
+	timeZone: string,
+): z.infer<typeof zonedReminderSchema> {
+	const shown = Date.parse(`${reminder.dueDate}T${reminder.dueTime}Z`)
+	const before = offsetMs(timeZone, shown - DAY_MS)
+	const then = offsetMs(timeZone, shown - before)
+	const offset = then !== before && offsetMs(timeZone, shown - then) === then ? then : before
+	return { ...reminder, dueAt: new Date(shown - offset).toISOString() }
+}
+
+export function wallClockAt(moment: string, timeZone: string): WallClock {
+	const at = Date.parse(moment)
+	const shown = new Date(at + offsetMs(timeZone, at)).toISOString()
+	return { date: shown.slice(0, 10), time: shown.slice(11, 16) }
+}
