@@ -1,0 +1,42 @@
+// The native halves of expo-location and expo-task-manager. Like the system, they outlive the app.
+let onTask
+let finished
+
+export const system = {
+	servicesOn: true,
+	permission: {},
+	/** The registered task, as `{ name, options }`. */
+	task: undefined,
+	/** Runs the task as the system does, and resolves when the app says that it has finished. */
+	run: (body) =>
+		new Promise((resolve) => {
+			finished = resolve
+			onTask({ ...body, executionInfo: { eventId: 'event', taskName: system.task.name } })
+		}),
+	deliver: (fixes) =>
+		system.run({
+			error: null,
+			data: {
+				locations: fixes.map(({ lat, lng, t, accuracy }) => ({
+					coords: { latitude: lat, longitude: lng, accuracy },
+					timestamp: t,
+				})),
+			},
+		}),
+}
+
+// It has no requestBackgroundPermissionsAsync, so asking for "always" would throw.
+export const location = {
+	hasServicesEnabledAsync: async () => system.servicesOn,
+	requestForegroundPermissionsAsync: async () => system.permission,
+	startLocationUpdatesAsync: async (name, options) => void (system.task = { name, options }),
+	hasStartedLocationUpdatesAsync: async (name) => system.task?.name === name,
+	stopLocationUpdatesAsync: async () => void (system.task = undefined),
+}
+
+export const taskManager = {
+	__expo_module_name__: 'ExpoTaskManager',
+	EVENT_NAME: 'TaskManager.executeTask',
+	addListener: (_event, listener) => void (onTask = listener),
+	notifyTaskFinishedAsync: async () => finished(),
+}

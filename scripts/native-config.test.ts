@@ -1,0 +1,52 @@
+// What the stores and the phones will see, from Expo's own output in a temporary copy.
+import { execFileSync } from 'node:child_process'
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+import { EXPO_ENV } from './bundles'
+import { ROOT } from './processes'
+
+const copy = mkdtempSync(path.join(tmpdir(), 'pet-journal-prebuild-'))
+const read = (file) => readFileSync(path.join(copy, file), 'utf8')
+
+beforeAll(() => {
+	for (const name of ['app.config.ts', 'assets', 'package.json']) {
+		cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true })
+	}
+	symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'))
+	execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
+		cwd: copy,
+		env: { ...process.env, ...EXPO_ENV, APP_VARIANT: 'production', CI: '1' },
+		stdio: 'pipe',
+	})
+}, 180_000)
+
+afterAll(() => rmSync(copy, { recursive: true }))
+
+test('Android records in a foreground service, without background location', () => {
+	const tags = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission [^>]+>/g)
+	const names = (found) => found.map((tag) => /android\.permission\.(\w+)/.exec(tag)?.[1])
+	const asked = names(tags.filter((tag) => !tag.includes('tools:node="remove"')))
+	expect(asked).toEqual(
+		expect.arrayContaining([
+			'ACCESS_FINE_LOCATION',
+			'FOREGROUND_SERVICE',
+			'FOREGROUND_SERVICE_LOCATION',
+			'RECEIVE_BOOT_COMPLETED',
+		]),
+	)
+	expect(asked).not.toContain('ACCESS_BACKGROUND_LOCATION')
+	// Named only to be removed, so that no library can bring it in when manifests are merged.
+	expect(names(tags)).toContain('ACCESS_BACKGROUND_LOCATION')
+	// The service itself is merged in from the library.
+	expect(read('node_modules/expo-location/android/src/main/AndroidManifest.xml')).toMatch(
+		/LocationTaskService"[^>]+foregroundServiceType="location"/,
+	)
+})
+
+test('iOS has the location background mode, and says why it asks', () => {
+	const plist = read('ios/PetJournal/Info.plist')
+	expect(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1]).toContain('<string>location</string>')
+	expect(plist).toMatch(/NSLocationWhenInUseUsageDescription<\/key>\s*<string>[^<]+measure a trip/)
+})
