@@ -6,6 +6,7 @@ import { leaveSignedIn, START, stroll } from './testing/fixes'
 import { system } from './testing/native-location'
 
 jest.mock('expo-router/entry', () => ({}))
+jest.mock('../alerts/start', () => ({}))
 jest.mock('../../node_modules/expo-location/build/ExpoLocation', () => require('./testing/native-location').location)
 jest.mock('../../node_modules/expo-task-manager/build/ExpoTaskManager', () => require('./testing/native-location').taskManager)
 
