@@ -167,7 +167,10 @@ test('Forgot to stop? offers the walk without the drive home', async ({ newPerso
 	const onFoot = straightWalk(600)
 	const byCar = straightWalk(3000, { lat: after(600), metresPerSecond: 15 })
 	const setOff = onFoot.at(-1).t as number
-	await replayFixes(page, [...onFoot, ...byCar.map((fix) => ({ ...fix, t: setOff + (fix.t as number) }))])
+	await replayFixes(page, [
+		...onFoot,
+		...byCar.map((fix) => ({ ...fix, t: setOff + (fix.t as number) })),
+	])
 	await tap(page, 'Stop')
 	await shown(page, 'Forgot to stop?')
 	await shown(page, '600 m')
@@ -180,7 +183,10 @@ test('Forgot to stop? offers the walk without the drive home', async ({ newPerso
 
 test('a trip from another device can be trimmed and deleted', async ({ newPerson }) => {
 	const start = Date.now() - 30 * 60_000
-	const path = straightWalk(1200, { metresPerSecond: 1 }).map((fix) => ({ ...fix, t: start + (fix.t as number) }))
+	const path = straightWalk(1200, { metresPerSecond: 1 }).map((fix) => ({
+		...fix,
+		t: start + (fix.t as number),
+	}))
 	const [startedAt, endedAt] = [start, path.at(-1).t].map((t) => new Date(t).toISOString())
 	const { page, api } = await newPerson({
 		seed: (api) => api.post('/trips', { petIds: [], startedAt, endedAt, path }),

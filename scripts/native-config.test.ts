@@ -47,6 +47,8 @@ test('Android records in a foreground service, without background location', () 
 
 test('iOS has the location background mode, and says why it asks', () => {
 	const plist = read('ios/PetJournal/Info.plist')
-	expect(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1]).toContain('<string>location</string>')
+	expect(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1]).toContain(
+		'<string>location</string>',
+	)
 	expect(plist).toMatch(/NSLocationWhenInUseUsageDescription<\/key>\s*<string>[^<]+measure a trip/)
 })

@@ -7,11 +7,24 @@ import { system } from './testing/native-location'
 
 jest.mock('expo-router/entry', () => ({}))
 jest.mock('../alerts/start', () => ({}))
-jest.mock('../../node_modules/expo-location/build/ExpoLocation', () => require('./testing/native-location').location)
-jest.mock('../../node_modules/expo-task-manager/build/ExpoTaskManager', () => require('./testing/native-location').taskManager)
+jest.mock(
+	'../../node_modules/expo-location/build/ExpoLocation',
+	() => require('./testing/native-location').location,
+)
+jest.mock(
+	'../../node_modules/expo-task-manager/build/ExpoTaskManager',
+	() => require('./testing/native-location').taskManager,
+)
 
 // These stand for the phone, so every launch of the app shares them.
-for (const name of ['../device', 'expo', 'expo-location', 'expo-modules-core', 'expo-task-manager', 'react-native']) {
+for (const name of [
+	'../device',
+	'expo',
+	'expo-location',
+	'expo-modules-core',
+	'expo-task-manager',
+	'react-native',
+]) {
 	const shared = name === 'expo-task-manager' ? { ...require(name) } : require(name)
 	jest.doMock(name, () => shared)
 }
@@ -117,7 +130,13 @@ test('woken while the keys cannot be read, it tries again with the next batch', 
 	expect(await stop(app, 220)).toMatchObject([{ distanceM: 200 }])
 })
 
-const grant = (ios, android) => ({ granted: true, ...Platform.select({ ios: { ios: { accuracy: ios } }, android: { android: { accuracy: android } } }) })
+const grant = (ios, android) => ({
+	granted: true,
+	...Platform.select({
+		ios: { ios: { accuracy: ios } },
+		android: { android: { accuracy: android } },
+	}),
+})
 
 test.each([
 	[undefined, { permission: grant('full', 'fine') }],
@@ -135,5 +154,7 @@ test('the link to settings leads to where the switch is', async () => {
 	await locationSource.openSettings('denied')
 	await locationSource.openSettings('switchedOff')
 	expect(appSettings).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 1)
-	expect(intent.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? [] : ['android.settings.LOCATION_SOURCE_SETTINGS'])
+	expect(intent.mock.calls.flat()).toEqual(
+		Platform.OS === 'ios' ? [] : ['android.settings.LOCATION_SOURCE_SETTINGS'],
+	)
 })

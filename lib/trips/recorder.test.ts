@@ -55,7 +55,8 @@ async function setOff() {
 	return phone
 }
 
-const runningItems = (device) => [...device.stored.keys()].filter((name) => name.includes('running'))
+const runningItems = (device) =>
+	[...device.stored.keys()].filter((name) => name.includes('running'))
 
 test('Stop queues the trip with the figures that the server will work out', async () => {
 	const phone = await setOff()

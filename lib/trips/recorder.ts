@@ -6,7 +6,7 @@ import { trimFixes } from '@pet-journal/core/trips/trim'
 import type { Device } from '../device/types'
 import type { Account } from '../session'
 import { Signal } from '../signal'
-import { takeTurns } from '../turns'
+import { coalesce, takeTurns } from '../turns'
 import { DeviceFull } from '../vault'
 import type { LocationSource } from './location-source'
 import { saveTrip, weekAt } from './saved'
@@ -33,6 +33,7 @@ export class Recorder {
 	readonly endedAtLimit = new Signal<Ending | undefined>(undefined)
 	private readonly store: TrackStore
 	private readonly inTurn = takeTurns()
+	private readonly arrived: { fixes: Fix[]; unattended: boolean }[] = []
 	private track?: Track
 	private interruptedAt?: number
 	private unstored = false
@@ -72,15 +73,10 @@ export class Recorder {
 		})
 	}
 
+	/** Resolves once the fixes are stored. Those that arrive during a slow write share the next one. */
 	receive(fixes: Fix[], unattended: boolean): Promise<void> {
-		return this.change(async () => {
-			// The system restarted the app in a pocket. Stopping to ask would lose the rest of the walk.
-			if (unattended && fixes.length > 0) this.interruptedAt = undefined
-			const { track, interruptedAt = Infinity } = this
-			track?.add(fixes.filter(({ t }) => toMillis(t) < interruptedAt))
-			if (this.phase !== 'recording') await this.stopLocation()
-			else if (track?.isAtLimit(Date.now())) await this.endAtLimit()
-		})
+		this.arrived.push({ fixes, unattended })
+		return this.afterFixes()
 	}
 
 	pause(): Promise<void> {
@@ -120,6 +116,22 @@ export class Recorder {
 		if (!this.track) return undefined
 		if (this.interruptedAt !== undefined) return 'interrupted'
 		return this.track.paused ? 'paused' : 'recording'
+	}
+
+	private readonly afterFixes = coalesce(() =>
+		this.change(async () => {
+			if (this.phase !== 'recording') await this.stopLocation()
+			else if (this.track?.isAtLimit(Date.now())) await this.endAtLimit()
+		}),
+	)
+
+	private addArrived(): void {
+		for (const { fixes, unattended } of this.arrived.splice(0)) {
+			// The system restarted the app in a pocket. Stopping to ask would lose the rest of the walk.
+			if (unattended && fixes.length > 0) this.interruptedAt = undefined
+			const { interruptedAt = Infinity } = this
+			this.track?.add(fixes.filter(({ t }) => toMillis(t) < interruptedAt))
+		}
 	}
 
 	private async hold(): Promise<void> {
@@ -184,6 +196,7 @@ export class Recorder {
 	private change<Result>(job: () => Promise<Result>): Promise<Result> {
 		return this.inTurn(async () => {
 			if (!this.opened.get()) await this.open()
+			this.addArrived()
 			try {
 				return await job()
 			} finally {
