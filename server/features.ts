@@ -3,12 +3,16 @@ import { accountRoutes } from './accounts/routes'
 import { syncedUsers } from './accounts/users'
 import { syncedEntries } from './health/queries'
 import { entryRoutes } from './health/routes'
+import { syncedGroups } from './groups/queries'
+import { groupRoutes } from './groups/routes'
 import type { Route } from './http/route'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { syncedReminders } from './reminders/queries'
 import { reminderRoutes } from './reminders/routes'
 import { changesRoute } from './sync/changes'
+import { syncedTrips } from './trips/queries'
+import { tripRoutes } from './trips/routes'
 
 /** A device receives them in this order, so a record comes after what it belongs to. */
 const SYNCED_KINDS = [
@@ -16,6 +20,8 @@ const SYNCED_KINDS = [
 	syncedPets,
 	syncedEntries,
 	syncedReminders,
+	syncedTrips,
+	syncedGroups,
 	// Add kinds above this line.
 ]
 
@@ -25,5 +31,7 @@ export const ROUTES: Route[] = [
 	changesRoute(SYNCED_KINDS),
 	...entryRoutes,
 	...reminderRoutes,
+	...tripRoutes,
+	...groupRoutes,
 	// Add routes above this line.
 ]

@@ -98,6 +98,11 @@ export function route<Params, Query, Body, Reply = void>(
 	spec: Description<Params, Query, Body, Reply> & {
 		/** Where the record that a write returns lives. A repeat gets it only while the caller can see it there. */
 		table?: RecordTable
+		/** For a reply that should not be stored whole: what to keep, and how a repeat gets the rest. */
+		repeat?: {
+			keep(reply: NoInfer<Reply>): { id: string }
+			restore(caller: Caller, kept: { id: string }): Promise<NoInfer<Reply>>
+		}
 		throttle?: Throttle
 		handle: (input: Caller & Input<Params, Query, Body>) => Promise<NoInfer<Reply>>
 	},
@@ -126,15 +131,16 @@ export function route<Params, Query, Body, Reply = void>(
 						...caller,
 						...inputOf<Params, Query, Body>(services, request),
 					})
-					if (write) rememberWrite(caller, write, result)
+					if (write) rememberWrite(caller, write, spec.repeat?.keep(result) ?? result)
 					return result
 				},
 			)
 		} catch (error) {
 			if (!write || sqlStateOf(error) !== ALREADY_APPLIED) throw error
-			return asCaller(services, bearer, { timeZone, readOnly: true }, (caller) =>
-				recallWrite(caller, write, spec.table),
-			)
+			return asCaller(services, bearer, { timeZone, readOnly: true }, async (caller) => {
+				const kept = await recallWrite(caller, write, spec.table)
+				return spec.repeat?.restore(caller, kept as { id: string }) ?? kept
+			})
 		}
 	}
 

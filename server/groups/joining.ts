@@ -1,0 +1,129 @@
+// The ways into a group: founding it, or giving its code. Both must see past the caller's policies.
+import { randomInt, randomUUID } from 'node:crypto'
+import { Refusal } from '@pet-journal/core/errors'
+import { newCode } from '@pet-journal/core/groups/codes'
+import {
+	type Group,
+	type Invitation,
+	MAX_GROUPS,
+	MAX_MEMBERS,
+	type NewGroup,
+} from '@pet-journal/core/groups/schema'
+import { eq, sql } from 'drizzle-orm'
+import { build, param, params, privilegedStatement, statement, type Values } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { noAccess } from '../http/errors'
+import { weekIn } from '../trips/calendar'
+import { loadGroup } from './queries'
+import { groups } from './tables'
+
+// The lock makes joins take turns, and keeps a code from being used while it is replaced.
+const lockByCode = privilegedStatement(
+	'groups.lock-by-code',
+	build
+		.select({ id: groups.id, name: groups.name })
+		.from(groups)
+		.where(eq(groups.codeHash, param('codeHash')))
+		.for('no key update'),
+)
+
+const countMembers = privilegedStatement(
+	'groups.count-members',
+	sql<{
+		members: number
+	}>`select count(*) as members from group_members where group_id = ${param('id')}`,
+)
+
+const insertGroup = privilegedStatement(
+	'groups.insert',
+	build
+		.insert(groups)
+		.values(params('id', 'name', 'goalM', 'codeHash', 'sealed'))
+		.onConflictDoNothing({ target: groups.id })
+		.returning({ id: groups.id }),
+)
+
+const insertMember = privilegedStatement(
+	'groups.insert-member',
+	sql`insert into group_members (group_id, user_id, position, first_week)
+		select ${param('id')}::uuid, caller_id(), coalesce(max(position), 0) + 1, ${param('week')}::date
+		from group_members where group_id = ${param('id')}`,
+)
+
+const selectMyGroups = statement(
+	'groups.mine',
+	sql<{ groupId: string }>`select group_id from my_groups`,
+)
+
+const hashCode = ({ vault }: Caller, code: string): Buffer => vault.hash('group code', code)
+
+/** The stored form of a code that no group has. */
+export async function drawCode(caller: Caller, id: string): Promise<Values> {
+	const code = newCode(randomInt)
+	const codeHash = hashCode(caller, code)
+	const [taken] = await caller.tx.run(lockByCode, { codeHash })
+	return taken
+		? drawCode(caller, id)
+		: { id, codeHash, sealed: caller.vault.seal(`groups:${id}`, { code }) }
+}
+
+/** Also holds the caller's other joins, so that the count stays true. */
+async function myGroupIds({ tx, userId }: Caller): Promise<string[]> {
+	tx.lock(`groups-of:${userId}`)
+	return (await tx.run(selectMyGroups)).map(({ groupId }) => groupId)
+}
+
+function addMember({ tx, timeZone, now }: Caller, id: string, mine: string[]): void {
+	if (mine.length >= MAX_GROUPS) {
+		throw new Refusal('conflict', `You can be in at most ${MAX_GROUPS} groups. Leave one first.`)
+	}
+	tx.defer(insertMember, { id, week: weekIn(timeZone, now) })
+}
+
+export async function foundGroup(
+	caller: Caller,
+	{ id = randomUUID(), name, goalM }: NewGroup,
+): Promise<Group> {
+	const [mine, code] = await Promise.all([myGroupIds(caller), drawCode(caller, id)])
+	const [inserted] = await caller.tx.run(insertGroup, { ...code, name, goalM })
+	if (inserted) addMember(caller, id, mine)
+	// If the id was taken, this finds the caller's earlier group, or nothing of theirs.
+	const group = await loadGroup(caller, id)
+	if (group.ownerId !== caller.userId) throw noAccess()
+	return group
+}
+
+async function lookUp(
+	caller: Caller,
+	code: string,
+): Promise<{ id: string; name: string; members: number; mine: string[] }> {
+	const { tx } = caller
+	const [mine, [group]] = await Promise.all([
+		myGroupIds(caller),
+		tx.run(lockByCode, { codeHash: hashCode(caller, code) }),
+	])
+	if (!group)
+		throw new Refusal(
+			'not_found',
+			'No group has that code. Check it, or ask for a new one.',
+			'code',
+		)
+	const [count] = await tx.run(countMembers, group)
+	return { ...group, members: count!.members, mine }
+}
+
+export async function readInvitation(caller: Caller, code: string): Promise<Invitation> {
+	const { id, name, members, mine } = await lookUp(caller, code)
+	return { name, members, groupId: mine.includes(id) ? id : null }
+}
+
+/** Joining again changes nothing. */
+export async function joinGroup(caller: Caller, code: string): Promise<Group> {
+	const { id, members, mine } = await lookUp(caller, code)
+	if (!mine.includes(id)) {
+		if (members >= MAX_MEMBERS)
+			throw new Refusal('conflict', `This group is full, at ${MAX_MEMBERS} members.`)
+		addMember(caller, id, mine)
+	}
+	return loadGroup(caller, id)
+}

@@ -1,0 +1,203 @@
+// Groups and their weekly boards.
+import { mondayOf } from '@pet-journal/core/dates'
+import { Refusal } from '@pet-journal/core/errors'
+import { calendarDate, type CalendarDate, id, instant } from '@pet-journal/core/fields'
+import {
+	boardSchema,
+	type Group,
+	groupHistorySchema,
+	groupPatchSchema,
+	groupSchema,
+	invitationSchema,
+	joinSchema,
+	newGroupSchema,
+} from '@pet-journal/core/groups/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import type { Caller } from '../http/caller'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import type { Throttle } from '../http/throttle'
+import { weekIn } from '../trips/calendar'
+import { drawCode, foundGroup, joinGroup, readInvitation } from './joining'
+import {
+	deleteGroup,
+	deleteMember,
+	loadGroup,
+	selectBoard,
+	selectGroups,
+	selectHistory,
+	toGroup,
+	updateCode,
+	updateGroup,
+} from './queries'
+import { groups } from './tables'
+
+const WRONG_CODES: Throttle = {
+	name: 'group code',
+	perAccount: 10,
+	perIp: 50,
+	windowS: 15 * 60,
+	failuresOnly: true,
+}
+
+const sortKey = z.tuple([instant, id])
+
+/** Any date in the week. Left out or empty, it is this week in the caller's zone. */
+const weekQuery = z.object({ week: calendarDate.or(z.literal('')).optional() })
+
+const weekOf = ({
+	query,
+	timeZone,
+	now,
+}: Caller & { query: z.infer<typeof weekQuery> }): CalendarDate =>
+	query.week ? mondayOf(query.week) : weekIn(timeZone, now)
+
+function requireOwner({ userId }: Caller, group: Group): Group {
+	if (group.ownerId === userId) return group
+	throw new Refusal('not_allowed', 'Only the group’s owner can do this.')
+}
+
+function lockGroup(caller: Caller, id: string): Promise<Group> {
+	caller.tx.lock(`group:${id}`)
+	return loadGroup(caller, id)
+}
+
+const lockOwnGroup = async (caller: Caller, id: string): Promise<Group> =>
+	requireOwner(caller, await lockGroup(caller, id))
+
+export const groupRoutes = [
+	route({
+		method: 'GET',
+		url: '/groups',
+		summary: 'The caller’s groups, oldest first',
+		query: pageQuery,
+		reply: pageSchema(groupSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
+			const rows = await caller.tx.run(selectGroups, { createdAt, id, limit: limit + 1 })
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.createdAt, row.id],
+				(row) => toGroup(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/groups',
+		summary: 'Create a group, as its owner and first member',
+		body: newGroupSchema,
+		reply: groupSchema,
+		status: 201,
+		table: groups,
+		handle: (caller) => foundGroup(caller, caller.body),
+	}),
+	route({
+		method: 'POST',
+		url: '/groups/invitation',
+		summary: 'The name and size of the group that a code opens, without joining',
+		body: joinSchema,
+		reply: invitationSchema,
+		throttle: WRONG_CODES,
+		handle: (caller) => readInvitation(caller, caller.body.code),
+	}),
+	route({
+		method: 'POST',
+		url: '/groups/join',
+		summary: 'Join a group by its code',
+		body: joinSchema,
+		reply: groupSchema,
+		table: groups,
+		throttle: WRONG_CODES,
+		handle: (caller) => joinGroup(caller, caller.body.code),
+	}),
+	route({
+		method: 'GET',
+		url: '/groups/:id',
+		summary: 'One group',
+		params: idParams,
+		reply: groupSchema,
+		handle: (caller) => loadGroup(caller, caller.params.id),
+	}),
+	route({
+		method: 'PATCH',
+		url: '/groups/:id',
+		summary: 'Rename a group, or set its weekly goal',
+		params: idParams,
+		body: groupPatchSchema,
+		reply: groupSchema,
+		table: groups,
+		async handle(caller) {
+			const group = { ...(await lockOwnGroup(caller, caller.params.id)), ...caller.body }
+			caller.tx.defer(updateGroup, group)
+			return group
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/groups/:id/code',
+		summary: 'Replace a group’s code',
+		params: idParams,
+		reply: groupSchema,
+		table: groups,
+		async handle(caller) {
+			const { id } = await lockOwnGroup(caller, caller.params.id)
+			caller.tx.defer(updateCode, await drawCode(caller, id))
+			return loadGroup(caller, id)
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/groups/:id',
+		summary: 'Delete a group. Its members keep their trips',
+		params: idParams,
+		async handle(caller) {
+			caller.tx.defer(deleteGroup, await lockOwnGroup(caller, caller.params.id))
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/groups/:id/members/:userId',
+		summary: 'Leave a group or, as its owner, remove a member',
+		params: z.object({ id, userId: id }),
+		async handle(caller) {
+			const group = await lockGroup(caller, caller.params.id)
+			if (caller.params.userId !== caller.userId) requireOwner(caller, group)
+			caller.tx.defer(deleteMember, caller.params)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/groups/:id/leaderboard',
+		summary: 'A week’s totals for each member, best first',
+		params: idParams,
+		query: weekQuery,
+		reply: boardSchema,
+		async handle(caller) {
+			const week = weekOf(caller)
+			const [board] = await caller.tx.run(selectBoard, { id: caller.params.id, week })
+			if (!board?.rows) throw noAccess()
+			return { week, rows: board.rows }
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/groups/:id/history',
+		summary: 'Each member’s name and wins in the weeks before one week',
+		params: idParams,
+		query: weekQuery,
+		reply: groupHistorySchema,
+		async handle(caller) {
+			const [found] = await caller.tx.run(selectHistory, {
+				id: caller.params.id,
+				week: weekOf(caller),
+			})
+			if (!found?.history) throw noAccess()
+			return found.history
+		},
+	}),
+]

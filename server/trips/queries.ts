@@ -1,0 +1,201 @@
+// Trips between rows and records.
+import { mondayOf } from '@pet-journal/core/dates'
+import type { MeasuredTrip } from '@pet-journal/core/trips/measure'
+import { MAX_TRIP_MS, type PathPoint, type Trip } from '@pet-journal/core/trips/schema'
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
+import { build, param, params, statement, type Values } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { CALLER_ID, changedForMyPets, changedSince, syncedKind } from '../sync/kind'
+import { dayIn } from './calendar'
+import { tripPaths, tripPets, trips } from './tables'
+
+type TripRow = typeof trips.$inferSelect & Pick<Trip, 'petIds'>
+
+/** Someone who only shares a pet gets no flag, and no zone, which hints at where the walker is. */
+export function toTrip({ userId }: Caller, row: TripRow): Trip {
+	const own = row.userId === userId
+	return {
+		id: row.id,
+		userId: row.userId,
+		petIds: row.petIds,
+		startedAt: row.startedAt,
+		endedAt: row.endedAt,
+		timeZone: own ? row.timeZone : 'UTC',
+		distanceM: row.distanceM,
+		durationS: row.durationS,
+		week: row.week,
+		day: row.day,
+		flag: !own ? null : row.vehicle ? 'vehicle' : row.overlapping ? 'overlap' : null,
+	}
+}
+
+export function toTripValues(
+	caller: Caller,
+	id: string,
+	timeZone: string,
+	{ path, ...figures }: MeasuredTrip,
+): Values {
+	const day = dayIn(timeZone, new Date(figures.startedAt))
+	const sealed = caller.vault.seal(`trip_paths:${id}`, path)
+	return {
+		...figures,
+		id,
+		tripId: id,
+		userId: caller.userId,
+		timeZone,
+		day,
+		week: mondayOf(day),
+		sealed,
+	}
+}
+
+const withPets = {
+	...getTableColumns(trips),
+	petIds: sql<
+		string[]
+	>`array(select pet_id::text from trip_pets where trip_id = trips.id order by position)`,
+}
+
+export const selectTrip = statement(
+	'trips.get',
+	build
+		.select(withPets)
+		.from(trips)
+		.where(eq(trips.id, param('id'))),
+)
+
+const before = (startedAt: PgColumn, id: PgColumn): SQL =>
+	sql`(${startedAt}, ${id}) < (${param('startedAt')}::timestamptz, ${param('id')}::uuid)`
+
+export const selectOwnTrips = statement(
+	'trips.list',
+	build
+		.select(withPets)
+		.from(trips)
+		.where(and(eq(trips.userId, CALLER_ID), before(trips.startedAt, trips.id)))
+		.orderBy(desc(trips.startedAt), desc(trips.id))
+		.limit(sql.placeholder('limit')),
+)
+
+const pageOfPet = build
+	.select({ tripId: tripPets.tripId })
+	.from(tripPets)
+	.where(and(eq(tripPets.petId, param('petId')), before(tripPets.startedAt, tripPets.tripId)))
+	.orderBy(desc(tripPets.startedAt), desc(tripPets.tripId))
+	.limit(sql.placeholder('limit'))
+
+export const selectPetTrips = statement(
+	'trips.of-pet',
+	build
+		.select(withPets)
+		.from(trips)
+		.where(sql`${trips.id} = any(array${pageOfPet})`)
+		.orderBy(desc(trips.startedAt), desc(trips.id)),
+)
+
+const selectPath = statement(
+	'trips.path',
+	build
+		.select({ sealed: tripPaths.sealed })
+		.from(tripPaths)
+		.where(eq(tripPaths.tripId, param('id'))),
+)
+
+/** Undefined for anyone but the walker. */
+export async function loadPath(
+	{ tx, vault }: Caller,
+	id: string,
+): Promise<PathPoint[] | undefined> {
+	const [row] = await tx.run(selectPath, { id })
+	return row && vault.open<PathPoint[]>(`trip_paths:${id}`, row.sealed)
+}
+
+const figures = params('startedAt', 'endedAt', 'week', 'day', 'distanceM', 'durationS', 'vehicle')
+
+export const insertTrip = statement(
+	'trips.insert',
+	build
+		.insert(trips)
+		.values({ ...figures, ...params('id', 'userId', 'timeZone') })
+		.onConflictDoNothing()
+		.returning({ id: trips.id }),
+)
+
+export const updateTrip = statement(
+	'trips.update',
+	build
+		.update(trips)
+		.set(figures)
+		.where(eq(trips.id, param('id'))),
+)
+
+export const deleteTrip = statement(
+	'trips.delete',
+	build.delete(trips).where(eq(trips.id, param('id'))),
+)
+
+export const savePath = statement(
+	'trips.save-path',
+	build
+		.insert(tripPaths)
+		.values(params('tripId', 'userId', 'sealed'))
+		.onConflictDoUpdate({ target: tripPaths.tripId, set: { sealed: sql`excluded.sealed` } }),
+)
+
+/** A pet that the walker cannot add to, or that is gone, is left off: the walk is kept all the same. */
+export const addPets = statement(
+	'trips.add-pets',
+	sql`insert into trip_pets (trip_id, user_id, pet_id, position, started_at)
+		select ${param('id')}::uuid, caller_id(), pet_id, position, ${param('startedAt')}::timestamptz
+		from unnest(${param('petIds')}::uuid[]) with ordinality as named (pet_id, position)
+		where pet_id in (select pet_id from my_pets where not read_only)
+		on conflict do nothing`,
+)
+
+export const removeOtherPets = statement(
+	'trips.remove-other-pets',
+	build
+		.delete(tripPets)
+		.where(
+			and(
+				eq(tripPets.tripId, param('id')),
+				sql`${tripPets.petId} <> all(${param('petIds')}::uuid[])`,
+			),
+		),
+)
+
+// No trip is longer, which bounds how far back the index is read.
+const LONGEST = sql.raw(`interval '${MAX_TRIP_MS} milliseconds'`)
+
+/** Puts right the flag of each of the caller's trips that touches a span of time. */
+export const reviewOverlaps = statement(
+	'trips.review-overlaps',
+	sql`update trips set overlapping = not overlapping
+		where user_id = caller_id() and ended_at > ${param('startedAt')}::timestamptz
+			and started_at > ${param('startedAt')}::timestamptz - ${LONGEST}
+			and started_at < ${param('endedAt')}::timestamptz
+			and overlapping <> exists (
+				select from trips other
+				where other.user_id = trips.user_id and other.id <> trips.id
+					and other.ended_at > trips.started_at
+					and other.started_at > trips.started_at - ${LONGEST}
+					and other.started_at < trips.ended_at
+			)`,
+)
+
+const othersWithMyPets = build
+	.select({ tripId: tripPets.tripId })
+	.from(tripPets)
+	.where(and(changedForMyPets(tripPets, tripPets.petId), sql`${tripPets.userId} <> ${CALLER_ID}`))
+
+export const syncedTrips = syncedKind(
+	'trips',
+	trips,
+	build.select(withPets).from(trips).$dynamic(),
+	or(
+		and(eq(trips.userId, CALLER_ID), changedSince(trips)),
+		sql`${trips.id} = any(array${othersWithMyPets})`,
+	),
+	toTrip,
+)
