@@ -12,7 +12,9 @@ export const calendarDate = z.iso
 
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, as HH:MM.')
 
-export const instant = z.iso.datetime({ offset: true, error: 'Enter a time in ISO 8601 form.' })
+export const instant = z.iso
+	.datetime({ offset: true, error: 'Enter a time in ISO 8601 form.' })
+	.refine((time) => time >= '1900' && time < '2200', 'Enter a time between 1900 and 2199.')
 
 const typed = (label: string, max: number): z.ZodString =>
 	z
@@ -37,9 +39,13 @@ export const optionalText = (label: string, max: number): z.ZodType<string | nul
 		.nullable()
 		.overwrite((text) => text || null)
 
+// Any script, but nothing that mail software could read as a name, a comment or a second address.
+const ADDRESS = /^[^\s\p{C}@"<>(),;:\\[\]]{1,64}@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u
+
 export const email = z
 	.string('Enter an email address.')
+	.normalize('NFKC')
 	.trim()
 	.toLowerCase()
 	.max(254, 'That email address is too long.')
-	.regex(z.regexes.unicodeEmail, 'Enter an email address, like name@example.com.')
+	.regex(ADDRESS, 'Enter an email address, like name@example.com.')

@@ -1,10 +1,8 @@
 // Puts the HTTP server together on an open database.
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import swagger from '@fastify/swagger'
-import { Refusal } from '@pet-journal/core/errors'
 import { sql } from 'drizzle-orm'
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify'
+import fastify, { type FastifyInstance } from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import { Vault } from './crypto/vault'
@@ -13,7 +11,10 @@ import { migrate } from './db/migrate'
 import { statement } from './db/statement'
 import { runAlone } from './db/transaction'
 import { ROUTES } from './features'
-import { describeForLog, sendError } from './http/errors'
+import { SWEEP_EVERY_MS, sweepExpired } from './housekeeping'
+import { describeForLog, notFound, sendError } from './http/errors'
+import { limitFloods, REQUESTS_PER_MINUTE } from './http/flood-limit'
+import { addSecurityHeaders, DEVELOPMENT_ORIGIN } from './http/headers'
 import { acceptJson } from './http/json-body'
 import { publicRoute } from './http/route'
 import { serveWebApp } from './http/web-app'
@@ -24,12 +25,24 @@ export type AppOptions = Omit<Services, 'vault' | 'epoch'> & {
 	/** The web build. Without it, only the API is served. */
 	webDir?: string
 	trustProxy?: string
-	logger?: FastifyServerOptions['logger']
+	/** Requests a minute for one account. */
+	rateLimit?: number
+	/** Where log lines go, in place of standard output. */
+	log?: { write(line: string): void }
 }
 
 export type App = { http: FastifyInstance; services: Services }
 
 const BODY_LIMIT = 100 * 1024
+/** Time enough to send the largest upload over a poor connection. */
+const REQUEST_TIMEOUT_MS = 600_000
+
+/** Addresses, URLs and error messages can all be personal, so none of them reaches the log. */
+const LOG_SERIALIZERS = {
+	failure: describeForLog,
+	err: describeForLog as () => never,
+	req: ({ method }: { method: string }) => ({ method }),
+}
 
 const ping = statement('ping', sql`select 1`)
 const healthRoute = publicRoute({
@@ -48,42 +61,73 @@ export async function createApp({
 	dataKey,
 	webDir,
 	trustProxy,
-	logger,
+	rateLimit = REQUESTS_PER_MINUTE,
+	log,
 	...given
 }: AppOptions): Promise<App> {
+	const { driver, publicUrl, standIn } = given
 	const vault = new Vault(dataKey)
-	await migrate(given.driver)
-	const services = { ...given, vault, epoch: await checkInstallation(given.driver, vault) }
+	const epoch = await migrate(driver)
+		.then(() => checkInstallation(driver, vault))
+		.catch(async (error) => {
+			await driver.close()
+			throw error
+		})
+	const services = { ...given, vault, epoch }
 
 	const http = fastify({
 		bodyLimit: BODY_LIMIT,
+		requestTimeout: REQUEST_TIMEOUT_MS,
 		trustProxy,
-		logger: logger ?? { level: 'warn', serializers: { failure: describeForLog } },
+		logger: { level: 'warn', stream: log, serializers: LOG_SERIALIZERS },
 		frameworkErrors: sendError,
 		return503OnClosing: false,
 	})
-	http.addHook('onClose', () => services.driver.close())
+	const sweep = (): void =>
+		void sweepExpired(driver).catch((failure) => http.log.warn({ failure }, 'sweep failed'))
+	const sweeps = setInterval(sweep, SWEEP_EVERY_MS).unref()
+	http.addHook('onClose', () => {
+		clearInterval(sweeps)
+		return driver.close()
+	})
+
 	http.setValidatorCompiler(validatorCompiler)
 	// Replies are typed by their schema, and checked against it in tests rather than on every request.
 	http.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
 	http.setErrorHandler(sendError)
 	http.setNotFoundHandler(() => {
-		throw new Refusal('not_found', 'There is nothing at this address.')
+		throw notFound()
 	})
 	acceptJson(http)
-	await http.register(helmet, { contentSecurityPolicy: false })
-	await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 })
+	addSecurityHeaders(http, publicUrl !== undefined)
+	if (!publicUrl) {
+		await http.register(cors, {
+			origin: DEVELOPMENT_ORIGIN,
+			methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+			strictPreflight: false,
+			maxAge: 7200,
+		})
+	}
 	await http.register(swagger, {
 		openapi: {
 			openapi: '3.1.0',
-			info: { title: 'Pet Journal', version: '1.0.0' },
+			info: {
+				title: 'Pet Journal',
+				version: '1.0.0',
+				description:
+					'A signed-in request may carry a Time-Zone header, and a write an Idempotency-Key.',
+			},
 			components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 		},
 		transform: jsonSchemaTransform,
 	})
 
-	for (const route of [healthRoute, ...ROUTES]) http.route(route(services))
+	http.route(healthRoute(services))
 	http.get('/openapi.json', { schema: { hide: true } }, async () => http.swagger())
+	await http.register(async (api) => {
+		if (!standIn) await limitFloods(api, rateLimit)
+		for (const route of ROUTES) api.route(route(services))
+	})
 	if (webDir) await serveWebApp(http, webDir)
 	return { http, services }
 }

@@ -23,6 +23,7 @@ await serve(async () => {
 		webDir: settings.WEB_DIR,
 		publicUrl: PUBLIC_URL,
 		trustProxy: settings.TRUST_PROXY,
+		rateLimit: settings.RATE_LIMIT,
 		standIn: false,
 	}
 })

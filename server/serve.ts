@@ -11,7 +11,9 @@ function explain(error: unknown): string | undefined {
 	if (error instanceof DatabaseAway)
 		return `The database in DATABASE_URL cannot be reached: ${error.message}`
 	const { syscall, message } = error as NodeJS.ErrnoException
-	return syscall === 'listen' ? `${message}. Set PORT or HOST to another.` : undefined
+	if (syscall === 'listen' || syscall === 'getaddrinfo') return `${message}. Check PORT and HOST.`
+	// Such as a DATA_DIR that cannot be written.
+	return syscall && message
 }
 
 export async function serve(

@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { StartupError } from './startup-error'
 
 const PORT_RULE = 'must be a number from 0 to 65535'
+const RATE_RULE = 'must be a number of requests a minute'
 
 const environmentSchema = z.object({
 	PORT: z.coerce
@@ -35,6 +36,7 @@ const environmentSchema = z.object({
 		.trim()
 		.min(32, 'must be at least 32 random characters; `openssl rand -hex 32` makes one')
 		.optional(),
+	RATE_LIMIT: z.coerce.number(RATE_RULE).int(RATE_RULE).positive(RATE_RULE).optional(),
 	TRUST_PROXY: z.string().optional(),
 })
 

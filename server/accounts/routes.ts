@@ -10,11 +10,10 @@ import {
 import { eq } from 'drizzle-orm'
 import { build } from '../db/statement'
 import { transact } from '../db/transaction'
-import { publicRoute, route } from '../http/route'
+import { bearerOf, publicRoute, route } from '../http/route'
 import { sendCode, signInWithCode } from './email-codes'
 import { endSession, renewSession } from './sessions'
 import { users } from './tables'
-import { readBearer } from './tokens'
 import { loadUser, toUser } from './users'
 
 export const accountRoutes = [
@@ -47,8 +46,7 @@ export const accountRoutes = [
 		method: 'POST',
 		url: '/auth/sign-out',
 		summary: 'Revoke this device’s key and tokens',
-		handle: async ({ tx, vault, request }) =>
-			tx.defer(endSession, readBearer(vault, request.headers.authorization)),
+		handle: async ({ tx, request }) => tx.defer(endSession, bearerOf(request)),
 	}),
 	route({
 		method: 'GET',

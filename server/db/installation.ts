@@ -1,40 +1,34 @@
 // Checks at the start that the database, the key and the refresh cursors belong together.
-import { sql } from 'drizzle-orm'
 import type { Vault } from '../crypto/vault'
 import { StartupError } from '../startup-error'
 import type { Driver } from './driver'
-import { build } from './statement'
+import { build, compile } from './statement'
 import { installation } from './tables'
-import { transact } from './transaction'
+import { runAlone } from './transaction'
 
-const HOME = sql<string>`(select system_identifier || '/' || 'installation'::regclass::oid from pg_control_system())`
+const selectInstallation = compile(build.select().from(installation))
 
 /** Gives the epoch. */
-export function checkInstallation(driver: Driver, vault: Vault): Promise<string> {
+export async function checkInstallation(driver: Driver, vault: Vault): Promise<string> {
 	const keyCheck = vault.hash('key-check', '')
-	return transact(driver, async (tx) => {
-		tx.lock('installation')
-		await tx.query(
-			build.insert(installation).values({ keyCheck, home: HOME }).onConflictDoNothing(),
+	await runAlone(
+		driver,
+		compile(build.insert(installation).values({ keyCheck, home: '' }).onConflictDoNothing()),
+	)
+	const [found] = await runAlone(driver, selectInstallation)
+	if (!found!.keyCheck.equals(keyCheck)) {
+		throw new StartupError(
+			'This database was encrypted with another key. Set DATA_KEY to the original, or put its data-key file back in DATA_DIR.',
 		)
-		const [found] = await tx.query(
-			build
-				.select({
-					keyCheck: installation.keyCheck,
-					moved: sql<boolean>`${installation.home} <> ${HOME}`,
-				})
-				.from(installation),
+	}
+	const connection = await driver.connect()
+	try {
+		// After a restore this rewrites every synced row, which takes as long as it takes.
+		await connection.script(
+			`set local statement_timeout = 0; select renew_epoch_if_moved(${driver.copyId ?? 0})`,
 		)
-		if (!found!.keyCheck.equals(keyCheck)) {
-			throw new StartupError(
-				'DATA_KEY is not the key that this database was encrypted with. Start with the original key; nothing was changed.',
-			)
-		}
-		if (found!.moved) {
-			await tx.query(sql`select start_new_epoch()`)
-			await tx.query(build.update(installation).set({ home: HOME }))
-		}
-		const [current] = await tx.query(build.select({ epoch: installation.epoch }).from(installation))
-		return current!.epoch
-	})
+	} finally {
+		connection.release()
+	}
+	return (await runAlone(driver, selectInstallation))[0]!.epoch
 }

@@ -8,6 +8,6 @@ export const installation = pgTable('installation', {
 	keyCheck: bytes().notNull(),
 	/** Refresh cursors hold only within one epoch. */
 	epoch: uuid().notNull().defaultRandom(),
-	/** The cluster and table that the epoch was made in. A restored dump has others. */
+	/** Names the copy of the database that the epoch was made in. See `renew_epoch_if_moved`. */
 	home: text().notNull(),
 })

@@ -9,6 +9,8 @@ export const signedOut = (): Refusal => new Refusal('signed_out', 'Sign in to co
 export const noAccess = (): Refusal =>
 	new Refusal('no_access', 'This is no longer available, or is not shared with you.')
 
+export const notFound = (): Refusal => new Refusal('not_found', 'There is nothing at this address.')
+
 const unavailable = (): Refusal =>
 	new Refusal('unavailable', 'The server cannot reach its database. Try again in a moment.')
 
@@ -17,6 +19,8 @@ function fromDatabase(state: string): Refusal | undefined {
 	// A policy refused the row, or what it belongs to was deleted a moment ago.
 	if (state === '42501' || state === '23503') return noAccess()
 	if (state === '23505') return new Refusal('conflict', 'That already exists.')
+	if (state.startsWith('22'))
+		return new Refusal('invalid', 'A value is outside the range that can be saved.')
 	if (state === '53100')
 		return new Refusal('unavailable', 'The server is out of disk space. Nothing was saved.')
 	// A deadlock, a lack of resources, a timeout or an I/O error: sending it again may work.
@@ -24,7 +28,6 @@ function fromDatabase(state: string): Refusal | undefined {
 }
 
 const BY_STATUS: Record<number, [ErrorCode, string]> = {
-	404: ['not_found', 'There is nothing at this address.'],
 	413: ['too_large', 'That is too large to send.'],
 	415: ['unsupported_type', 'Send the body as application/json.'],
 }
@@ -40,6 +43,7 @@ function toRefusal(error: FastifyError): Refusal {
 		return new Refusal('invalid', issue.message ?? 'That is not valid.', field)
 	}
 	const status = error.statusCode ?? 500
+	if (status === 404) return notFound()
 	if (status < 500)
 		return new Refusal(...(BY_STATUS[status] ?? ['invalid', 'The request could not be read.']))
 	return (

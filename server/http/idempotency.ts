@@ -13,12 +13,11 @@ export type KeyedWrite = { key: string; request: string }
 
 export const ALREADY_APPLIED = 'PJ002'
 
-export function readKeyedWrite({
-	method,
-	url,
-	headers,
-	body,
-}: FastifyRequest): KeyedWrite | undefined {
+/** `body` has passed its schema, so it is of bounded depth and its keys are in one order. */
+export function readKeyedWrite(
+	{ method, url, headers }: FastifyRequest,
+	body: unknown,
+): KeyedWrite | undefined {
 	const key = headers['idempotency-key']
 	if (!key) return undefined
 	if (typeof key !== 'string' || !/^[ -~]{1,255}$/.test(key)) {

@@ -93,6 +93,8 @@ export function publicRoute<Params, Query, Body, Reply = void>(
 
 const bearers = new WeakMap<FastifyRequest, Bearer>()
 
+export const bearerOf = (request: FastifyRequest): Bearer | undefined => bearers.get(request)
+
 /** A route for a signed-in user. Throwing rolls back all that it wrote. */
 export function route<Params, Query, Body, Reply = void>(
 	spec: Description<Params, Query, Body, Reply> & {
@@ -118,7 +120,10 @@ export function route<Params, Query, Body, Reply = void>(
 		bearer: Bearer,
 	): Promise<unknown> {
 		const timeZone = readTimeZone(request.headers['time-zone'])
-		const write = readOnly ? undefined : readKeyedWrite(request)
+		const write =
+			readOnly || request.validationError
+				? undefined
+				: readKeyedWrite(request, spec.body && request.body)
 		try {
 			return await asCaller(
 				services,
@@ -155,7 +160,7 @@ export function route<Params, Query, Body, Reply = void>(
 			done(bearer ? undefined : signedOut())
 		},
 		async handler(request: FastifyRequest, reply: FastifyReply) {
-			const bearer = bearers.get(request)!
+			const bearer = bearerOf(request)!
 			const attempt = (): Promise<unknown> => answer(services, request, bearer)
 			const result = await (spec.throttle
 				? throttled(services, spec.throttle, { account: bearer.userId, ip: request.ip }, attempt)

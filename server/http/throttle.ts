@@ -25,7 +25,7 @@ export class SlowDown extends Refusal {
 	}
 }
 
-const lapsed = sql`${throttles.resetsAt} <= now()`
+const lapsed = sql`${throttles.resetsAt} <= now() or ${throttles.count} = 0`
 const countAttempt = statement(
 	'throttles.count',
 	build

@@ -1,8 +1,10 @@
 // Serves the web build under /app.
 import { extname } from 'node:path'
+import helmet from '@fastify/helmet'
 import fastifyStatic from '@fastify/static'
-import { Refusal } from '@pet-journal/core/errors'
 import type { FastifyInstance } from 'fastify'
+import { notFound } from './errors'
+import { WEB_APP_HELMET } from './headers'
 
 /** Metro puts a hash of the content in the name of each bundle and asset. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./
@@ -11,6 +13,7 @@ export async function serveWebApp(http: FastifyInstance, root: string): Promise<
 	http.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app'))
 	await http.register(
 		async (web) => {
+			await web.register(helmet, WEB_APP_HELMET)
 			await web.register(fastifyStatic, {
 				root,
 				preCompressed: true,
@@ -25,7 +28,7 @@ export async function serveWebApp(http: FastifyInstance, root: string): Promise<
 			// Any path that is not a file is a screen, which the app finds for itself.
 			web.setNotFoundHandler((request, reply) => {
 				const isScreen = /^(GET|HEAD)$/.test(request.method) && !extname(request.url.split('?')[0]!)
-				if (!isScreen) throw new Refusal('not_found', 'There is nothing at this address.')
+				if (!isScreen) throw notFound()
 				return reply.code(200).sendFile('index.html')
 			})
 		},

@@ -108,7 +108,6 @@ export class TestApi {
 			dataKey: randomBytes(32),
 			mailer: { send: async (mail) => void this.mails.push(mail) },
 			standIn: true,
-			logger: { level: 'error' },
 			...options,
 		})
 		// A reply that breaks its schema, or holds more than the schema says, fails the test.

@@ -394,6 +394,20 @@ begin
 end $$;
 revoke all on function start_new_epoch from public;
 
+-- A restored dump has another cluster or table id, a recovery to a point in time another
+-- timeline, and a copied data folder another copy_id.
+create function renew_epoch_if_moved(copy_id numeric) returns void language plpgsql as $$
+declare
+	here text := concat_ws('/', (pg_control_system()).system_identifier,
+		(pg_control_checkpoint()).timeline_id, 'installation'::regclass::oid, copy_id);
+begin
+	update installation set home = here where home <> here;
+	if found then
+		perform start_new_epoch();
+	end if;
+end $$;
+revoke all on function renew_epoch_if_moved from public;
+
 call track_changes('users');
 
 -- Its policy is in pets/access.sql, which declares my_pets.

@@ -1,0 +1,56 @@
+// Keeps two processes out of one data folder. The lock is a listening socket in the folder, so the
+// system frees it however its holder ends, and a reused process id cannot be mistaken for it.
+import { randomBytes } from 'node:crypto'
+import { once } from 'node:events'
+import { mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs'
+import { connect, createServer } from 'node:net'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { StartupError } from '../startup-error'
+
+const LOCK_NAME = /^lock-[0-9a-f]{8}$/
+
+async function isHeld(path: string): Promise<boolean> {
+	const probe = connect(path)
+	try {
+		await once(probe, 'connect')
+		return true
+	} catch (error) {
+		return !['ECONNREFUSED', 'ENOENT'].includes((error as NodeJS.ErrnoException).code!)
+	} finally {
+		probe.destroy()
+	}
+}
+
+/** Gives the function that unlocks it. */
+export async function lockFolder(folder: string): Promise<() => void> {
+	// A socket's path may be only about 100 bytes long, so the folder is reached through a link.
+	const scratch = mkdtempSync(join(tmpdir(), 'pj-'))
+	const shortcut = join(scratch, 'd')
+	symlinkSync(folder, shortcut)
+	const mine = `lock-${randomBytes(4).toString('hex')}`
+	const holder = createServer((socket) => socket.destroy()).unref()
+	const unlock = (): void => {
+		holder.close()
+		rmSync(join(folder, mine), { force: true })
+	}
+	try {
+		// Each contender listens before it looks, so of two at once at least one sees the other.
+		await once(holder.listen(join(shortcut, mine)), 'listening')
+		for (const name of readdirSync(folder)) {
+			if (name === mine || !LOCK_NAME.test(name)) continue
+			if (await isHeld(join(shortcut, name))) {
+				throw new StartupError(
+					`Another Pet Journal server is using ${folder}. Stop it, or set DATA_DIR to another folder.`,
+				)
+			}
+			rmSync(join(folder, name), { force: true })
+		}
+		return unlock
+	} catch (error) {
+		unlock()
+		throw error
+	} finally {
+		rmSync(scratch, { recursive: true })
+	}
+}

@@ -1,0 +1,16 @@
+// Deletes rows that have run out. Any number of servers may do it at once.
+import { lt, sql } from 'drizzle-orm'
+import { emailCodes, sessions, tokens } from './accounts/tables'
+import type { Driver } from './db/driver'
+import { build, compile } from './db/statement'
+import { runAlone } from './db/transaction'
+import { throttles } from './http/tables'
+
+export const SWEEP_EVERY_MS = 3_600_000
+
+const ENDS = [emailCodes.expiresAt, tokens.expiresAt, sessions.expiresAt, throttles.resetsAt]
+
+export async function sweepExpired(driver: Driver): Promise<void> {
+	for (const end of ENDS)
+		await runAlone(driver, compile(build.delete(end.table).where(lt(end, sql`now()`))))
+}
