@@ -20,7 +20,7 @@ const config: KnipConfig = {
 			jest: { config: 'jest.config.js', entry: '**/*.phone.test.{ts,tsx}' },
 		},
 		core: { entry: '**/*.test.ts' },
-		server: { entry: ['main.ts', 'stand-in.ts', '**/*.test.ts'] },
+		server: { entry: '**/*.test.ts' },
 	},
 }
 

@@ -70,7 +70,7 @@ export async function buildWeb(label?: string): Promise<void> {
 	const isBuilt = existsSync(WEB_BUILD) && existsSync(WEB_STAMP)
 	if (isBuilt && readFileSync(WEB_STAMP, 'utf8') === sources) return
 
-	console.log('Building the web app. The first time takes about a minute…')
+	console.log('Building the web app. This takes a minute or two…')
 	await inScratchFolder(async (folder) => {
 		const fresh = path.join(folder, 'web')
 		await run('expo', ['export', '--platform', 'web', '--output-dir', fresh], {

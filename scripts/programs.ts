@@ -16,14 +16,12 @@ export function findChromium(): string | undefined {
 	return process.env.CHROMIUM || onPath('chromium', 'chromium-browser', 'google-chrome')
 }
 
-/** Debian keeps PostgreSQL's server programs off PATH, so they are added to it here. */
-function findPostgres(): string | undefined {
-	if (!onPath('initdb') && existsSync(DEBIAN_POSTGRES)) {
-		const newestFirst = readdirSync(DEBIAN_POSTGRES).sort((a, b) => Number(b) - Number(a))
-		const folders = newestFirst.map((version) => path.join(DEBIAN_POSTGRES, version, 'bin'))
-		process.env.PATH = [process.env.PATH, ...folders].join(path.delimiter)
-	}
-	return onPath('initdb')
+/** Debian keeps PostgreSQL's server programs off PATH, in a folder per version. */
+function hasPostgres(): boolean {
+	const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : []
+	const inDebian = (version: string): boolean =>
+		existsSync(`${DEBIAN_POSTGRES}/${version}/bin/initdb`)
+	return onPath('initdb') !== undefined || versions.some(inDebian)
 }
 
 /** Other systems come with emoji and CJK fonts. */
@@ -34,7 +32,7 @@ function hasFont(pattern: string): boolean {
 /** By Debian package name: whether what it provides is here. */
 const IS_PRESENT = {
 	chromium: findChromium,
-	postgresql: findPostgres,
+	postgresql: hasPostgres,
 	'poppler-utils': () => onPath('pdftotext'),
 	'fonts-noto-color-emoji': () => hasFont(':color=true:charset=1f43e'),
 	'fonts-noto-cjk': () => hasFont(':lang=ja'),
