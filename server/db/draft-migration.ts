@@ -32,8 +32,9 @@ export async function draftMigration(
 ): Promise<{ sql: string; snapshot: string }> {
 	const tables: Record<string, unknown> = {}
 	for (const { feature, path } of featureFiles('tables.ts')) {
-		for (const [name, value] of Object.entries(await import(path)))
-			tables[`${feature}.${name}`] = value
+		const exported = await import(path)
+		// Sorted, because loaders differ in the order that they give exports in.
+		for (const name of Object.keys(exported).sort()) tables[`${feature}.${name}`] = exported[name]
 	}
 	const before =
 		index === 0

@@ -13,6 +13,9 @@ const { builtins, getTypeParser } = pg.types
 const asText = (text: string): string => text
 const DATE_ARRAY = 1182
 const INT8_ARRAY = 1016
+const NUMERIC_ARRAY = 1231
+const readTexts = getTypeParser(1009 as number) // text[]
+const readNumbers = getTypeParser(1022 as number) // float8[]
 
 const CELL_READERS: Record<number, (text: string) => unknown> = {
 	[builtins.INT8]: Number,
@@ -22,8 +25,9 @@ const CELL_READERS: Record<number, (text: string) => unknown> = {
 	// Connections are in UTC, so this is `2027-01-06 09:30:00.5+00`.
 	[builtins.TIMESTAMPTZ]: (text) =>
 		`${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`,
-	[DATE_ARRAY]: (text) => text.match(/[\d-]+/g) ?? [],
-	[INT8_ARRAY]: (text) => text.match(/[\d-]+/g)?.map(Number) ?? [],
+	[DATE_ARRAY]: readTexts,
+	[INT8_ARRAY]: readNumbers,
+	[NUMERIC_ARRAY]: readNumbers,
 }
 
 /** What the readers above assume of a connection. */

@@ -3,7 +3,7 @@
 import rateLimit from '@fastify/rate-limit'
 import type { FastifyInstance } from 'fastify'
 import { bearerOf } from './route'
-import { SlowDown } from './throttle'
+import { networkOf, SlowDown } from './throttle'
 
 /** Far more than a phone emptying its queue, or a script importing years of records, can send. */
 export const REQUESTS_PER_MINUTE = 120_000
@@ -19,7 +19,7 @@ export async function limitFloods(http: FastifyInstance, perAccount: number): Pr
 	await http.register(rateLimit, {
 		timeWindow: 60_000,
 		max: (request) => (bearerOf(request) ? perAccount : SIGNED_OUT_PER_MINUTE),
-		keyGenerator: (request) => bearerOf(request)?.userId ?? request.ip,
+		keyGenerator: (request) => bearerOf(request)?.userId ?? networkOf(request.ip),
 		addHeaders: NO_COUNTERS,
 		addHeadersOnExceeding: NO_COUNTERS,
 		errorResponseBuilder: (_request, { ttl }) => new SlowDown(Math.ceil(ttl / 1000)),

@@ -1,4 +1,5 @@
 // Limits on guessable or costly actions. The counts are in the database, so all servers share them.
+import rateLimit from '@fastify/rate-limit'
 import { Refusal } from '@pet-journal/core/errors'
 import { eq, sql } from 'drizzle-orm'
 import { build, param, statement } from '../db/statement'
@@ -24,6 +25,9 @@ export class SlowDown extends Refusal {
 		)
 	}
 }
+
+/** One household has a whole /64 of IPv6 addresses, so they count as one. */
+export const networkOf = (ip: string): string => rateLimit.normalizeIP(ip)
 
 const lapsed = sql`${throttles.resetsAt} <= now() or ${throttles.count} = 0`
 const countAttempt = statement(
@@ -64,7 +68,7 @@ export async function throttled<Result>(
 	attempt: () => Promise<Result>,
 ): Promise<Result> {
 	const limits = [
-		...(standIn ? [] : [{ keyHash: vault.hash(`${name} by ip`, who.ip), most: perIp }]),
+		...(standIn ? [] : [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), most: perIp }]),
 		{ keyHash: vault.hash(`${name} by account`, who.account), most: perAccount },
 	]
 	const counted: Buffer[] = []

@@ -11,7 +11,7 @@ import { openInMemory } from '../db/embedded'
 import { openPostgres } from '../db/postgres'
 import { build } from '../db/statement'
 import { transact } from '../db/transaction'
-import { asCaller } from '../http/caller'
+import { asCaller, type Caller } from '../http/caller'
 import type { Mail } from '../mail/mailer'
 import { shares } from '../pets/tables'
 import { runSql } from './postgres-server'
@@ -32,6 +32,8 @@ export type TestUser = Client & {
 	user: User
 	/** Runs SQL under the restricted role, as this user. */
 	query(query: SQLWrapper): Promise<any[]>
+	/** Runs work in one transaction, as a route would. */
+	transact<Result>(work: (caller: Caller) => Promise<Result>): Promise<Result>
 	/** Adds a pet and gives its record. */
 	addPet(fields?: object): Promise<any>
 	/** Pages through one refresh. The next call goes on from where this one ended. */
@@ -140,19 +142,16 @@ export class TestApi {
 		const authorization = `Bearer ${session.token}`
 		const client = clientOf(this, { authorization })
 		if (name) session.user = await ok(client.patch('/me', { name }))
+		const transact: TestUser['transact'] = (work) =>
+			asCaller(services, readBearer(services.vault, authorization)!, { timeZone: 'UTC' }, work)
 		let cursor = ''
 		return {
 			...client,
 			...session,
 			id: session.user.id,
 			email,
-			query: (query) =>
-				asCaller(
-					services,
-					readBearer(services.vault, authorization)!,
-					{ timeZone: 'UTC' },
-					({ tx }) => tx.query(query),
-				),
+			transact,
+			query: (query) => transact(({ tx }) => tx.query(query)),
 			addPet: (fields) => ok(client.post('/pets', { name: 'Luna', species: 'dog', ...fields })),
 			async refresh() {
 				const all: any = { reset: false, gone: {}, changed: {} }
