@@ -15,7 +15,7 @@ export interface AccountOptions {
 
 export type Account = Awaited<ReturnType<typeof createAccount>>
 
-const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`
+export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`
 
 /** Signs in over REST, in a session that the account's phones know nothing of. */
 export async function createAccount(server: Server, options: AccountOptions = {}) {

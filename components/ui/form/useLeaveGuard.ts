@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
-import { useEffect, useRef } from 'react'
-import { Platform } from 'react-native'
+import { useRef } from 'react'
 import { confirm } from '../confirm'
+import { useBrowserGuard } from './useBrowserGuard'
 
 /**
  * Asks before a screen with unsaved changes is left, by button, gesture or the system's back.
@@ -12,25 +12,21 @@ export function useLeaveGuard(unsaved: boolean): () => void {
 	const navigation = useNavigation()
 	const released = useRef(false)
 
-	usePreventRemove(unsaved, async ({ data }) => {
-		const leave =
-			released.current ||
-			(await confirm({
-				title: 'Discard your changes?',
-				message: 'What you typed here has not been saved.',
-				confirmLabel: 'Discard',
-				cancelLabel: 'Keep editing',
-				danger: true,
-			}))
-		if (leave) navigation.dispatch(data.action)
-	})
+	async function mayLeave(): Promise<boolean> {
+		released.current ||= await confirm({
+			title: 'Discard your changes?',
+			message: 'What you typed here has not been saved.',
+			confirmLabel: 'Discard',
+			cancelLabel: 'Keep editing',
+			danger: true,
+		})
+		return released.current
+	}
 
-	useEffect(() => {
-		if (Platform.OS !== 'web' || !unsaved) return
-		const warn = (event: Event): void => event.preventDefault()
-		window.addEventListener('beforeunload', warn)
-		return () => window.removeEventListener('beforeunload', warn)
-	}, [unsaved])
+	usePreventRemove(unsaved, async ({ data }) => {
+		if (await mayLeave()) navigation.dispatch(data.action)
+	})
+	useBrowserGuard(unsaved, mayLeave)
 
 	return () => {
 		released.current = true

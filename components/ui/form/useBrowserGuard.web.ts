@@ -1,0 +1,41 @@
+// Closing the tab and the browser's Back both go around the navigator's own guard.
+import { useIsFocused, usePathname } from 'expo-router'
+import { useEffect } from 'react'
+
+let onHistoryMove: ((event: PopStateEvent) => void) | undefined
+
+// Added as the module loads, so that it hears of a move before the router does.
+window.addEventListener('popstate', (event) => onHistoryMove?.(event))
+
+const warn = (event: Event): void => event.preventDefault()
+
+export function useBrowserGuard(unsaved: boolean, mayLeave: () => Promise<boolean>): void {
+	const focused = useIsFocused()
+	const path = usePathname()
+
+	useEffect(() => {
+		if (!unsaved) return
+		window.addEventListener('beforeunload', warn)
+		return () => window.removeEventListener('beforeunload', warn)
+	}, [unsaved])
+
+	// After every render, because the address bar can lag behind the screen.
+	useEffect(() => {
+		const isHere = (): boolean => location.pathname.endsWith(path)
+		if (!unsaved || !focused || !isHere()) return
+		const [entry, address]: [unknown, string] = [history.state, location.href]
+
+		onHistoryMove = async (event) => {
+			if (isHere()) return
+			// A move cannot be cancelled, only undone, and then made again if the user agrees.
+			event.stopImmediatePropagation()
+			history.pushState(entry, '', address)
+			if (!(await mayLeave())) return
+			onHistoryMove = undefined
+			history.back()
+		}
+		return () => {
+			onHistoryMove = undefined
+		}
+	})
+}
