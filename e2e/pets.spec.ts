@@ -35,7 +35,8 @@ test('a pet is added, once its mistakes are put right', async ({ newPerson }) =>
 	await page.getByRole('radio', { name: 'Cat' }).click()
 	await page.getByRole('radio', { name: 'Female' }).click()
 	await field(page, 'Birth date').fill('2024-03-01')
-	await field(page, 'Microchip number').pressSequentially('9')
+	await field(page, 'Microchip number').press('End')
+	await page.keyboard.type('9')
 	await expect(field(page, 'Microchip number')).toHaveValue('985 112 003 456 789')
 	await button(page, 'Save').click()
 

@@ -5,15 +5,10 @@ import { WithPet } from '@/components/pets/WithPet'
 
 export default function EditPet(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>()
+	// A pet archived elsewhere meanwhile keeps its form: Save says why, and the typing is not lost.
 	return (
 		<WithPet id={id}>
-			{(pet) =>
-				pet.role === 'owner' && !pet.readOnly ? (
-					<PetForm pet={pet} />
-				) : (
-					<Redirect href={`/pets/${id}`} />
-				)
-			}
+			{(pet) => (pet.role === 'owner' ? <PetForm pet={pet} /> : <Redirect href={`/pets/${id}`} />)}
 		</WithPet>
 	)
 }
