@@ -6,6 +6,7 @@ import { weighingsOf } from '@pet-journal/core/health/weight'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { router } from 'expo-router'
 import { type ReactNode, useMemo, useState } from 'react'
+import { GivenButton } from '@/components/reminders/GivenButton'
 import {
 	Button,
 	Card,
@@ -115,10 +116,13 @@ function SeriesList({ statuses }: { statuses: SeriesStatus[] }): ReactNode {
 		<Section title="Health">
 			<RowGroup>
 				{statuses.slice(0, limit).map((status) => (
-					<Column key={status.key} style={{ paddingVertical: space.md }}>
+					<Column key={status.key} gap="sm" style={{ paddingVertical: space.md }}>
 						<Tappable onPress={() => router.push(`/entries/${status.last.id}/series`)}>
 							<SeriesSummary status={status} />
 						</Tappable>
+						{status.reminder && ['overdue', 'dueSoon'].includes(status.standing) && (
+							<GivenButton reminder={status.reminder} kind="outline" compact />
+						)}
 					</Column>
 				))}
 				{hidden > 0 && (

@@ -4,6 +4,7 @@ import { newestFirst } from '@pet-journal/core/health/timeline'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { router } from 'expo-router'
 import { type ReactNode, useMemo } from 'react'
+import { GivenButton } from '@/components/reminders/GivenButton'
 import { Button, Card, EmptyState, ListScreen, Section } from '@/components/ui'
 import { useSeriesStatuses } from '@/hooks/useHealth'
 import { useRecords } from '@/hooks/useRecords'
@@ -38,9 +39,10 @@ export function SeriesHistory({ pet, like }: { pet: Pet; like: HealthEntry }): R
 			{status && (
 				<Card>
 					<SeriesSummary status={status} />
+					{reminder && <GivenButton reminder={reminder} kind="outline" compact />}
 					{reminder && (
 						<Button
-							kind="outline"
+							kind="quiet"
 							compact
 							label="Open reminder"
 							onPress={() => router.push(`/reminders/${reminder.id}`)}
