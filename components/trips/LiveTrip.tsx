@@ -63,7 +63,7 @@ export function LiveTrip({ trip, onStop, onDiscard }: Props): ReactNode {
 				<Banner
 					tone="caution"
 					title="Your trip was interrupted"
-					message={`The app closed during the trip you started on ${formatMoment(trip.startedAt)}. What it recorded is safe.`}
+					message={`The app was closed, but what it had recorded is safe. Started ${formatMoment(trip.startedAt)}.`}
 				/>
 			)}
 			{trip.unstored && (
@@ -74,11 +74,11 @@ export function LiveTrip({ trip, onStop, onDiscard }: Props): ReactNode {
 				/>
 			)}
 			<LiveCard phase={phase} figures={figures} />
-			<RouteCard live path={figures.path} note="Your route appears here once GPS has found you." />
+			<RouteCard live path={figures.path} note="Your route will appear here." />
 			{phase === 'recording' && (
 				<Text variant="small" tone="quiet" center>
 					{Platform.OS === 'web'
-						? 'Keep this page open. A browser records only while it shows.'
+						? 'Keep this page on screen while you record.'
 						: 'You can lock your phone. Recording goes on.'}
 				</Text>
 			)}

@@ -81,7 +81,7 @@ export function StartTrip(): ReactNode {
 								? 'You have no pet to take along yet. The trip still counts on your boards.'
 								: chosen.length === 0
 									? 'Choose at least one pet.'
-									: 'Only you see the route. Your groups see how far you went.'}
+									: 'Only you see the route. Groups see the distance.'}
 						</Text>
 						<Button
 							label="Start"

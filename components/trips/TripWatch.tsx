@@ -13,7 +13,8 @@ export function TripWatch(): null {
 
 	useEffect(() => {
 		const attend = (): void => void attempt(() => recorder.attend())
-		attend()
+		// iOS also mounts the screens when it wakes the app in a pocket.
+		if (AppState.currentState !== 'background') attend()
 		const listener = AppState.addEventListener('change', (state) => state === 'active' && attend())
 		return () => listener.remove()
 	}, [recorder])

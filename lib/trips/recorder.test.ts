@@ -180,8 +180,10 @@ describe('after a kill', () => {
 
 	test('nothing is recorded while the walker decides', async () => {
 		const phone = await reopenedAt(1000)
-		await phone.walk(stroll(1000, 1100))
-		expect([phone.running().read().distanceM, phone.locating]).toEqual([400, false])
+		expect(phone.locating).toBe(false)
+		await phone.deliver(stroll(1000, 1100), true)
+		expect(phone.running().phase).toBe('interrupted')
+		expect(phone.running().read().distanceM).toBe(400)
 	})
 
 	test('Resume counts a long gap as a pause', async () => {

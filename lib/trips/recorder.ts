@@ -37,6 +37,8 @@ export class Recorder {
 	private track?: Track
 	private interruptedAt?: number
 	private unstored = false
+	/** Once set, fixes that still arrive are stragglers, and no sign that the walk is going on. */
+	private locationStopped = false
 
 	constructor(
 		private readonly account: Account,
@@ -49,7 +51,7 @@ export class Recorder {
 	/** For when the app comes on screen. */
 	attend(): Promise<void> {
 		return this.change(async () => {
-			if (this.phase !== 'recording') return
+			if (this.phase !== 'recording') return this.stopLocation()
 			if (this.track?.isAtLimit(Date.now())) return this.endAtLimit()
 			// Android cannot bring back the service of a trip that went on after a kill until now.
 			await this.location.start().catch(() => undefined)
@@ -128,7 +130,7 @@ export class Recorder {
 	private addArrived(): void {
 		for (const { fixes, unattended } of this.arrived.splice(0)) {
 			// The system restarted the app in a pocket. Stopping to ask would lose the rest of the walk.
-			if (unattended && fixes.length > 0) this.interruptedAt = undefined
+			if (unattended && fixes.length > 0 && !this.locationStopped) this.interruptedAt = undefined
 			const { interruptedAt = Infinity } = this
 			this.track?.add(fixes.filter(({ t }) => toMillis(t) < interruptedAt))
 		}
@@ -172,6 +174,7 @@ export class Recorder {
 
 	/** A failure must not cost the trip. If fixes keep coming, each one tries again. */
 	private stopLocation(): Promise<void> {
+		this.locationStopped = true
 		return this.location.stop().catch(() => undefined)
 	}
 
