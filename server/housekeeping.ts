@@ -4,11 +4,18 @@ import { emailCodes, sessions, tokens } from './accounts/tables'
 import type { Driver } from './db/driver'
 import { build, compile } from './db/statement'
 import { runAlone } from './db/transaction'
+import { deletedEntries } from './health/tables'
 import { throttles } from './http/tables'
 
 export const SWEEP_EVERY_MS = 3_600_000
 
-const ENDS = [emailCodes.expiresAt, tokens.expiresAt, sessions.expiresAt, throttles.resetsAt]
+const ENDS = [
+	emailCodes.expiresAt,
+	tokens.expiresAt,
+	sessions.expiresAt,
+	throttles.resetsAt,
+	deletedEntries.expiresAt,
+]
 
 export async function sweepExpired(driver: Driver): Promise<void> {
 	for (const end of ENDS)

@@ -1,5 +1,5 @@
 // Turns a Drizzle query into a statement that the runner can send: built once, run many times.
-import { is, Param, Placeholder, SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { is, Param, Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { PgDialect } from 'drizzle-orm/pg-core'
 import { drizzle } from 'drizzle-orm/pg-proxy'
 
