@@ -1,10 +1,12 @@
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { alertsOf, type ReminderAlert } from '@pet-journal/core/reminders/alerts'
+import { nextCopyIdOf } from '@pet-journal/core/reminders/ids'
 import { isShortRepeat } from '@pet-journal/core/reminders/repeats'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
 import { useEffect, useState } from 'react'
 import { useAccount } from '@/contexts/AccountContext'
 import { alerts } from '@/lib/alerts/app-alerts'
+import { useRecord } from './useRecords'
 import { useSignal } from './useSignal'
 import { useMinute } from './useToday'
 
@@ -14,7 +16,12 @@ const PATIENCE_MS = 3000
 /** The alerts still to come; of a short repeat, which never runs out, the first `repeats`. */
 export function useComingAlerts(pet: Pet, reminder: Reminder, repeats: number): ReminderAlert[] {
 	const count = isShortRepeat(reminder) ? repeats : 2
-	return alertsOf(useAccount().userId, pet, reminder, new Date(useMinute()), count)
+	const followed = !!useRecord('reminders', nextCopyIdOf(reminder.id))
+	return alertsOf(useAccount().userId, pet, reminder, {
+		now: new Date(useMinute()),
+		count,
+		followed,
+	})
 }
 
 export function useAlertsAreOff(): boolean {

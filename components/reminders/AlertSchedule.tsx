@@ -23,13 +23,11 @@ export function AlertSchedule({ pet, reminder }: { pet: Pet; reminder: Reminder 
 	const held = useSignal(alerts.scheduled)
 	if (coming.length === 0) {
 		return (
-			<Section title="Alerts">
-				<Text tone="quiet">
-					{raisesAlerts(pet)
-						? 'Its alerts have passed.'
-						: `You get no alerts for ${pet.name}${pet.archived ? ', who is archived' : ''}.`}
-				</Text>
-			</Section>
+			<Text variant="small" tone="quiet" center>
+				{raisesAlerts(pet)
+					? 'Its alerts have passed.'
+					: `You get no alerts for ${pet.name}${pet.archived ? ', who is archived' : ''}.`}
+			</Text>
 		)
 	}
 	return (

@@ -2,13 +2,15 @@ import { addDays } from '@pet-journal/core/dates'
 import { calendarDate } from '@pet-journal/core/fields'
 import { nextDueAfter } from '@pet-journal/core/health/given'
 import type { HealthEntry } from '@pet-journal/core/health/schema'
+import { intervalOf } from '@pet-journal/core/health/series'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
 import { type ComponentProps, type ReactNode, useState } from 'react'
 import { Banner, Button, Column, Field, Picker, Sheet } from '@/components/ui'
 import { useRecord } from '@/hooks/useRecords'
 import { useDoseToRepeat } from '@/hooks/useReminders'
 import { useToday } from '@/hooks/useToday'
-import { formatDate, formatRelativeDay } from '@/lib/format'
+import { formatDate } from '@/lib/format'
+import { formatInterval } from '@/lib/health-words'
 import { useReminderActions } from './useReminderActions'
 import { describeDay, givenWord } from './words'
 
@@ -46,6 +48,7 @@ function Dose(props: { reminder: Reminder; source: HealthEntry; onDone: () => vo
 	const typed = calendarDate.safeParse(picked).data
 	const date = typed && typed > source.date && typed <= today ? typed : undefined
 	const nextDue = date && nextDueAfter(source, date)
+	const interval = intervalOf(source)
 	const last = `Last time: ${formatDate(source.date)}${source.clinic ? `, ${source.clinic}` : ''}`
 	const finish = (action: () => Promise<boolean>): void => {
 		onDone()
@@ -68,11 +71,11 @@ function Dose(props: { reminder: Reminder; source: HealthEntry; onDone: () => vo
 					invalid={!date}
 				/>
 			</Field>
-			{nextDue && (
+			{nextDue && interval && (
 				<Banner
 					emoji="🔔"
 					title={`Next due ${formatDate(nextDue)}`}
-					message={`That is ${formatRelativeDay(nextDue, today)}, by the same interval as last time.`}
+					message={`${formatInterval(interval)} on, the same as last time.`}
 				/>
 			)}
 			<Column gap="sm">

@@ -17,7 +17,7 @@ import { space } from '@/styles'
 import { GivenButton } from './GivenButton'
 import { TickButton } from './TickButton'
 import { useReminderActions } from './useReminderActions'
-import { describeAlerts, describeDone, describeRepeat } from './words'
+import { describeAlerts, describeDay, describeDone, describeRepeat } from './words'
 
 interface Props {
 	reminder: Reminder
@@ -77,9 +77,14 @@ function Done({ reminder, pet, today }: WithPet): ReactNode {
 		/>
 	)
 	return (
-		<Frame reminder={reminder} pet={pet} control={undo}>
+		<Frame
+			reminder={reminder}
+			pet={pet}
+			control={undo}
+			note={`✅  ${describeDone(reminder, dose, userId, today)}`}
+		>
 			<Text variant="small" tone="quiet">
-				{pet.name} · {describeDone(reminder, dose, userId, today)}
+				{pet.name} · Was due {describeDay(reminder.dueDate, today)}
 			</Text>
 		</Frame>
 	)

@@ -1,5 +1,6 @@
 import { addDays } from '@pet-journal/core/dates'
 import { calendarDate, type CalendarDate } from '@pet-journal/core/fields'
+import { isShortRepeat } from '@pet-journal/core/reminders/repeats'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
 import { type ReactNode, useState } from 'react'
 import { Button, Column, Field, Picker, Row, Sheet, Text } from '@/components/ui'
@@ -30,7 +31,11 @@ export function SnoozeButton({ reminder }: { reminder: Reminder }): ReactNode {
 			<Button kind="outline" label="Snooze" onPress={() => setOpen(true)} />
 			<Sheet open={open} title="Snooze" onClose={() => setOpen(false)}>
 				{reminder.repeat !== 'none' && (
-					<Text tone="quiet">Only this one moves. The series keeps its dates.</Text>
+					<Text tone="quiet">
+						{isShortRepeat(reminder)
+							? 'It raises no alerts until then. After that, the series goes on as before.'
+							: 'Only this one moves. The series keeps its dates.'}
+					</Text>
 				)}
 				<Column gap="xs">
 					{STEPS.map(({ days, ...step }) => (

@@ -1,4 +1,6 @@
 // The app's own session, keeper, Notifier and background task, over a stand-in for the system.
+// Before the router's testing library swaps Reanimated for a mock that sheets cannot run on.
+import '@gorhom/bottom-sheet'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { AndroidImportance } from 'expo-notifications'
@@ -6,6 +8,7 @@ import { router, Stack } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import { defineTask } from 'expo-task-manager'
 import { AppState, Linking, Platform, Text } from 'react-native'
+import RemindersTab from '@/app/(tabs)/reminders'
 import Start from '@/app/index'
 import ReminderRoute from '@/app/reminders/[id]/index'
 import { AppFrame } from '@/components/shell/AppFrame'
@@ -59,6 +62,29 @@ afterEach(async () => {
 	expect([system.pending.size, system.lost]).toEqual([0, 0])
 })
 afterAll(() => new Promise((done) => setTimeout(done, 200)))
+
+function launch(initialUrl = '/') {
+	renderRouter(
+		{
+			_layout: () => (
+				<AccountProvider session={session}>
+					<AppFrame>
+						<WhileSignedIn>
+							<AlertOpener />
+						</WhileSignedIn>
+						<Stack screenLayout={({ children }) => <Gate open={false}>{children}</Gate>} />
+					</AppFrame>
+				</AccountProvider>
+			),
+			index: Start,
+			pets: () => <Text>All pets</Text>,
+			'sign-in': () => null,
+			'reminders/index': RemindersTab,
+			'reminders/[id]/index': ReminderRoute,
+		},
+		{ initialUrl },
+	)
+}
 
 async function withRabiesDue() {
 	const id = await home.remind(10)
@@ -134,22 +160,7 @@ test('a tap opens its reminder, from a cold start and while the app is open', as
 	const { request } = await withRabiesDue()
 	const refresh = jest.spyOn(session.account!.sync, 'now').mockResolvedValue()
 	system.tap(request)
-	renderRouter({
-		_layout: () => (
-			<AccountProvider session={session}>
-				<AppFrame>
-					<WhileSignedIn>
-						<AlertOpener />
-					</WhileSignedIn>
-					<Stack screenLayout={({ children }) => <Gate open={false}>{children}</Gate>} />
-				</AppFrame>
-			</AccountProvider>
-		),
-		index: Start,
-		pets: () => <Text>All pets</Text>,
-		'sign-in': () => null,
-		'reminders/[id]/index': ReminderRoute,
-	})
+	launch()
 	expect(await screen.findByRole('heading', { name: 'Rabies' })).toBeOnTheScreen()
 	expect(refresh).toHaveBeenCalledTimes(1)
 	expect(await screen.findByText(/^(Last synced|Not synced)/)).toBeOnTheScreen()
@@ -158,5 +169,43 @@ test('a tap opens its reminder, from a cold start and while the app is open', as
 	expect(await screen.findByText('All pets')).toBeOnTheScreen()
 	act(() => system.tap(request))
 	expect(await screen.findByRole('heading', { name: 'Rabies' })).toBeOnTheScreen()
+	screen.unmount()
+})
+
+test('a viewer reads a reminder and has no controls; an editor can only tick it', async () => {
+	const id = await home.remind(3)
+	const reminder = { ...home.journal.records.get('reminders', id), createdBy: device.newId() }
+	await home.journal.dismiss(home.journal.queue.all()[0])
+	const share = (role) =>
+		home.receive({
+			pets: [{ ...home.pet, role, readOnly: role === 'viewer' }],
+			reminders: [reminder],
+		})
+	const controls = () =>
+		screen
+			.queryAllByRole('button', { name: /^(New reminder|Mark done|Snooze|Edit|Delete)/ })
+			.map(({ props }) => props.accessibilityLabel)
+
+	await share('viewer')
+	launch('/reminders')
+	const card = await screen.findByText('Rabies')
+	expect(controls()).toEqual([])
+	fireEvent.press(card)
+	expect(await screen.findByText('You get no alerts for Luna.')).toBeOnTheScreen()
+	expect(controls()).toEqual([])
+	await act(() => share('editor'))
+	expect(controls()).toEqual(['Mark done'])
+	screen.unmount()
+})
+
+test('Given takes two taps', async () => {
+	const dose = { id: device.newId(), petId: home.pet.id, type: 'treatment', title: 'Wormer' }
+	await home.journal.write('addEntry', { ...dose, date: '2020-01-01', nextDue: '2020-04-01' })
+	launch('/reminders')
+	fireEvent.press(await screen.findByRole('button', { name: 'Given: Wormer for Luna' }))
+	fireEvent.press(await screen.findByRole('button', { name: 'Given today' }))
+	expect(await screen.findByText(/^Wormer given. Next due/)).toBeOnTheScreen()
+	expect(home.journal.records.list('entries')).toHaveLength(2)
+	expect(screen.queryByText('Overdue')).toBeNull()
 	screen.unmount()
 })

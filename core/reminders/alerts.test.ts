@@ -137,7 +137,13 @@ it('never lets an alert be missed before the notice', () => {
 			const alerts = wanted(book)
 			const ids = new Set(alerts.map(({ id }) => id))
 			const missed = book.reminders
-				.flatMap((each) => alertsOf(userId, lunaOf(book), each, localMoment(TODAY), 100))
+				.flatMap((each) =>
+					alertsOf(userId, lunaOf(book), each, {
+						now: localMoment(TODAY),
+						count: 100,
+						followed: false,
+					}),
+				)
 				.filter(({ id }) => !ids.has(id))
 			const notice = alerts.find(({ title }) => title === NOTICE)
 			expect(ids.size).toBe(alerts.length)
@@ -175,4 +181,15 @@ it('leads an old alert to the pill of its own day, not to one ticked earlier', (
 	const on = (date) => occurrenceOn(find, find(monday)!, date)
 	expect(on('2027-03-02')).toMatchObject({ dueDate: '2027-03-02', status: 'done' })
 	expect(on('2027-03-03')).toMatchObject({ dueDate: '2027-03-03', status: 'pending' })
+})
+
+it('does not double a daily alert when an old tick is reopened', () => {
+	const book = new Notebook()
+	const first = book.remind('2027-02-27', { repeat: 'daily' })
+	book.tick('2027-02-27')
+	book.tick('2027-02-28')
+	const before = wanted(book)
+	book.change(first, { status: 'pending' })
+	expect(book.pending).toHaveLength(2)
+	expect(wanted(book)).toEqual(before)
 })

@@ -3,6 +3,7 @@
 import { addDays, localDateOf, localMoment } from '../dates'
 import type { CalendarDate } from '../fields'
 import type { Pet } from '../pets/schema'
+import { nextCopyIdOf } from './ids'
 import { comingDates, isShortRepeat } from './repeats'
 import type { Reminder } from './schema'
 
@@ -55,13 +56,15 @@ export const isInCare = (pet: AlertingPet): boolean =>
 export const raisesAlerts = (pet: AlertingPet): boolean =>
 	isInCare(pet) && (pet.role === 'owner' || pet.alerts === true)
 
-/** One reminder's first `count` alerts after `now`, soonest first. */
+/**
+ * One reminder's first `count` alerts after `now`, soonest first. One that was reopened after its
+ * series went on is `followed`, and leaves the later occurrences to its next copy.
+ */
 export function alertsOf(
 	userId: string,
 	pet: AlertingPet,
 	reminder: Reminder,
-	now: Date,
-	count: number,
+	{ now, count, followed }: { now: Date; count: number; followed: boolean },
 ): ReminderAlert[] {
 	if (reminder.status !== 'pending' || !raisesAlerts(pet)) return []
 	const { dueDate, snoozedFrom } = reminder
@@ -83,7 +86,9 @@ export function alertsOf(
 	// Snoozing for a week must not bring an alert on the very day that was put off.
 	const putOff = snoozedFrom !== null && snoozedFrom < dueDate && warning <= snoozedFrom
 	if (!isShortRepeat(reminder) && !putOff) alerts.unshift(alert('advance', dueDate, warning))
-	return alerts.filter(({ when }) => when > now).slice(0, count)
+	return alerts
+		.filter(({ when, kind }) => when > now && !(followed && kind === 'repeat'))
+		.slice(0, count)
 }
 
 export const soonestFirst = (a: Alert, b: Alert): number =>
@@ -95,10 +100,13 @@ export const soonestFirst = (a: Alert, b: Alert): number =>
  */
 export function wantedAlerts({ userId, pets, reminders }: AlertSources, now: Date): Alert[] {
 	const petsById = new Map(pets.map((pet) => [pet.id, pet]))
+	const ids = new Set(reminders.map(({ id }) => id))
 	const all = reminders
 		.flatMap((reminder) => {
 			const pet = petsById.get(reminder.petId)
-			return pet ? alertsOf(userId, pet, reminder, now, MAX_ALERTS + 1) : []
+			if (!pet || reminder.status === 'done') return []
+			const followed = isShortRepeat(reminder) && ids.has(nextCopyIdOf(reminder.id))
+			return alertsOf(userId, pet, reminder, { now, count: MAX_ALERTS + 1, followed })
 		})
 		.sort(soonestFirst)
 
