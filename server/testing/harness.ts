@@ -23,7 +23,7 @@ export const DATABASES = (['embedded', 'postgres'] as const).filter(
 
 type Headers = Record<string, string>
 export type Reply = { status: number; body: any; headers: Record<string, unknown> }
-export type Client = ReturnType<typeof clientOf>
+type Client = ReturnType<typeof clientOf>
 export type TestUser = Client & {
 	id: string
 	email: string
@@ -90,7 +90,7 @@ export async function createPostgresDatabase(): Promise<string> {
 	return Object.assign(new URL(inject('postgresUrl')), { username: 'journal', pathname: name }).href
 }
 
-export const openTestDatabase = async (kind: DatabaseKind) =>
+const openTestDatabase = async (kind: DatabaseKind) =>
 	kind === 'embedded'
 		? openInMemory(new Blob([readFileSync(inject('embeddedImage'))]))
 		: openPostgres(await createPostgresDatabase())
