@@ -76,21 +76,19 @@ function bequeathedBy({ entries, reminders }: HealthRecords, entry: HealthEntry)
 	return held && heir ? [reissuedTo(heir, held)] : []
 }
 
-/** The reminders that stand for the entry once it is stored: its twin's, if that has any. */
+/** The reminders that stand for the entry once it is stored, given those that it `has`. */
 function standingFor(
 	records: HealthRecords,
 	entry: HealthEntry,
-	carried: Reminder[],
+	has: Reminder[],
 	dueDateChanged: boolean,
 ): Reminder[] {
 	if (!entry.nextDue) return []
-	const shared = remindersOf(records.reminders, twinsOf(records.entries, entry))
-	const standing = shared.length ? shared : carried
-	if (!dueDateChanged) return standing
-	const current = currentOf(standing)
+	if (!dueDateChanged) return has
+	const current = currentOf(has)
 	if (!current) return firstReminderOf(records, entry)
 	const moved = { ...current, ...startingOn(entry.nextDue), ...PENDING, untouchedCopy: false }
-	return standing.map((reminder) => (reminder === current ? moved : reminder))
+	return has.map((reminder) => (reminder === current ? moved : reminder))
 }
 
 /**
@@ -161,7 +159,12 @@ export function entryChanged(
 
 	const carried = before ? renamed(carriedBy(records, before)) : brings
 	const dueDateChanged = !!before && before.nextDue !== after?.nextDue
-	const standing = after ? standingFor(records, after, carried, dueDateChanged) : []
+	const shared = after?.nextDue
+		? remindersOf(records.reminders, twinsOf(records.entries, after))
+		: []
+	const standing = after
+		? standingFor(records, after, shared.length ? shared : carried, dueDateChanged)
+		: []
 	const written = new Map(
 		[...(before ? bequeathedBy(records, before) : []), ...standing].map((each) => [each.id, each]),
 	)
@@ -171,13 +174,18 @@ export function entryChanged(
 	const doubtful = (each: Reminder): boolean =>
 		each.closedByEntryId === id ||
 		(written.has(each.id) && (each.sourceEntryId === id || dueDateChanged))
-	const entries = records.entries.filter((entry) => entry.id !== id).concat(stored.entries)
-	const reminders = records.reminders
+	const others = before ? records.entries.filter((entry) => entry !== before) : records.entries
+	const entries = others.concat(stored.entries)
+	// Of a long series' thousands of reminders, only these few can change.
+	const open = records.reminders.filter(
+		(each) => each.status === 'pending' || each.closedByEntryId === id,
+	)
+	const reminders = open
 		.filter((each) => each.sourceEntryId !== id && !written.has(each.id))
 		.concat([...written.values()])
 	for (const each of settle(entries, reminders, doubtful, after)) written.set(each.id, each)
 
-	for (const old of records.reminders) {
+	for (const old of [...own, ...shared, ...open]) {
 		if (isSame(written.get(old.id), old)) written.delete(old.id)
 	}
 	return outcomeOf({ ...stored, reminders: [...written.values()], goneReminders })

@@ -83,10 +83,23 @@ export class Player {
 		if (act === 'addReminder') {
 			const name = `Pill ${this.addedSeries.size}`
 			this.addedSeries.add(name)
-			return { petId, id: randomUUID(), title: name, dueDate: date, repeat: REPEATS[1 + (pick % 4)] }
+			return {
+				petId,
+				id: randomUUID(),
+				title: name,
+				dueDate: date,
+				repeat: REPEATS[1 + (pick % 4)],
+			}
 		}
 		if (act === 'editEntry') {
-			const patches = [{ title }, { type }, { nextDue }, { date }, { date, nextDue }, { notes: title }]
+			const patches = [
+				{ title },
+				{ type },
+				{ nextDue },
+				{ date },
+				{ date, nextDue },
+				{ notes: title },
+			]
 			return entry && { id: entry.id, patch: patches[(pick + day + 90) % patches.length] }
 		}
 		if (act === 'deleteEntry') {
@@ -96,7 +109,8 @@ export class Player {
 
 		if (!reminder) return undefined
 		const { id } = reminder
-		if (act === 'markGiven') return givenArgs(records, reminder, new Date(Date.now() - (pick % 3) * DAY_MS))
+		if (act === 'markGiven')
+			return givenArgs(records, reminder, new Date(Date.now() - (pick % 3) * DAY_MS))
 		if (act === 'tickReminder') return tickArgs(id, new Date())
 		if (act === 'snoozeReminder') return { id, until: addDays(reminder.dueDate, 1 + pick) }
 		if (act === 'editReminder') return { id, patch: { dueTime: `${10 + (pick % 12)}:30` } }

@@ -3,9 +3,9 @@
 import type { HealthRecords, Outcome, Writer } from '@pet-journal/core/health/records'
 import type { HealthEntry } from '@pet-journal/core/health/schema'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import { users } from '../accounts/tables'
-import { build, param, statement, type Statement } from '../db/statement'
+import { param, statement, type Statement } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { checkAccess, type PetAccess } from '../pets/access'
 import { myPets } from '../pets/tables'
@@ -29,6 +29,7 @@ import {
 	toEntry,
 	toEntryValues,
 	updateEntryRow,
+	type EntryRow,
 } from './queries'
 import { deletedEntries, entries } from './tables'
 
@@ -62,21 +63,28 @@ const WAYS_IN = {
 
 const REMINDER_FIELDS = Object.keys(reminderColumns) as (keyof ReminderRow)[]
 
-const selectAround = statement(
-	'entries.around',
-	build
-		.select({
-			...entryColumns,
-			...Object.fromEntries(
-				REMINDER_FIELDS.map((field) => [`reminder.${field}`, reminderColumns[field]]),
-			),
-		})
-		.from(entries)
-		.leftJoin(reminders, eq(reminders.sourceEntryId, entries.id))
-		.where(
-			sql`${entries.id} = any(array(select unnest(entries_around(${param('id')}, ${param('seriesHash')}, ${param('date')}, ${param('nextDue')}, ${param('leaving')}))))`,
-		),
-)
+const aroundColumns = {
+	...entryColumns,
+	...Object.fromEntries(
+		REMINDER_FIELDS.map((field) => [`reminder.${field}`, reminderColumns[field]]),
+	),
+}
+
+/** `offset 0` keeps each lookup on its index: as plain joins, small tables get a plan that scans. */
+const selectAround = {
+	...statement(
+		'entries.around',
+		sql<EntryRow>`
+			select ${sql.join(Object.values(aroundColumns), sql`, `)}
+			from (
+				select distinct unnest(entries_around(
+					${param('id')}, ${param('seriesHash')}, ${param('date')}, ${param('nextDue')}, ${param('leaving')})) as id
+			) around
+			cross join lateral (select * from entries where id = around.id offset 0) entries
+			left join lateral (select * from reminders where source_entry_id = entries.id offset 0) reminders on true`,
+	),
+	keys: Object.keys(aroundColumns),
+}
 
 type Place = Pick<HealthEntry, 'id' | 'petId' | 'type' | 'title' | 'date' | 'nextDue'>
 
