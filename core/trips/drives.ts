@@ -13,6 +13,9 @@ export const holdsDrive = (path: readonly Point[]): boolean =>
 		let from = 0
 		return leg.some((point, to) => {
 			while (from < to && point.t - leg[from + 1]!.t >= SUSTAINED_S * 1000) from++
-			return haversineM(leg[from]!, point) >= beyondRunningM((point.t - leg[from]!.t) / 1000)
+			// The fixes on both sides of a minute ago: the earlier may lie far back, before a wait or a gap.
+			return [leg[from]!, leg[Math.min(to, from + 1)]!].some(
+				(start) => haversineM(start, point) >= beyondRunningM((point.t - start.t) / 1000),
+			)
 		})
 	})

@@ -11,9 +11,9 @@ import {
 import { mediansWithin, windowsAround } from './windows'
 
 /** A walker who turns leaves the line between two fixes by about this many metres a second. */
-const SWERVE_SPEED = 0.6
+const SWERVE_SPEED = 0.7
 /** Over a shorter time than this there is less room to turn. */
-const TURN_S = 10
+const TURN_S = 12
 const SCATTER_WINDOW_S = 15
 /** About the length of a lead. */
 const SHORTEST_STEP_M = 3

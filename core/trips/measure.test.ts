@@ -70,7 +70,65 @@ describe('wild fixes', () => {
 	})
 })
 
+describe('hand-made paths', () => {
+	// Corners, as digits east and north.
+	const shapes = {
+		'two points': '00 01',
+		'a corner': '00 01 11',
+		'a square': '00 01 11 10 00',
+		'two laps of a square': '00 01 11 10 00 01 11 10 00',
+		'a narrow block': '00 04 14 10 00',
+		'out and back': '00 01 00',
+		'out and back twice': '00 01 00 01 00',
+		'a side street': '00 01 11 01 02',
+		'a zigzag': '00 11 02 13 04 15',
+		'repeated points': '00 01 01 11 11',
+		'a long first step': '00 04 05 06',
+		'a long last step': '00 01 02 06',
+	}
+	const corners = (shape: string, unitM: number, secondsAt: (i: number) => number, more = {}) =>
+		shape
+			.split(' ')
+			.map(([east, north], i) => fixAt(unitM * +east, unitM * +north, secondsAt(i), more))
+	const expectPlainSum = (fixes: Fix[]) =>
+		expect(measure(fixes).distanceM).toBe(Math.round(pathLengthM(fixes)))
+
+	test.each(Object.entries(shapes))('%s: the plain sum, at any pace on foot', (_, shape) => {
+		for (const unitM of [111, 250, 1000])
+			for (const speed of [0.3, 0.8, 1.2])
+				for (const accuracy of [undefined, 5, 20]) {
+					const everyS = unitM / speed
+					expectPlainSum(corners(shape, unitM, (i) => i * everyS, { accuracy }))
+					expectPlainSum(corners(shape, unitM, (i) => (i + (i >> 1) * 3) * everyS, { accuracy }))
+				}
+	})
+
+	test.each([3, 8, 30, 100])('even sides keep their corners at %i m/s', (speed) => {
+		for (const shape of [shapes['a corner'], shapes['a square'], shapes['out and back']])
+			expectPlainSum(corners(shape, 500, (i) => (i * 500) / speed))
+	})
+
+	test.each([10, 30, 60, 120])(
+		'a point 2 km off is left out, among points %i s apart',
+		(everyS) => {
+			for (const wild of [0, 1, 2, 3, 4]) {
+				const walk = [0, 1, 2, 3, 4].map((i) =>
+					fixAt(i === wild ? 2000 : 0, i * everyS, i * everyS),
+				)
+				expect(measure(walk).distanceM).toBe((wild % 4 ? 4 : 3) * everyS)
+			}
+		},
+	)
+})
+
 describe('standing', () => {
+	test('the first fixes after a long silence add nothing while they settle', () => {
+		const atRest = (fromS: number) =>
+			Array.from({ length: 60 }, (_, i) => fixAt(0, 0, fromS + i, { accuracy: 10 }))
+		const settling = [65, 45, 25].map((offM, i) => fixAt(offM, 0, 600 + i, { accuracy: 20 }))
+		expect(measure([...atRest(0), ...settling, ...atRest(603)]).distanceM).toBe(0)
+	})
+
 	test.each([undefined, 3, 10])(
 		'ten minutes of ±3 m jitter are discarded, at accuracy %s',
 		(accuracy) => {
@@ -150,6 +208,18 @@ describe('speed', () => {
 		})
 	})
 
+	test('a ride with no signal is counted when a single fix follows it', () => {
+		expect(measure([...north(0, 400, 0), fixAt(0, 5400, 1000)])).toMatchObject({
+			distanceM: 5400,
+			vehicle: true,
+		})
+	})
+
+	test('a short drive straight after a long wait is flagged', () => {
+		const drive = [0, 1, 2, 3, 4, 5].map((i) => fixAt(0, 20 + i * 110, 600 + i * 10))
+		expect(measure([fixAt(0, 0, 0), ...drive]).vehicle).toBe(true)
+	})
+
 	test('a hard run with a sprint is not flagged', () => {
 		const run = route({ seconds: 600, speed: 5.5 }, { seconds: 20, speed: 8.5 })
 		expect(measure(record(run, { accuracy: 5, drift: 2 })).vehicle).toBe(false)
@@ -194,6 +264,19 @@ describe('simulated dog walks', () => {
 		for (const receiver of receivers) {
 			const share = measure(record(spots, receiver)).distanceM / pathLengthM(record(spots))
 			expect(Math.abs(share - 1), JSON.stringify(receiver)).toBeLessThan(0.08)
+		}
+	})
+
+	test.each([12, 30])('dashes of %i s to one side and back are counted', (seconds) => {
+		const stretch = [
+			{ seconds: 90, speed: 1.2, heading: 0 },
+			{ seconds, speed: 3.5, heading: 90 },
+			{ seconds, speed: 3.5, heading: 270 },
+		]
+		const spots = route(...stretch, ...stretch, ...stretch, stretch[0])
+		for (const accuracy of [5, 10, 20]) {
+			const fixes = record(spots, { everyS: 2, accuracy, drift: 3 })
+			expect(measure(fixes).distanceM / pathLengthM(record(spots))).toBeCloseTo(1, 1)
 		}
 	})
 

@@ -33,6 +33,7 @@ test.each<[string, string, object]>([
 	['path', 'at most 50,000', { path: Array(MAX_TRIP_POINTS + 1).fill(point) }],
 	['path', 'needs a path', { path: undefined }],
 	['path', 'No point was recorded', { startedAt: '2027-01-04T08:30:00Z' }],
+	['path', 'the same time', withPoint({ lat: 50.01 })],
 	['startedAt', 'ISO 8601', { startedAt: '2027-02-30T08:00:00Z' }],
 	['endedAt', 'before it starts', { endedAt: '2027-01-04T07:59:59Z' }],
 	['endedAt', 'at most 24 hours', { endedAt: '2027-01-05T08:00:01Z' }],

@@ -83,6 +83,10 @@ const petIds = z
 	.max(MAX_TRIP_PETS, `A trip can take at most ${MAX_TRIP_PETS} pets.`)
 	.overwrite((ids) => [...new Set(ids)])
 
+const movesInNoTime = ([first, ...rest]: readonly Fix[]): boolean =>
+	rest.every(({ t }) => toMillis(t) === toMillis(first!.t)) &&
+	rest.some(({ lat, lng }) => lat !== first!.lat || lng !== first!.lng)
+
 export const newTripSchema = z
 	.object({
 		id: id.optional(),
@@ -106,6 +110,8 @@ export const newTripSchema = z
 		else if (end - start > MAX_TRIP_MS) refuse('endedAt', 'A trip can last at most 24 hours.')
 		else if (path.length > 1 && path.every(isOutside))
 			refuse('path', 'No point was recorded between the start and the end of the trip.')
+		else if (movesInNoTime(path))
+			refuse('path', 'All the points have the same time. Give each the time when it was reached.')
 	})
 export type NewTrip = z.infer<typeof newTripSchema>
 

@@ -6,6 +6,8 @@ import type { Point } from './track'
 const ASSUMED_ACCURACY_M = 8
 /** Phones claim less than this, but do not deliver it. */
 const BEST_ACCURACY_M = 5
+/** The errors of two accepted fixes cannot put them this far apart. */
+export const BEYOND_ERROR_M = 100
 
 /** Metres from the centre of the Earth. */
 export type Place = { x: number; y: number; z: number }

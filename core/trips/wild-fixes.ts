@@ -1,5 +1,6 @@
 // Drops the fixes that the walker could not have reached at the pace that the others show.
-import { apart, type Sample, speedBetween } from './space'
+import { outlineSpeed } from './outline'
+import { apart, BEYOND_ERROR_M, offPlace, type Sample, speedBetween } from './space'
 import { mediansWithin, windowsAround } from './windows'
 
 /** An ordinary walk, in m/s. It is always believed, however slow the fixes around are. */
@@ -13,18 +14,18 @@ export const CONFIRM_S = 10
 /** A dash is believed when it covers this many times the fix's doubt in that time. */
 const CLEAR_DOUBTS = 3
 const PACE_WINDOW_S = 90
-/**
- * The price of leaving out a second of fixes, in unexplained metres, times their doubt: good fixes
- * outweigh a run (3.2 m/s at 5 m), and poor ones not even a stroll (0.5 m/s at 30 m).
- */
-const TRUST = 16
-const LONGEST_SAY_S = 60
+/** How far a steady fix may be from where its neighbours put it, as a share of their distance. */
+const STEADY_SHARE = 0.05
+/** A fix speaks for the time around it, up to this long, so a burst is no more evidence than one fix. */
+const LONGEST_SAY_S = 30
+/** And for at most this many of its shorter interval: on the edge of a gap, the signal is at its worst. */
+const LONGEST_SAY_INTERVALS = 4
 /** Fixes that stay somewhere else for longer than this are not wild: the walker is there. */
 const LONGEST_SKIP_S = 180
 const LONGEST_SKIP_FIXES = 1000
 const LONGEST_DETACHED_END_S = 60
-/** Leaving out an end shortens the trip, so it takes a jump that no accepted fix's error explains. */
-const DETACHED_M = 100
+/** A motorway, in m/s. Over a long signal gap the walker may have been driven. */
+const DRIVING_SPEED = 40
 /** So that a short run of wild fixes can be skipped even when fixes are minutes apart. */
 const ALWAYS_SKIPPABLE = 3
 
@@ -47,25 +48,44 @@ function confirmedSpeeds(samples: readonly Sample[]): number[] {
 	})
 }
 
+/** Errors seldom line up, so three evenly paced fixes show a real speed, however brief the dash. */
+function steadySpeed(
+	before: Sample | undefined,
+	sample: Sample,
+	after: Sample | undefined,
+): number {
+	if (!before || !after) return 0
+	const speed = speedBetween(before, after)
+	const off = offPlace(sample, before, after, (sample.s - before.s) / (after.s - before.s))
+	// A receiver that glides back from a wrong place is steady too, but faster than feet.
+	return off < STEADY_SHARE * apart(before, after) && speed < SPRINT_SPEED ? speed : 0
+}
+
 function believableSpeeds(samples: readonly Sample[]): number[] {
 	const speeds = confirmedSpeeds(samples)
 	const paces = mediansWithin(windowsAround(samples, PACE_WINDOW_S, 2), speeds)
 	return speeds.map((speed, i) => {
 		const beyondDoubt = speed > SPRINT_SPEED || speed * CONFIRM_S > CLEAR_DOUBTS * samples[i]!.doubt
-		return PACE_SLACK * Math.max(WALKING_SPEED, paces[i]!, beyondDoubt ? speed : 0)
+		const steady = steadySpeed(samples[i - 1], samples[i]!, samples[i + 1])
+		return PACE_SLACK * Math.max(WALKING_SPEED, paces[i]!, steady, beyondDoubt ? speed : 0)
 	})
 }
+
+/**
+ * The price of leaving out a second of fixes, in unexplained metres. Good fixes outweigh a run (3.1 m/s
+ * at 5 m). Poor ones still outweigh a stroll (0.9 m/s at 30 m), since they show which way was taken.
+ */
+const trust = (doubt: number): number => 0.5 + 13 / doubt
 
 /** Element `i` is the price of leaving out every fix before fix `i`. */
 function runningSkipPrices(samples: readonly Sample[]): number[] {
 	const prices = [0]
 	samples.forEach(({ s, doubt }, i) => {
-		// A fix speaks for the time around it, so a burst of them is no more evidence than one.
-		const seconds = Math.min(
-			LONGEST_SAY_S,
-			((samples[i + 1]?.s ?? s) - (samples[i - 1]?.s ?? s)) / 2,
-		)
-		prices.push(prices[i]! + (seconds * TRUST) / doubt)
+		const before = s - (samples[i - 1]?.s ?? s)
+		const after = (samples[i + 1]?.s ?? s) - s
+		const shorter = Math.min(before || after, after || before)
+		const seconds = Math.min((before + after) / 2, LONGEST_SAY_S, LONGEST_SAY_INTERVALS * shorter)
+		prices.push(prices[i]! + seconds * trust(doubt))
 	})
 	return prices
 }
@@ -77,19 +97,20 @@ function runningSkipPrices(samples: readonly Sample[]): number[] {
 export function dropWildFixes<T extends Sample>(samples: readonly T[]): T[] {
 	const count = samples.length
 	const speeds = believableSpeeds(samples)
+	const anywhere = outlineSpeed(samples)
 	const skipped = runningSkipPrices(samples)
-	const secondsBetween = (a: number, b: number): number => samples[b]!.s - samples[a]!.s
-	const jumpsAfter = (i: number): boolean => {
-		const impossible = Math.max(SPRINT_SPEED, 3 * speeds[i]!, 3 * speeds[i + 1]!)
-		return (
-			apart(samples[i]!, samples[i + 1]!) >
-			Math.max(DETACHED_M, impossible * secondsBetween(i, i + 1))
-		)
+	const secondsBetween = (a: number, b: number): number => Math.abs(samples[b]!.s - samples[a]!.s)
+	// Leaving out an end shortens the trip, so it must be brief and lie beyond an impossible jump.
+	const isDetached = (outer: number, inner: number, kept: number): boolean => {
+		if (Math.abs(kept - outer) > count / 2) return false
+		if (secondsBetween(outer, inner) > LONGEST_DETACHED_END_S) return false
+		const seconds = secondsBetween(inner, kept)
+		const fastest = seconds > LONGEST_SKIP_S ? DRIVING_SPEED : SPRINT_SPEED
+		const possible = Math.max(fastest, 3 * Math.max(anywhere, speeds[inner]!, speeds[kept]!))
+		return apart(samples[inner]!, samples[kept]!) > Math.max(BEYOND_ERROR_M, possible * seconds)
 	}
-	const mayStartAt = (i: number): boolean =>
-		i === 0 || (secondsBetween(0, i - 1) <= LONGEST_DETACHED_END_S && jumpsAfter(i - 1))
-	const mayEndAt = (i: number): boolean =>
-		i === count - 1 || (secondsBetween(i + 1, count - 1) <= LONGEST_DETACHED_END_S && jumpsAfter(i))
+	const mayStartAt = (i: number): boolean => i === 0 || isDetached(0, i - 1, i)
+	const mayEndAt = (i: number): boolean => i === count - 1 || isDetached(count - 1, i + 1, i)
 
 	const prices = new Float64Array(count)
 	const previous = new Int32Array(count).fill(-1)
@@ -103,7 +124,8 @@ export function dropWildFixes<T extends Sample>(samples: readonly T[]): T[] {
 			const seconds = secondsBetween(from, to)
 			if (back > ALWAYS_SKIPPABLE + 1 && seconds > LONGEST_SKIP_S) break
 			const excess =
-				apart(samples[from]!, samples[to]!) - Math.max(speeds[from]!, speeds[to]!) * seconds
+				apart(samples[from]!, samples[to]!) -
+				Math.max(anywhere, speeds[from]!, speeds[to]!) * seconds
 			const price = prices[from]! + (skipped[to]! - skipped[from + 1]!) + Math.max(0, excess)
 			if (price >= prices[to]!) continue
 			prices[to] = price
