@@ -13,7 +13,7 @@ export function PrivacyCard(): ReactNode {
 			<Row
 				emoji="🔒"
 				title="Kept encrypted"
-				detail="On this device, and on the server, whose operator holds its key. There are no ads or trackers."
+				detail="What you write and where you walk, on this device and on the server, whose operator holds the key."
 			/>
 		</RowGroup>
 	)
