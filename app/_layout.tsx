@@ -6,13 +6,14 @@ import { AlertOpener } from '@/components/reminders/AlertOpener'
 import { FiredAlerts } from '@/components/reminders/FiredAlerts'
 import { AppFrame } from '@/components/shell/AppFrame'
 import { Gate, WhileSignedIn } from '@/components/shell/Gate'
+import { Crashed } from '@/components/shell/Interruption'
 import { OfflineBanner } from '@/components/sync/OfflineBanner'
 import { TripWatch } from '@/components/trips/TripWatch'
 import { AccountProvider } from '@/contexts/AccountContext'
 import { PreferencesProvider } from '@/contexts/PreferencesContext'
 import { session } from '@/lib/app-session'
 
-export { Crashed as ErrorBoundary } from '@/components/shell/Interruption'
+export const ErrorBoundary = Crashed
 
 /** The routes that open without signing in. Any other goes through Sign-in first. */
 const PUBLIC_ROUTES = ['index', 'sign-in', '+not-found']

@@ -1,1 +1,3 @@
-export { ask as confirm } from './ConfirmDialog'
+import { ask } from './ConfirmDialog'
+
+export const confirm = ask
