@@ -1,5 +1,5 @@
 // Limits on guessable or costly actions. The counts are in the database, so all servers share them.
-import rateLimit from '@fastify/rate-limit'
+import { normalizeIP } from '@fastify/rate-limit'
 import { Refusal } from '@pet-journal/core/errors'
 import { eq, sql } from 'drizzle-orm'
 import { build, param, statement } from '../db/statement'
@@ -27,7 +27,7 @@ export class SlowDown extends Refusal {
 }
 
 /** One household has a whole /64 of IPv6 addresses, so they count as one. */
-export const networkOf = (ip: string): string => rateLimit.normalizeIP(ip)
+export const networkOf = (ip: string): string => normalizeIP(ip)
 
 const lapsed = sql`${throttles.resetsAt} <= now() or ${throttles.count} = 0`
 const countAttempt = statement(
