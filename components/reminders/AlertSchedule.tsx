@@ -35,7 +35,7 @@ export function AlertSchedule({ pet, reminder }: { pet: Pet; reminder: Reminder 
 			<AlertsOffBanner />
 			<RowGroup>
 				{coming.map(({ id, when, kind }) => {
-					const set = held.some((alert) => alert.id === id && +alert.when === +when)
+					const set = held.some((alert) => alert.id === id)
 					return (
 						<Row
 							key={id}

@@ -69,6 +69,24 @@ it('moves alerts when the zone changes', async () => {
 	expect(await checked()).toEqual(['2027-03-23T13:00:00.000Z', '2027-03-30T13:00:00.000Z'])
 })
 
+it.each([
+	['America/New_York', ['2027-03-23T13:00:00.000Z', '2027-03-30T13:00:00.000Z']],
+	['Europe/Helsinki', ['2027-03-23T07:00:00.000Z', '2027-03-30T06:00:00.000Z']],
+	['Pacific/Kiritimati', ['2027-03-22T19:00:00.000Z', '2027-03-29T19:00:00.000Z']],
+])('moves alerts to %s though Date keeps the old zone, as on Hermes', async (zone, instants) => {
+	const { checked, device } = await withRabiesDue()
+	device.zone = zone
+	expect(await checked()).toEqual(instants)
+})
+
+it('brings back an alert that is past at home but ahead in the new zone', async () => {
+	const { checked, device } = await withRabiesDue()
+	vi.setSystemTime('2027-03-30T12:00Z')
+	expect(await checked()).toEqual([])
+	device.zone = 'America/New_York'
+	expect(await checked()).toEqual(['2027-03-30T13:00:00.000Z'])
+})
+
 it('lets a late alert arrive, unless its reminder is done', async () => {
 	const { checked, journal, id } = await withRabiesDue()
 	vi.setSystemTime('2027-03-23T08:40Z')

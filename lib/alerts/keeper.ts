@@ -19,12 +19,15 @@ export class AlertKeeper {
 	/** What the last pass that worked was based on. */
 	private basis: unknown[] = []
 	private scheduledUnder?: Permission
+	private readonly zoneAtLaunch: string
 
 	constructor(
 		private readonly session: Pick<Session, 'state' | 'account'>,
 		private readonly notifier: Notifier,
 		private readonly device: Pick<Device, 'keychain' | 'timeZone'>,
-	) {}
+	) {
+		this.zoneAtLaunch = device.timeZone()
+	}
 
 	/** Brings the Notifier up to date, and costs one call to it when nothing has changed. */
 	readonly check: () => Promise<void> = coalesce(async () => {
@@ -80,12 +83,14 @@ export class AlertKeeper {
 	private async match({ journal }: Account): Promise<void> {
 		const now = new Date()
 		const permission = this.permission.get()
+		const zone = this.device.timeZone()
+		const newZone = zone === this.zoneAtLaunch ? undefined : zone
 		const basis = [
 			journal,
 			journal.records.list('pets'),
 			journal.records.list('reminders'),
 			journal.position.cursor === undefined,
-			this.device.timeZone(),
+			zone,
 			now.getTimezoneOffset(),
 			permission,
 		]
@@ -94,7 +99,7 @@ export class AlertKeeper {
 		// Once per launch too: Android forgets a force-stopped app's alarms, yet goes on listing them.
 		const afresh = permission !== this.scheduledUnder
 		try {
-			await reconcileAlerts(this.notifier, journal, now, afresh)
+			await reconcileAlerts(this.notifier, journal, now, { afresh, newZone })
 		} catch (error) {
 			// iOS may refuse to schedule without permission. Granting it starts a new pass.
 			if (permission === 'granted') throw error
