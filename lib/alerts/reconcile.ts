@@ -18,7 +18,7 @@ type Source = Pick<Journal, 'userId' | 'records' | 'position'>
 
 const versionOf = ({ id, when, title }: Alert): string => `${id} ${when.getTime()} ${title}`
 
-export function alertsWantedBy({ userId, records }: Source, now: Date, newZone?: string): Alert[] {
+function alertsWantedBy({ userId, records }: Source, now: Date, newZone?: string): Alert[] {
 	const [pets, reminders] = [records.list('pets'), records.list('reminders')]
 	const after = (moment: Date): Alert[] => wantedAlerts({ userId, pets, reminders }, moment)
 	return newZone ? inZone(newZone, now, after) : after(now)
