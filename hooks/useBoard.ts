@@ -7,9 +7,10 @@ import { useCallback, useMemo, useState } from 'react'
 import { useAccount } from '@/contexts/AccountContext'
 import { boardId } from '@/lib/groups/kept'
 import { fetchBoard } from '@/lib/groups/requests'
-import { useRecord, useRecords } from './useRecords'
+import { useRecord } from './useRecords'
 import { useQueue, useSync } from './useSync'
 import { useToday } from './useToday'
+import { useMyTrips } from './useTrips'
 
 /** The Monday that names this week. The screen renders again when the next one comes. */
 export const useThisWeek = (): CalendarDate => mondayOf(useToday())
@@ -49,11 +50,10 @@ export function useBoard(group: Group, week: CalendarDate): ShownBoard {
 	const rollsOver = offline && week === thisWeek && keptBefore?.week === weekBefore
 	const source = kept?.week === week ? kept : rollsOver ? keptBefore : undefined
 
-	const trips = useRecords('trips')
+	const own = useMyTrips()
 	const { waiting } = useQueue()
 	const shown = useMemo(() => {
 		if (!source) return { waitingM: 0 }
-		const own = trips.filter((trip) => trip.userId === account.userId)
 		const unsent = new Set(waiting.flatMap((write) => write.creates))
 		const board = source.week === week ? source : freshWeek(source, week)
 		const { rows } = withOwnTrips(withMembers(board, group.memberIds), account.userId, own)
@@ -66,7 +66,7 @@ export function useBoard(group: Group, week: CalendarDate): ShownBoard {
 			).distanceM,
 			fetchedAt: source.at,
 		}
-	}, [source, trips, waiting, week, group.memberIds, account.userId])
+	}, [source, own, waiting, week, group.memberIds, account.userId])
 
 	return { ...shown, offline, refresh }
 }

@@ -8,6 +8,7 @@ import { useThisWeek } from './useBoard'
 import { useRecord, useRecords } from './useRecords'
 import { useSync } from './useSync'
 import { useToday } from './useToday'
+import { useMyTrips } from './useTrips'
 
 /** By name. */
 export function useGroups(): Group[] {
@@ -38,11 +39,10 @@ export function useGroupHistory({ id, memberIds }: Group): GroupHistory | undefi
 }
 
 export function useOwnRecords(): { streak: number; best?: BestWeek } {
-	const { userId } = useAccount()
-	const trips = useRecords('trips')
+	const trips = useMyTrips()
 	const today = useToday()
-	return useMemo(() => {
-		const own = trips.filter((trip) => trip.userId === userId)
-		return { streak: streakOfDays(own, today), best: bestWeek(own) }
-	}, [trips, userId, today])
+	return useMemo(
+		() => ({ streak: streakOfDays(trips, today), best: bestWeek(trips) }),
+		[trips, today],
+	)
 }

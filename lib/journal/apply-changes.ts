@@ -19,4 +19,14 @@ export function applyChanges(tables: Tables, pages: Changes[]): void {
 	}
 	// A reset spares what was fetched apart from the refresh, unless its parent has not come back.
 	for (const [kind, id] of forgotten) if (!tables.get(kind, id)) tables.remove(kind, id)
+	if (pages.some(({ gone }) => gone.pets)) dropTripsOfLostPets(tables)
+}
+
+/** Someone else's trip is here only for its pets, and goes with the last of them. */
+function dropTripsOfLostPets(tables: Tables): void {
+	const [me] = tables.list('users')
+	for (const { id, userId, petIds } of tables.list('trips')) {
+		if (userId !== me?.id && !petIds.some((petId) => tables.get('pets', petId)))
+			tables.remove('trips', id)
+	}
 }
