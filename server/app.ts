@@ -16,6 +16,7 @@ import { describeForLog, notFound, sendError } from './http/errors'
 import { limitFloods, REQUESTS_PER_MINUTE } from './http/flood-limit'
 import { addSecurityHeaders, DEVELOPMENT_ORIGIN } from './http/headers'
 import { acceptJson } from './http/json-body'
+import { JsonText } from './http/json-text'
 import { publicRoute } from './http/route'
 import { serveWebApp } from './http/web-app'
 import type { Services } from './services'
@@ -93,7 +94,9 @@ export async function createApp({
 
 	http.setValidatorCompiler(validatorCompiler)
 	// Replies are typed by their schema, and checked against it in tests rather than on every request.
-	http.setSerializerCompiler(() => (reply) => JSON.stringify(reply))
+	http.setSerializerCompiler(
+		() => (reply) => (reply instanceof JsonText ? reply.text : JSON.stringify(reply)),
+	)
 	http.setErrorHandler(sendError)
 	http.setNotFoundHandler(() => {
 		throw notFound()

@@ -1,10 +1,11 @@
 import { daysBetween } from '@pet-journal/core/dates'
 import type { CalendarDate } from '@pet-journal/core/fields'
+import { fullBarM } from '@pet-journal/core/groups/board'
 import type { Group } from '@pet-journal/core/groups/schema'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
+import { StartTrip } from '@/components/trips/StartTrip'
 import {
-	Button,
 	Card,
 	Column,
 	IconButton,
@@ -17,6 +18,7 @@ import {
 import { useBoard, useThisWeek } from '@/hooks/useBoard'
 import { useBoardMoves } from '@/hooks/useBoardMoves'
 import { useGroupHistory } from '@/hooks/useGroups'
+import { useIsOnTrip } from '@/hooks/useRecorder'
 import { useToday } from '@/hooks/useToday'
 import { countOf } from '@/lib/format'
 import { BoardAge } from './BoardAge'
@@ -45,10 +47,11 @@ export function BoardScreen({ group }: { group: Group }): ReactNode {
 	const { rows, me, waitingM } = board
 	const history = useGroupHistory(group)
 	const moves = useBoardMoves(group.id, week, live ? rows : undefined)
+	const onTrip = useIsOnTrip()
 
 	const alone = group.memberIds.length === 1
 	const long = group.memberIds.length > SHORT_LIST
-	const scaleM = Math.max(1, ...(rows ?? []).map((row) => Math.max(...row.days)))
+	const scaleM = fullBarM(rows ?? [])
 	const weeksWon = new Map(history?.members.map((member) => [member.userId, member.weeksWon]))
 	const placesUp = new Map(moves.map((move) => [move.row.userId, move.placesUp]))
 	const records = <RecordsCard history={history} thisWeek={thisWeek} />
@@ -99,7 +102,7 @@ export function BoardScreen({ group }: { group: Group }): ReactNode {
 				me && (
 					<Inline>
 						<Standing rows={rows} me={me} waitingM={waitingM} over={!live} />
-						{live && <Button compact label="Go out" onPress={() => router.dismissTo('/trips')} />}
+						{live && !onTrip && <StartTrip />}
 					</Inline>
 				)
 			}

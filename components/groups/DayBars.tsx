@@ -29,7 +29,9 @@ export function DayBars({ days, scaleM, today }: Props): ReactNode {
 						style={[
 							styles.bar,
 							metres > 0 && styles.walked,
-							metres > 0 && { height: SHORTEST + ((TALLEST - SHORTEST) * metres) / scaleM },
+							metres > 0 && {
+								height: SHORTEST + (TALLEST - SHORTEST) * Math.min(1, metres / scaleM),
+							},
 						]}
 					/>
 					<Text allowFontScaling={false} style={[styles.letter, day === today && styles.today]}>

@@ -56,12 +56,14 @@ export const MemberRow = memo(function MemberRow(props: Props): ReactNode {
 								</Text>
 							)}
 						</Inline>
-						<Text variant="small" tone="quiet">
+						<Inline wrap style={styles.figures}>
 							<Text variant="strong" tone={place ? 'brand' : 'quiet'}>
 								{distance(row.distanceM)}
 							</Text>
-							{` · ${countOf(row.trips, 'trip')}`}
-						</Text>
+							<Text variant="small" tone="quiet">
+								{countOf(row.trips, 'trip')}
+							</Text>
+						</Inline>
 					</Column>
 					<DayBars days={row.days} scaleM={scaleM} today={today} />
 				</Inline>
@@ -94,5 +96,6 @@ const useStyles = makeStyles((palette) => ({
 	rank: { minWidth: RANK_WIDTH, alignItems: 'center' },
 	words: { gap: 0, minWidth: 0 },
 	name: { flexShrink: 1 },
+	figures: { alignItems: 'baseline', rowGap: 0, columnGap: space.sm },
 	marks: { marginLeft: RANK_WIDTH + space.md },
 }))

@@ -37,6 +37,7 @@ export function Podium({ rows, myId }: { rows: readonly BoardRow[]; myId?: strin
 								</Text>
 								<Text variant="small" tone="quiet" center numberOfLines={1}>
 									{distance(row.distanceM)}
+									{row.flagged > 0 && ' 🚩'}
 								</Text>
 							</>
 						) : (

@@ -42,13 +42,16 @@ export function GroupCard({ group }: { group: Group }): ReactNode {
 
 /** The way to all of the user's groups. */
 export function GroupsRow(): ReactNode {
-	const names = useGroups().map((group) => group.name)
-	const detail = names.length > 2 ? countOf(names.length, 'group') : names.join(', ')
+	const count = useGroups().length
 	return (
 		<Row
 			emoji="🏆"
 			title="Groups"
-			detail={detail || 'A weekly board with family and friends'}
+			detail={
+				count > 0
+					? `You are in ${count}. Create or join another`
+					: 'A weekly board with family and friends'
+			}
 			onPress={() => router.push('/groups')}
 		/>
 	)

@@ -20,23 +20,23 @@ export const placeOf = ({ rank, distanceM }: BoardRow): string | undefined =>
 export function nextStepWords(rows: readonly BoardRow[], me: BoardRow, distance: Distance): string {
 	const step = nextStep(rows, me)
 	// Less than this would read as 0 miles.
-	const gap = (metres: number): string | undefined => (metres < 10 ? undefined : distance(metres))
+	const gap = (metres: number): string => (metres < 10 ? 'A few steps' : distance(metres))
 	switch (step.kind) {
 		case 'alone':
-			return 'Invite someone to walk against'
+			return 'Invite a rival'
 		case 'open':
 			return 'The first trip takes the lead'
 		case 'level':
 			return `Level with ${step.rival.name}`
 		case 'ahead':
-			return `You lead ${step.rival.name} by ${gap(step.gapM) ?? 'a few steps'}`
+			return `${gap(step.gapM)} ahead of ${step.rival.name}`
 		case 'behind':
-			return `${gap(step.gapM) ?? 'A few steps'} to pass ${step.rival.name}`
+			return `${gap(step.gapM)} to pass ${step.rival.name}`
 	}
 }
 
 export function moveWords({ row, joined, gainedM, passedMe }: Move, distance: Distance): string {
-	if (joined) return `${row.name} joined`
+	if (joined) return `${row.name} joined${gainedM > 0 ? ` with ${distance(gainedM)}` : ''}`
 	return `${row.name} added ${distance(gainedM)}${passedMe ? ' and passed you' : ''}`
 }
 

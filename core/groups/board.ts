@@ -61,3 +61,9 @@ export const freshWeek = (earlier: Board, week: CalendarDate): Board => ({
 
 export const totalDistanceM = (rows: readonly BoardRow[]): number =>
 	rows.reduce((sum, row) => sum + row.distanceM, 0)
+
+/** The longest day, for scaling the bars. One drive would flatten them all, so it is passed over. */
+export function fullBarM(rows: readonly BoardRow[]): number {
+	const walked = rows.filter((row) => row.flagged === 0 && row.distanceM > 0)
+	return Math.max(1, ...(walked.length > 0 ? walked : rows).flatMap((row) => row.days))
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { localMoment } from '../dates'
-import { freshWeek, rankRows, withMembers, withOwnTrips } from './board'
+import { freshWeek, fullBarM, rankRows, withMembers, withOwnTrips } from './board'
 import { CODE_ALPHABET, newCode, typedCode } from './codes'
 import { bestWeek, streakOfDays } from './records'
 import { movesSince, nextStep, timeLeft } from './standing'
@@ -76,6 +76,11 @@ describe('the board on the device', () => {
 			flagged: 1,
 		})
 		expect(mine([])).toMatchObject({ distanceM: 0, trips: 0, rank: 2 })
+	})
+
+	test('bars are scaled to the longest day that is not in doubt', () => {
+		const drove = { ...rowsOf({ bo: 90_000 })[0], flagged: 1 }
+		expect([fullBarM([drove, ...board.rows]), fullBarM([drove])]).toEqual([1500, 90_000])
 	})
 
 	test('a week from before joining gains no row', () =>

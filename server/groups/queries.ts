@@ -1,10 +1,5 @@
 // Groups between rows and records.
-import {
-	type BoardRow,
-	type Group,
-	type GroupHistory,
-	UNNAMED_MEMBER,
-} from '@pet-journal/core/groups/schema'
+import { type Group, type GroupHistory, UNNAMED_MEMBER } from '@pet-journal/core/groups/schema'
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { build, param, params, statement } from '../db/statement'
 import type { Caller } from '../http/caller'
@@ -85,7 +80,7 @@ export const deleteMember = statement(
 export const selectBoard = statement(
 	'groups.board',
 	sql<{
-		rows: BoardRow[] | null
+		rows: string | null
 	}>`select group_board(${param('id')}, ${param('week')}, ${UNNAMED_MEMBER}) as rows`,
 )
 

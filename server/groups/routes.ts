@@ -3,6 +3,7 @@ import { mondayOf } from '@pet-journal/core/dates'
 import { Refusal } from '@pet-journal/core/errors'
 import { calendarDate, type CalendarDate, id, instant } from '@pet-journal/core/fields'
 import {
+	type Board,
 	boardSchema,
 	type Group,
 	groupHistorySchema,
@@ -16,6 +17,7 @@ import { NIL } from 'uuid'
 import { z } from 'zod'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
+import { alreadyJson } from '../http/json-text'
 import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
 import { idParams, route } from '../http/route'
 import type { Throttle } from '../http/throttle'
@@ -181,7 +183,7 @@ export const groupRoutes = [
 			const week = weekOf(caller)
 			const [board] = await caller.tx.run(selectBoard, { id: caller.params.id, week })
 			if (!board?.rows) throw noAccess()
-			return { week, rows: board.rows }
+			return alreadyJson<Board>(`{"week":"${week}","rows":${board.rows}}`)
 		},
 	}),
 	route({

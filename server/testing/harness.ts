@@ -12,6 +12,7 @@ import { openPostgres } from '../db/postgres'
 import { build } from '../db/statement'
 import { transact } from '../db/transaction'
 import { asCaller, type Caller } from '../http/caller'
+import { JsonText } from '../http/json-text'
 import type { Mail } from '../mail/mailer'
 import { shares } from '../pets/tables'
 import { runSql } from './postgres-server'
@@ -115,7 +116,8 @@ export class TestApi {
 		// A reply that breaks its schema, or holds more than the schema says, fails the test.
 		this.app.http.addHook('preSerialization', async (request, reply, payload) => {
 			const schema = (request.routeOptions.schema?.response as any)?.[reply.statusCode]
-			if (schema) expect(payload).toEqual(schema.parse(payload))
+			const sent = payload instanceof JsonText ? JSON.parse(payload.text) : payload
+			if (schema) expect(sent).toEqual(schema.parse(sent))
 			return payload
 		})
 		return this
