@@ -56,14 +56,14 @@ export const MemberRow = memo(function MemberRow(props: Props): ReactNode {
 								</Text>
 							)}
 						</Inline>
-						<Inline wrap style={styles.figures}>
+						<View style={styles.figures}>
 							<Text variant="strong" tone={place ? 'brand' : 'quiet'}>
 								{distance(row.distanceM)}
 							</Text>
 							<Text variant="small" tone="quiet">
 								{countOf(row.trips, 'trip')}
 							</Text>
-						</Inline>
+						</View>
 					</Column>
 					<DayBars days={row.days} scaleM={scaleM} today={today} />
 				</Inline>
@@ -96,6 +96,6 @@ const useStyles = makeStyles((palette) => ({
 	rank: { minWidth: RANK_WIDTH, alignItems: 'center' },
 	words: { gap: 0, minWidth: 0 },
 	name: { flexShrink: 1 },
-	figures: { alignItems: 'baseline', rowGap: 0, columnGap: space.sm },
+	figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 	marks: { marginLeft: RANK_WIDTH + space.md },
 }))
