@@ -99,10 +99,10 @@ test('last time’s pets are chosen, and each pet gets its total', async ({ newP
 	await tap(page, 'Back')
 
 	await walk(page, 402)
-	await shown(page, '2 trips · 0.50 mi')
+	await shown(page, '2 trips · 0.5 mi')
 	await page.getByRole('tab', { name: 'Pets' }).click()
 	await tap(page, /Misu/)
-	await shown(page, '0.50 mi')
+	await shown(page, '0.5 mi')
 })
 
 test('an offline trip waits, and is uploaded once', async ({ newPerson }) => {
@@ -128,6 +128,7 @@ test('an offline trip waits, and is uploaded once', async ({ newPerson }) => {
 	await shown(page, '1 trip · 500 m')
 	await expect(page.getByText('Waiting to upload')).toHaveCount(0)
 	await onServer(api).toEqual([500])
+	expect(uploads).toBeGreaterThan(1)
 })
 
 test('a trip is offered back after the app is killed', async ({ newPerson }) => {
@@ -174,7 +175,7 @@ test('Forgot to stop? offers the walk without the drive home', async ({ newPerso
 	await tap(page, 'Stop')
 	await shown(page, 'Forgot to stop?')
 	await shown(page, '600 m')
-	await shown(page, '3.60 km')
+	await shown(page, '3.6 km')
 	await expectAccessible(page)
 	await tap(page, 'Save the walk only')
 	await onServer(api).toEqual([600])

@@ -29,7 +29,7 @@ const useStyles = makeStyles((palette) => ({
 	frame: {
 		flexGrow: 1,
 		minHeight: 200,
-		maxHeight: 480,
+		maxHeight: 560,
 		overflow: 'hidden',
 		borderRadius: radius.lg,
 		borderWidth: 1,

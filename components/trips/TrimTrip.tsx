@@ -3,7 +3,7 @@ import { isLongEnough } from '@pet-journal/core/trips/measure'
 import { toMillis, type Trip } from '@pet-journal/core/trips/schema'
 import { cutTrip, type StoredTrip } from '@pet-journal/core/trips/trim'
 import { type ReactNode, useState } from 'react'
-import { attempt, Button, Card, goBack, Screen, Text, toast } from '@/components/ui'
+import { attempt, Button, goBack, Screen, Text, toast } from '@/components/ui'
 import { useAccount } from '@/contexts/AccountContext'
 import { saveTrim } from '@/lib/trips/saved'
 import { RouteCard } from './RouteCard'
@@ -34,6 +34,8 @@ export function TrimTrip({ trip, route }: { trip: Trip; route: StoredTrip }): Re
 			back={`/trips/${trip.id}`}
 			footer={
 				<>
+					<TimeSlider label="Start" whole={whole} kept={[startedAt, endedAt]} onChange={setStart} />
+					<TimeSlider label="End" whole={whole} kept={[startedAt, endedAt]} onChange={setEnd} />
 					<Text variant="small" tone={longEnough ? 'quiet' : 'danger'} center aria-live="polite">
 						{longEnough
 							? 'What you cut off cannot be put back.'
@@ -43,12 +45,8 @@ export function TrimTrip({ trip, route }: { trip: Trip; route: StoredTrip }): Re
 				</>
 			}
 		>
-			<RouteCard path={trimmed.path} whole={route.path} />
 			<TripFigures {...trimmed} />
-			<Card>
-				<TimeSlider label="Start" whole={whole} kept={[startedAt, endedAt]} onChange={setStart} />
-				<TimeSlider label="End" whole={whole} kept={[startedAt, endedAt]} onChange={setEnd} />
-			</Card>
+			<RouteCard path={trimmed.path} whole={route.path} />
 		</Screen>
 	)
 }

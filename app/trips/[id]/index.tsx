@@ -6,7 +6,7 @@ import { TripFigures } from '@/components/trips/TripFigures'
 import { TripNotices } from '@/components/trips/TripNotices'
 import { WithTrip } from '@/components/trips/WithTrip'
 import { describeCompany, nameTrip, ROUTE_UNAVAILABLE } from '@/components/trips/words'
-import { attempt, Button, confirm, goBack, Screen, toast } from '@/components/ui'
+import { attempt, Button, confirm, goBack, Inline, Screen, toast } from '@/components/ui'
 import { useCompany, useTripRoute } from '@/hooks/useTrips'
 import { useWrite } from '@/hooks/useWrite'
 import { formatMoment } from '@/lib/format'
@@ -39,12 +39,17 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
 			title={nameTrip(trip.startedAt)}
 			subtitle={[formatMoment(trip.startedAt), company].filter(Boolean).join(' · ')}
 			back="/trips"
-			action={route && <Button kind="outline" compact label="Trim" onPress={trim} />}
+			// Not at the bottom, where a second tap on Stop would land.
+			action={
+				<Inline gap="sm">
+					{route && <Button kind="outline" compact label="Trim" onPress={trim} />}
+					<Button kind="danger" compact label="Delete" spokenLabel="Delete trip" onPress={remove} />
+				</Inline>
+			}
 		>
 			<TripFigures {...trip} />
 			<TripNotices trip={trip} route={route} />
 			<RouteCard path={route?.path ?? []} note={read ? ROUTE_UNAVAILABLE : 'Fetching the route…'} />
-			<Button kind="danger" label="Delete trip" onPress={remove} />
 		</Screen>
 	)
 }
