@@ -5,6 +5,7 @@ import { reminderIdOf } from '../reminders/ids'
 import { deleteReminder, snoozeReminder } from '../reminders/reminders'
 import { inEveryZone } from '../testing/zones'
 import { keepForUndo, restoreEntry } from './entries'
+import { giveDose } from './given'
 import { previewEntry } from './preview'
 import { newEntrySchema } from './schema'
 import { idOf, Notebook, OWNER } from './testing/notebook'
@@ -232,6 +233,21 @@ describe('Given', () => {
 		}
 		expect(book.entries).toHaveLength(2)
 		expect(book.dueDates).toEqual(['2027-03-06'])
+	})
+
+	test.each([
+		['2027-01-05', 3, '2027-01-07'],
+		['2027-02-04', 2, '2027-03-04'],
+	])('due %s and given on two days by two phones, there are %i doses', (due, doses, next) => {
+		book.add('2027-01-04', due)
+		const stale = new Notebook()
+		Object.assign(stale, { entries: book.entries, reminders: book.reminders })
+		const [{ id: reminderId }, date] = [book.only, addDays(due, 1)]
+		book.give(due)
+		const id = stale.give(date)
+		book.run((all, by) => giveDose(all, by, reminderId, { id, date }))
+		expect(book.entries).toHaveLength(doses)
+		expect(book.dueDates).toEqual([next])
 	})
 
 	test('closes a visit however early, and works again once reopened', () => {

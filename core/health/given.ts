@@ -1,6 +1,6 @@
 // "Given": one write that records a dose, closes its reminder and sets the next. Deleting the
 // dose undoes all three.
-import { addInterval } from '../dates'
+import { addInterval, daysBetween } from '../dates'
 import { Refusal } from '../errors'
 import { calendarDate, type CalendarDate } from '../fields'
 import { doseIdOf } from '../reminders/ids'
@@ -26,11 +26,20 @@ export const canBeGiven = (source: HealthEntry | undefined, today: CalendarDate)
 	!!source && seriesKeyOf(source) !== null && today > source.date
 
 /**
- * The id of the dose that "Given" records, the same on every device. A pending reminder whose
- * dose exists was reopened by an edit since, so its next dose takes the next id along.
+ * The id of the dose that "Given" records on `date`, the same on every device. For a medicine
+ * given weekly or more often it depends on the day too: a phone that missed Monday's dose and
+ * records one on Tuesday has given a second. A pending reminder whose dose exists was reopened by
+ * an edit since, so its next dose takes the next id along.
  */
-export function givenDoseId(entries: readonly HealthEntry[], reminder: Reminder): string {
-	let id = doseIdOf(reminder.id)
+export function givenDoseId(
+	entries: readonly HealthEntry[],
+	reminder: Reminder,
+	date: CalendarDate,
+): string {
+	const source = findById(entries, reminder.sourceEntryId)
+	const isFrequent =
+		!!source?.nextDue && source.type !== 'vetVisit' && daysBetween(source.date, source.nextDue) <= 7
+	let id = doseIdOf(reminder.id, isFrequent && date !== source.nextDue ? date : undefined)
 	while (reminder.status === 'pending' && findById(entries, id)) id = doseIdOf(id)
 	return id
 }

@@ -7,4 +7,6 @@ export const reminderIdOf = (entryId: string): string => v5(`reminder:${entryId}
 
 export const nextCopyIdOf = (reminderId: string): string => v5(`next:${reminderId}`, NAMESPACE)
 
-export const doseIdOf = (reminderId: string): string => v5(`dose:${reminderId}`, NAMESPACE)
+/** With `day`, for a medicine whose doses on different days are different doses. */
+export const doseIdOf = (reminderId: string, day: string = ''): string =>
+	v5(`dose:${reminderId}${day}`, NAMESPACE)

@@ -55,9 +55,20 @@ test('of two ticks the first stands, with one next copy', () => {
 	const id = book.remind('2027-01-04', { repeat: 'daily' })
 	book.tick('2027-01-04')
 	book.writer = EDITOR
-	book.tick('2027-01-06', '10:00', id)
+	book.tick('2027-01-05', '08:00', id)
 	expect(book.dueDates).toEqual(['2027-01-05'])
 	expect(book.reminders[0]).toMatchObject({ doneBy: OWNER.userId, doneByName: 'Ana' })
+})
+
+test('a tick from a phone that missed some days stands for the pill of its own day', () => {
+	const id = book.remind('2027-01-04', { repeat: 'daily' })
+	tickedOnTime(2)
+	book.writer = EDITOR
+	book.tick('2027-01-05', '10:00', id)
+	expect(book.dueDates).toEqual(['2027-01-06'])
+	book.tick('2027-01-06', '10:00', id)
+	expect(book.dueDates).toEqual(['2027-01-07'])
+	expect(book.reminders.map(({ doneByName }) => doneByName)).toEqual(['Ana', 'Ana', 'Ben', null])
 })
 
 test('a tick sent from another zone keeps the clock that it was made by', () => {

@@ -16,7 +16,7 @@ import {
 } from '../health/records'
 import { closerFinder, seriesOf } from '../health/series'
 import { nextCopyIdOf } from './ids'
-import { nextDueDate } from './repeats'
+import { isShortRepeat, nextDueDate } from './repeats'
 import type { NewReminder, Reminder, ReminderPatch, WallClock } from './schema'
 import { closedBy, freshReminder, PENDING, startingOn, wasTicked } from './states'
 
@@ -64,6 +64,34 @@ function ticked(
 	return [done, { ...reminder, ...PENDING, id, dueDate, snoozedFrom: null, untouchedCopy: true }]
 }
 
+/** How many occurrences behind a phone can be, and still have its tick count. */
+const MOST_MISSED = 31
+
+/** The copies that a tick from such a phone may stand for, and the one that it would make. */
+export function laterCopyIdsOf(id: string): string[] {
+	let last = id
+	return Array.from({ length: MOST_MISSED + 1 }, () => (last = nextCopyIdOf(last)))
+}
+
+/**
+ * A phone that missed Monday's tick still shows Monday's pill when Tuesday's is given. Its tick
+ * then belongs to Tuesday's, which would otherwise be asked for, and given, again.
+ */
+function copyMeantBy(
+	records: HealthRecords,
+	stale: Reminder,
+	local: WallClock,
+): Reminder | undefined {
+	const next = isShortRepeat(stale) && nextDueDate(stale, local)
+	if (!next) return undefined
+	for (const id of laterCopyIdsOf(stale.id).slice(0, MOST_MISSED)) {
+		const copy = findById(records.reminders, id)
+		if (!copy || copy.dueDate >= next) break
+		if (copy.status === 'pending') return copy.untouchedCopy ? copy : undefined
+	}
+	return undefined
+}
+
 /** Whether this user can take a tick back. A reminder closed by a dose reopens when that goes. */
 export const mayUntick = (pet: PetStanding, userId: string, reminder: Reminder): boolean =>
 	wasTicked(reminder) &&
@@ -99,6 +127,12 @@ export function updateReminder(
 		const at = doneAt ?? writer.at
 		const local = doneLocal ?? clockAt(at)
 		return outcomeOf({ reminders: ticked(records, reminder, { ...writer, at }, local) })
+	}
+	if (status === 'done' && doneAt && reminder === before) {
+		const local = doneLocal ?? clockAt(doneAt)
+		const meant = copyMeantBy(records, before, local)
+		if (meant)
+			return outcomeOf({ reminders: ticked(records, meant, { ...writer, at: doneAt }, local) })
 	}
 	if (status === 'pending' && wasTicked(before)) {
 		if (!mayUntick(records.pet, writer.userId, before)) {

@@ -33,7 +33,7 @@ export const anyMove = fc.record({
 	type: fc.constantFrom('treatment', 'treatment', 'treatment', 'vetVisit'),
 	title: fc.constantFrom('Flea', 'Flea', 'FLEA', 'Worming'),
 	day: fc.constantFrom(-90, -60, -55, -30, -2),
-	gap: fc.constantFrom(null, 30, 30, 30, 100),
+	gap: fc.constantFrom(null, 1, 30, 30, 30, 100),
 })
 
 const DAY_MS = 86_400_000
@@ -109,9 +109,9 @@ export class Player {
 
 		if (!reminder) return undefined
 		const { id } = reminder
-		if (act === 'markGiven')
-			return givenArgs(records, reminder, new Date(Date.now() - (pick % 3) * DAY_MS))
-		if (act === 'tickReminder') return tickArgs(id, new Date())
+		const lately = new Date(Date.now() - (pick % 4) * DAY_MS)
+		if (act === 'markGiven') return givenArgs(records, reminder, lately)
+		if (act === 'tickReminder') return tickArgs(id, lately)
 		if (act === 'snoozeReminder') return { id, until: addDays(reminder.dueDate, 1 + pick) }
 		if (act === 'editReminder') return { id, patch: { dueTime: `${10 + (pick % 12)}:30` } }
 		if (act === 'untickReminder') this.undoneSeries.add(reminder.title)

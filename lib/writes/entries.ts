@@ -72,7 +72,7 @@ type GivenArgs = GivenDose & { reminderId: string }
 /** The arguments of `markGiven` for a dose given today. Their `id` is the dose's. */
 export const givenArgs = (records: Reader, reminder: Reminder, now: Date): GivenArgs => ({
 	reminderId: reminder.id,
-	id: givenDoseId(records.list('entries', reminder.petId), reminder),
+	id: givenDoseId(records.list('entries', reminder.petId), reminder, localDateOf(now)),
 	date: localDateOf(now),
 })
 

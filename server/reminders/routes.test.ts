@@ -51,6 +51,17 @@ describeApi('reminders', (api) => {
 		expect(await dueDates()).toEqual([next])
 	})
 
+	test('a late tick of an old copy stands for the pill of its own day', async () => {
+		const { user, remind, dueDates } = await journalOf(api)
+		const { id } = await remind('2027-01-04', { repeat: 'daily' })
+		for (const day of [4, 5, 6, 6]) {
+			await ok(
+				user.patch(`/reminders/${id}`, { status: 'done', doneAt: `2027-01-0${day}T10:00:00Z` }),
+			)
+			expect(await dueDates()).toEqual([`2027-01-0${day + 1}`])
+		}
+	})
+
 	test('the list merges pets and statuses in order, and filters', async () => {
 		const { user, pet, remind } = await journalOf(api)
 		const other = await user.addPet()

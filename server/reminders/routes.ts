@@ -7,6 +7,7 @@ import { nextCopyIdOf } from '@pet-journal/core/reminders/ids'
 import {
 	createReminder,
 	deleteReminder,
+	laterCopyIdsOf,
 	snoozeReminder,
 	updateReminder,
 } from '@pet-journal/core/reminders/reminders'
@@ -44,9 +45,9 @@ async function openReminder(caller: Caller, id: string, alsoId?: string): Promis
 }
 
 /** Reads entries for as long as the rule's answer is an id that may be taken. */
-async function readDoseId(excerpt: Excerpt, reminder: Reminder): Promise<string> {
+async function readDoseId(excerpt: Excerpt, reminder: Reminder, date: string): Promise<string> {
 	for (;;) {
-		const id = givenDoseId(excerpt.records.entries, reminder)
+		const id = givenDoseId(excerpt.records.entries, reminder, date)
 		if (!(await excerpt.readEntry(id)) || reminder.status === 'done') return id
 	}
 }
@@ -118,7 +119,10 @@ export const reminderRoutes = [
 				timeZone,
 			} = caller
 			const excerpt = await openReminder(caller, id, body.status && nextCopyIdOf(id))
-			const { sourceEntryId } = excerpt.reminder(id)
+			const { sourceEntryId, status } = excerpt.reminder(id)
+			if (body.status === 'done' && body.doneAt && status === 'done') {
+				await Promise.all(laterCopyIdsOf(id).map((copyId) => excerpt.readReminder(copyId)))
+			}
 			if (body.status === 'pending' && sourceEntryId) {
 				// A later dose may have answered it while it was ticked.
 				await excerpt.readAround((await excerpt.readEntry(sourceEntryId))!, 'arriving')
@@ -162,17 +166,14 @@ export const reminderRoutes = [
 			const { params, body, timeZone, now } = caller
 			const excerpt = await openReminder(caller, params.id)
 			const reminder = excerpt.reminder(params.id)
-			const [source, id] = await Promise.all([
+			const date = body.date ?? wallClockAt(now.toISOString(), timeZone).date
+			const [source] = await Promise.all([
 				excerpt.readEntry(reminder.sourceEntryId),
-				body.id ?? readDoseId(excerpt, reminder),
 				body.id && excerpt.readEntry(body.id),
 			])
+			const id = body.id ?? (await readDoseId(excerpt, reminder, date))
 			if (excerpt.entry(id)?.petId === reminder.petId) return excerpt.entry(id)
-			const given = {
-				...body,
-				id,
-				date: body.date ?? wallClockAt(now.toISOString(), timeZone).date,
-			}
+			const given = { ...body, id, date }
 			await excerpt.readAround(doseFor(source, excerpt.writer, given), 'arriving')
 			excerpt.apply((records, writer) => giveDose(records, writer, reminder.id, given))
 			return excerpt.entry(id)

@@ -71,7 +71,7 @@ export class Notebook implements HealthRecords {
 	}
 
 	give(date: string, reminder = this.only) {
-		const id = givenDoseId(this.entries, reminder)
+		const id = givenDoseId(this.entries, reminder, date)
 		this.run((records, writer) => giveDose(records, writer, reminder.id, { id, date }))
 		return id
 	}
