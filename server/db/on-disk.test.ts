@@ -66,3 +66,15 @@ test('steady updates are vacuumed and checkpointed away', async () => {
 	expect(late.size).toBeLessThan(early.size * 1.5)
 	expect(late.redo).toBeGreaterThan(early.redo)
 })
+
+test('a full disk refuses the write, loses nothing, and passes when there is room', async () => {
+	await run('update notes set edits = 7 where id = 200')
+	const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+		throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' })
+	})
+	const failure = await run('update notes set edits = 8 where id = 200').catch((error) => error)
+	write.mockRestore()
+	expect(failure.code).toBe('53100')
+	expect(await run('select edits from notes where id = 200')).toEqual([{ edits: 7 }])
+	await run('update notes set edits = 9 where id = 200')
+})
