@@ -20,6 +20,7 @@ import { JsonText } from './http/json-text'
 import { publicRoute } from './http/route'
 import { serveWebApp } from './http/web-app'
 import type { Services } from './services'
+import { RETRY_MAIL_EVERY_MS, sendInviteMails } from './shares/mail'
 
 export type AppOptions = Omit<Services, 'vault' | 'epoch'> & {
 	dataKey: Buffer
@@ -87,8 +88,13 @@ export async function createApp({
 	const sweep = (): void =>
 		void sweepExpired(driver).catch((failure) => http.log.warn({ failure }, 'sweep failed'))
 	const sweeps = setInterval(sweep, SWEEP_EVERY_MS).unref()
+	const mailings = setInterval(
+		() => void sendInviteMails(services, http.log),
+		RETRY_MAIL_EVERY_MS,
+	).unref()
 	http.addHook('onClose', () => {
 		clearInterval(sweeps)
+		clearInterval(mailings)
 		return driver.close()
 	})
 

@@ -10,6 +10,9 @@ import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { syncedReminders } from './reminders/queries'
 import { reminderRoutes } from './reminders/routes'
+import { appLinkRoutes } from './shares/app-links'
+import { syncedShares } from './shares/queries'
+import { shareRoutes } from './shares/routes'
 import { changesRoute } from './sync/changes'
 import { syncedTrips } from './trips/queries'
 import { tripRoutes } from './trips/routes'
@@ -22,6 +25,7 @@ const SYNCED_KINDS = [
 	syncedReminders,
 	syncedTrips,
 	syncedGroups,
+	syncedShares,
 	// Add kinds above this line.
 ]
 
@@ -33,5 +37,7 @@ export const ROUTES: Route[] = [
 	...reminderRoutes,
 	...tripRoutes,
 	...groupRoutes,
+	...shareRoutes,
+	...appLinkRoutes,
 	// Add routes above this line.
 ]

@@ -22,6 +22,7 @@ await serve(async () => {
 		mailer: SMTP_URL ? smtpMailer(SMTP_URL, sender) : printingMailer,
 		webDir: settings.WEB_DIR,
 		publicUrl: PUBLIC_URL,
+		linkedApps: { ios: settings.IOS_APP_IDS, android: settings.ANDROID_APPS },
 		trustProxy: settings.TRUST_PROXY,
 		rateLimit: settings.RATE_LIMIT,
 		standIn: false,

@@ -2,6 +2,7 @@
 import type { Vault } from './crypto/vault'
 import type { Driver } from './db/driver'
 import type { Mailer } from './mail/mailer'
+import type { LinkedApps } from './shares/app-links'
 
 export type Services = {
 	driver: Driver
@@ -11,6 +12,8 @@ export type Services = {
 	epoch: string
 	/** Set on a public server only. */
 	publicUrl?: string
+	/** The phone apps that may open this server's links. */
+	linkedApps?: LinkedApps
 	/** The stand-in takes code 000000 for any address and has no per-IP limits. */
 	standIn: boolean
 }

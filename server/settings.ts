@@ -6,6 +6,13 @@ import { StartupError } from './startup-error'
 const PORT_RULE = 'must be a number from 0 to 65535'
 const RATE_RULE = 'must be a number of requests a minute'
 
+const listOf = (item: RegExp, rule: string): z.ZodType<string[]> =>
+	z
+		.string()
+		.transform((text) => text.split(/[\s,]+/).filter(Boolean))
+		.refine((items) => items.every((each) => item.test(each)), rule)
+		.default([])
+
 const environmentSchema = z.object({
 	PORT: z.coerce
 		.number(PORT_RULE)
@@ -37,6 +44,11 @@ const environmentSchema = z.object({
 		.min(32, 'must be at least 32 random characters; `openssl rand -hex 32` makes one')
 		.optional(),
 	RATE_LIMIT: z.coerce.number(RATE_RULE).int(RATE_RULE).positive(RATE_RULE).optional(),
+	IOS_APP_IDS: listOf(/^[A-Z\d]{10}\.[\w.-]+$/, 'must list ids like ABCDE12345.app.petjournal'),
+	ANDROID_APPS: listOf(
+		/^[\w.]+(:[\da-f]{2}){32}$/i,
+		'must list a package and its SHA-256 fingerprint, like app.petjournal:14:6D:…:E5',
+	),
 	TRUST_PROXY: z.string().optional(),
 })
 

@@ -25,6 +25,10 @@ export const petSchema = z.object({
 	role: z.enum(['owner', 'editor', 'viewer']),
 	/** True when the caller can add nothing: a viewer, or an archived or sold pet. */
 	readOnly: z.boolean(),
+	/** On a shared pet: whether the caller has turned its alerts on. */
+	alerts: z.boolean().optional(),
+	/** On a shared pet: the moment that the caller's access ends. */
+	sharedUntil: z.iso.datetime().nullish(),
 })
 export type Pet = z.infer<typeof petSchema>
 

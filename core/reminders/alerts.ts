@@ -4,6 +4,7 @@ import { addDays, localDateOf, localMoment } from '../dates'
 import type { CalendarDate } from '../fields'
 import type { Pet } from '../pets/schema'
 import { nextCopyIdOf } from './ids'
+import { hasPassed } from '../shares/rules'
 import { comingDates, isShortRepeat } from './repeats'
 import type { Reminder } from './schema'
 
@@ -25,10 +26,10 @@ export interface ReminderAlert extends Alert {
 	kind: 'advance' | 'due' | 'repeat'
 }
 
-export type AlertingPet = Pick<Pet, 'id' | 'name' | 'role' | 'readOnly' | 'archived'> & {
-	/** Whether someone with a share has turned this pet's alerts on. */
-	alerts?: boolean
-}
+export type AlertingPet = Pick<
+	Pet,
+	'id' | 'name' | 'role' | 'readOnly' | 'archived' | 'alerts' | 'sharedUntil'
+>
 
 export interface AlertSources {
 	userId: string
@@ -86,8 +87,10 @@ export function alertsOf(
 	// Snoozing for a week must not bring an alert on the very day that was put off.
 	const putOff = snoozedFrom !== null && snoozedFrom < dueDate && warning <= snoozedFrom
 	if (!isShortRepeat(reminder) && !putOff) alerts.unshift(alert('advance', dueDate, warning))
+	// A closed app could not take back an alert that lies beyond the end of a share.
 	return alerts
 		.filter(({ when, kind }) => when > now && !(followed && kind === 'repeat'))
+		.filter(({ when }) => !hasPassed(pet.sharedUntil, when))
 		.slice(0, count)
 }
 

@@ -6,6 +6,7 @@ import { groupSchema } from '../groups/schema'
 import { entrySchema } from '../health/schema'
 import { petSchema } from '../pets/schema'
 import { reminderSchema } from '../reminders/schema'
+import { shareSchema } from '../shares/schema'
 import { tripSchema } from '../trips/schema'
 
 const changedSchema = z.object({
@@ -16,6 +17,7 @@ const changedSchema = z.object({
 	reminders: z.array(reminderSchema),
 	trips: z.array(tripSchema),
 	groups: z.array(groupSchema),
+	shares: z.array(shareSchema),
 })
 
 type Changed = z.infer<typeof changedSchema>

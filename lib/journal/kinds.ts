@@ -32,6 +32,14 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	reminders: { parent: ofPet, atLaunch: (reminder) => reminder.status === 'pending' },
 	trips: { atLaunch: never },
 	groups: { atLaunch: always },
+	shares: {
+		// An invite stands alone, so it outlasts an earlier share of the same pet.
+		parent: {
+			kind: 'pets',
+			idOf: (share) => (share.incoming && share.status === 'invited' ? share.id : share.petId),
+		},
+		atLaunch: (share) => share.incoming,
+	},
 }
 
 const FETCHED: { [K in keyof FetchedRecords]: Filing<Records[K]> } = {

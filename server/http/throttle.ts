@@ -10,7 +10,7 @@ import { throttles } from './tables'
 export type Throttle = {
 	name: string
 	perAccount: number
-	perIp: number
+	perIp?: number
 	windowS: number
 	/** Count only the attempts that were refused, such as wrong codes. */
 	failuresOnly?: boolean
@@ -64,11 +64,13 @@ const forgiveAttempt = statement(
 export async function throttled<Result>(
 	{ driver, vault, standIn }: Services,
 	{ name, perAccount, perIp, windowS, failuresOnly }: Throttle,
-	who: { account: string; ip: string },
+	who: { account: string; ip?: string },
 	attempt: () => Promise<Result>,
 ): Promise<Result> {
 	const limits = [
-		...(standIn ? [] : [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), most: perIp }]),
+		...(standIn || !perIp || !who.ip
+			? []
+			: [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), most: perIp }]),
 		{ keyHash: vault.hash(`${name} by account`, who.account), most: perAccount },
 	]
 	const counted: Buffer[] = []

@@ -5,12 +5,12 @@
 -- security definer function it is planned as part of the query that uses it.
 create view my_pets as
 	select id as pet_id, owner_id, 'owner' as role, archived or sold as read_only,
-		not (archived or sold) as alerts
+		not (archived or sold) as alerts, null::timestamptz as shared_until
 	from pets
 	where owner_id = caller_id()
 	union all
 	select pets.id, pets.owner_id, shares.role, shares.role = 'viewer' or pets.archived or pets.sold,
-		shares.alerts and not (pets.archived or pets.sold)
+		shares.alerts and not (pets.archived or pets.sold), shares.ends_at
 	from shares join pets on pets.id = shares.pet_id
 	where shares.invitee_id = caller_id() and shares.status = 'active'
 		and (shares.ends_at is null or shares.ends_at > now())

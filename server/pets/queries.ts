@@ -7,7 +7,7 @@ import { changedSince, NEWLY_SHARED_PET_IDS, syncedKind } from '../sync/kind'
 import { myPets, pets } from './tables'
 
 type PetText = Pick<Pet, 'name' | 'breed' | 'chipNo'>
-type PetRow = typeof pets.$inferSelect & Pick<Pet, 'role' | 'readOnly'>
+type PetRow = typeof pets.$inferSelect & Pick<Pet, 'role' | 'readOnly' | 'alerts' | 'sharedUntil'>
 
 export const toPet = ({ vault }: Caller, row: PetRow): Pet => ({
 	id: row.id,
@@ -24,6 +24,7 @@ export const toPet = ({ vault }: Caller, row: PetRow): Pet => ({
 	createdAt: row.createdAt,
 	role: row.role,
 	readOnly: row.readOnly,
+	...(row.role !== 'owner' && { alerts: row.alerts, sharedUntil: row.sharedUntil }),
 })
 
 export function toPetValues({ vault }: Caller, pet: Pet): Values {
@@ -31,7 +32,13 @@ export function toPetValues({ vault }: Caller, pet: Pet): Values {
 	return { ...pet, sealed: vault.seal(`pets:${pet.id}`, text) }
 }
 
-const withAccess = { ...getTableColumns(pets), role: myPets.role, readOnly: myPets.readOnly }
+const withAccess = {
+	...getTableColumns(pets),
+	role: myPets.role,
+	readOnly: myPets.readOnly,
+	alerts: myPets.alerts,
+	sharedUntil: myPets.sharedUntil,
+}
 const joinAccess = eq(pets.id, myPets.petId)
 
 export const selectPet = statement(

@@ -1,4 +1,5 @@
 import { SEXES, SPECIES } from '@pet-journal/core/pets/schema'
+import { SHARE_ROLES, SHARE_STATUSES } from '@pet-journal/core/shares/schema'
 import { sql } from 'drizzle-orm'
 import { boolean, date, index, pgTable, pgView, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../accounts/tables'
@@ -36,13 +37,16 @@ export const shares = pgTable(
 		petId: uuid()
 			.notNull()
 			.references(() => pets.id, { onDelete: 'cascade' }),
-		/** `{ inviteeEmail }` */
+		/** `{ inviteeEmail, acceptedEmail }` */
 		sealed: bytes().notNull(),
 		inviteeEmailHash: bytes().notNull(),
+		/** Of the link's secret, until the invite is accepted. */
+		tokenHash: bytes(),
+		undeliverable: boolean().notNull().default(false),
 		inviteeId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-		role: text({ enum: ['viewer', 'editor'] }).notNull(),
+		role: text({ enum: SHARE_ROLES }).notNull(),
 		/** An active share past `endsAt` gives no access, whether or not it is marked expired. */
-		status: text({ enum: ['invited', 'active', 'revoked', 'expired'] }).notNull(),
+		status: text({ enum: SHARE_STATUSES }).notNull(),
 		expiresAt: date(),
 		/** The moment that `expiresAt` ends in the owner's zone. */
 		endsAt: moment(),
@@ -70,4 +74,5 @@ export const myPets = pgView('my_pets', {
 	role: text('role', { enum: ['owner', 'editor', 'viewer'] }).notNull(),
 	readOnly: boolean('read_only').notNull(),
 	alerts: boolean('alerts').notNull(),
+	sharedUntil: moment('shared_until'),
 }).existing()

@@ -12,15 +12,20 @@ const offsetMs = (timeZone: string, at: number): number =>
 	Math.round(tzOffset(timeZone, new Date(at)) * 60_000)
 
 /** As on a phone: a time that comes twice is the first, and a skipped one falls after the change. */
+export function momentOf({ date, time }: WallClock, timeZone: string): Date {
+	const shown = Date.parse(`${date}T${time}Z`)
+	const before = offsetMs(timeZone, shown - DAY_MS)
+	const then = offsetMs(timeZone, shown - before)
+	const offset = then !== before && offsetMs(timeZone, shown - then) === then ? then : before
+	return new Date(shown - offset)
+}
+
 export function withDueAt(
 	reminder: Reminder,
 	timeZone: string,
 ): z.infer<typeof zonedReminderSchema> {
-	const shown = Date.parse(`${reminder.dueDate}T${reminder.dueTime}Z`)
-	const before = offsetMs(timeZone, shown - DAY_MS)
-	const then = offsetMs(timeZone, shown - before)
-	const offset = then !== before && offsetMs(timeZone, shown - then) === then ? then : before
-	return { ...reminder, dueAt: new Date(shown - offset).toISOString() }
+	const dueAt = momentOf({ date: reminder.dueDate, time: reminder.dueTime }, timeZone)
+	return { ...reminder, dueAt: dueAt.toISOString() }
 }
 
 export function wallClockAt(moment: string, timeZone: string): WallClock {

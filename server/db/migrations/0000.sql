@@ -76,6 +76,8 @@ CREATE TABLE "shares" (
 	"pet_id" uuid NOT NULL,
 	"sealed" "bytea" NOT NULL,
 	"invitee_email_hash" "bytea" NOT NULL,
+	"token_hash" "bytea",
+	"undeliverable" boolean DEFAULT false NOT NULL,
 	"invitee_id" uuid,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
@@ -164,6 +166,13 @@ CREATE TABLE "reminders" (
 	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 
+CREATE TABLE "invite_mails" (
+	"share_id" uuid PRIMARY KEY NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+
 CREATE TABLE "trip_paths" (
 	"trip_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -226,6 +235,8 @@ ALTER TABLE "reminders" ADD CONSTRAINT "reminders_pet_id_pets_id_fk" FOREIGN KEY
 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_source_entry_id_entries_id_fk" FOREIGN KEY ("source_entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;
 
+ALTER TABLE "invite_mails" ADD CONSTRAINT "invite_mails_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;
+
 ALTER TABLE "trip_paths" ADD CONSTRAINT "trip_paths_trip_id_user_id_trips_id_user_id_fk" FOREIGN KEY ("trip_id","user_id") REFERENCES "public"."trips"("id","user_id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "trip_pets" ADD CONSTRAINT "trip_pets_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
@@ -281,6 +292,8 @@ CREATE INDEX "reminders_closed_by_entry_id_index" ON "reminders" USING btree ("c
 CREATE INDEX "reminders_created_by_index" ON "reminders" USING btree ("created_by") WHERE created_by <> user_id;
 
 CREATE INDEX "reminders_done_by_index" ON "reminders" USING btree ("done_by") WHERE done_by is not null;
+
+CREATE INDEX "invite_mails_due_at_index" ON "invite_mails" USING btree ("due_at");
 
 CREATE INDEX "trip_pets_pet_id_started_at_trip_id_index" ON "trip_pets" USING btree ("pet_id","started_at","trip_id");
 
@@ -422,12 +435,12 @@ grant select on tombstones to pet_journal_user;
 -- security definer function it is planned as part of the query that uses it.
 create view my_pets as
 	select id as pet_id, owner_id, 'owner' as role, archived or sold as read_only,
-		not (archived or sold) as alerts
+		not (archived or sold) as alerts, null::timestamptz as shared_until
 	from pets
 	where owner_id = caller_id()
 	union all
 	select pets.id, pets.owner_id, shares.role, shares.role = 'viewer' or pets.archived or pets.sold,
-		shares.alerts and not (pets.archived or pets.sold)
+		shares.alerts and not (pets.archived or pets.sold), shares.ends_at
 	from shares join pets on pets.id = shares.pet_id
 	where shares.invitee_id = caller_id() and shares.status = 'active'
 		and (shares.ends_at is null or shares.ends_at > now())
@@ -747,6 +760,57 @@ create trigger series_of_source before insert on reminders for each row
 	when (new.source_entry_id is not null) execute function copy_series_hash();
 create trigger series_changed after update of series_hash on entries for each row
 	when (old.series_hash is distinct from new.series_hash) execute function copy_series_hash();
+
+-- shares/access.sql
+-- The owner invites, and sets the terms. What an invitee does is written by the server once it has
+-- checked them, so that the restricted role can never give itself access or a better role.
+grant insert, update (role, expires_at, ends_at, status) on shares to pet_journal_user;
+create policy owner_invites on shares for insert with check (
+	status = 'invited' and invitee_id is null and pet_id in (select pet_id from my_pets where role = 'owner'));
+create policy owner_changes on shares for update
+	using (pet_id in (select pet_id from my_pets where role = 'owner'));
+call track_deletes('shares', 'shares', 'id', 'pet_id');
+
+alter table invite_mails enable row level security;
+
+-- Only the server reads this. It has the names that an invite shows before the pet may be seen.
+create view named_shares as
+	select s.id, s.pet_id, s.sealed, pets.sealed as pet_sealed, pets.species, pets.owner_id,
+		nullif(giver.name, '') as owner_name, pets.owner_id <> caller_id() as incoming,
+		s.invitee_id, nullif(invitee.name, '') as invitee_name, s.undeliverable, s.role,
+		case when s.status <> 'revoked' and s.ends_at <= now() then 'expired' else s.status end as status,
+		s.expires_at, s.ends_at, s.alerts, s.created_at, s.invitee_email_hash, s.token_hash, s.changed_in,
+		pets.changed_in as pet_changed_in, giver.changed_in as owner_changed_in,
+		invitee.changed_in as invitee_changed_in
+	from shares s
+		join pets on pets.id = s.pet_id
+		join users giver on giver.id = pets.owner_id
+		left join users invitee on invitee.id = s.invitee_id;
+
+-- An invite is matched to an address that its holder has proved, whenever they come to prove it.
+create view my_shares as
+	select * from named_shares where owner_id = caller_id()
+	union all
+	select * from named_shares where incoming and status = 'active' and invitee_id = caller_id()
+	union all
+	select * from named_shares where incoming and status = 'invited' and invitee_email_hash = any(array(
+		select subject_hash from identities where user_id = caller_id() and provider = 'email'));
+grant select on my_shares to pet_journal_user;
+
+-- An invite that is answered or withdrawn leaves the inbox, and its mail is no longer wanted.
+create function close_invite() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	insert into tombstones (kind, record_id, user_id)
+	select 'shares', old.id, users.id from identities join users on users.id = user_id
+	where provider = 'email' and subject_hash = old.invitee_email_hash;
+	delete from invite_mails where share_id = old.id;
+	return null;
+end $$;
+create trigger invite_answered after update of status on shares for each row
+	when (old.status = 'invited' and new.status <> 'invited') execute function close_invite();
+create trigger invite_deleted after delete on shares for each row
+	when (old.status = 'invited') execute function close_invite();
 
 -- trips/access.sql
 alter table trips enable row level security;

@@ -1,0 +1,82 @@
+// What inviting someone and changing a share do, on the phone and the server alike.
+import type { User } from '../accounts/schema'
+import { addDays } from '../dates'
+import { Refusal } from '../errors'
+import type { CalendarDate } from '../fields'
+import type { Pet } from '../pets/schema'
+import type { NewShare, Share, SharePatch } from './schema'
+
+export interface Clock {
+	now: Date
+	/** The moment that a date begins in the owner's zone. */
+	startOf(date: CalendarDate): Date
+}
+
+export const hasPassed = (end: string | null | undefined, now: Date): boolean =>
+	!!end && Date.parse(end) <= now.getTime()
+
+/** Invited or accepted, and not yet run out. */
+export const isOpen = ({ status, endsAt }: Share, now: Date): boolean =>
+	(status === 'invited' || status === 'active') && !hasPassed(endsAt, now)
+
+function endOf(expiresAt: CalendarDate | null, { now, startOf }: Clock): string | null {
+	const endsAt = expiresAt && startOf(addDays(expiresAt, 1)).toISOString()
+	if (!hasPassed(endsAt, now)) return endsAt
+	throw new Refusal('invalid', 'The last day of access cannot be in the past.', 'expiresAt')
+}
+
+export function createShare(
+	input: NewShare & { id: string },
+	{ pet, owner, shares }: { pet: Pet; owner: User; shares: readonly Share[] },
+	clock: Clock,
+): Share {
+	const { inviteeEmail, expiresAt = null } = input
+	if (pet.role !== 'owner') {
+		throw new Refusal('not_allowed', `Only the owner can share ${pet.name}.`)
+	}
+	if (inviteeEmail === owner.email) {
+		throw new Refusal('invalid', 'That is your own address.', 'inviteeEmail')
+	}
+	const endsAt = endOf(expiresAt, clock)
+	const earlier = shares.find(
+		(share) =>
+			isOpen(share, clock.now) && (share.acceptedEmail ?? share.inviteeEmail) === inviteeEmail,
+	)
+	if (earlier) {
+		const standing = earlier.status === 'invited' ? 'is invited' : 'has access'
+		throw new Refusal('conflict', `That address ${standing} already.`, 'inviteeEmail')
+	}
+	return {
+		id: input.id,
+		petId: pet.id,
+		petName: pet.name,
+		species: pet.species,
+		ownerName: owner.name || null,
+		incoming: false,
+		inviteeEmail,
+		inviteeId: null,
+		inviteeName: null,
+		acceptedEmail: null,
+		undeliverable: false,
+		role: input.role,
+		status: 'invited',
+		expiresAt,
+		endsAt,
+		alerts: false,
+		createdAt: clock.now.toISOString(),
+	}
+}
+
+export function patchShare(share: Share, patch: SharePatch, clock: Clock): Share {
+	if (share.incoming && (patch.role || patch.expiresAt !== undefined)) {
+		throw new Refusal('not_allowed', `Only the owner can change who sees ${share.petName}.`)
+	}
+	if (patch.alerts !== undefined && !(share.incoming && share.status === 'active')) {
+		throw new Refusal('not_allowed', 'Alerts are chosen by the person who accepted the invite.')
+	}
+	if (!isOpen(share, clock.now)) {
+		throw new Refusal('conflict', 'This share has ended. Send a new invite instead.')
+	}
+	const endsAt = patch.expiresAt === undefined ? share.endsAt : endOf(patch.expiresAt, clock)
+	return { ...share, ...patch, endsAt }
+}

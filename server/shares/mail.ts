@@ -1,0 +1,102 @@
+// Invite mail. It is stored along with its share and sent afterwards, so a mail server that is
+// down delays it and loses nothing. Any number of servers may send at once.
+import { Refusal } from '@pet-journal/core/errors'
+import { LINK_DAYS, type Share } from '@pet-journal/core/shares/schema'
+import { eq, sql } from 'drizzle-orm'
+import type { FastifyBaseLogger } from 'fastify'
+import { build, param, params, privilegedStatement, statement } from '../db/statement'
+import { runAlone } from '../db/transaction'
+import type { Caller } from '../http/caller'
+import { SlowDown, type Throttle, throttled } from '../http/throttle'
+import type { Mail } from '../mail/mailer'
+import { shares } from '../pets/tables'
+import type { Services } from '../services'
+import { inviteMails } from './tables'
+
+export const RETRY_MAIL_EVERY_MS = 30_000
+
+/** However many accounts write to it. The rest wait, and show in the app's inbox meanwhile. */
+const MAILS_TO_ONE_ADDRESS: Throttle = { name: 'invite mails', perAccount: 20, windowS: 86_400 }
+
+/** A name cannot start a line or a header of its own. */
+const oneLine = (text: string): string => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')
+
+function inviteMail(share: Share, link: string): Mail {
+	const offer = oneLine(`${share.ownerName ?? 'Someone'} shared ${share.petName} with you`)
+	const may = share.role === 'editor' ? 'read the journal and add to it' : 'read the journal'
+	const until = share.expiresAt ? `, through ${share.expiresAt}` : ''
+	return {
+		to: share.inviteeEmail,
+		subject: `${offer} on Pet Journal`,
+		text: [
+			`${offer} on Pet Journal. You can ${may}${until}.`,
+			`Accept or decline:\n${link}`,
+			`The link works once, for ${LINK_DAYS} days, and for whoever opens it, so keep it to yourself. The invite is also on the Pets tab when you sign in with this address.`,
+			'If you do not know the sender, you can ignore this email.\n',
+		].join('\n\n'),
+		printed: `Invite link for ${share.inviteeEmail}: ${link}`,
+	}
+}
+
+const insertMail = privilegedStatement(
+	'invite-mails.insert',
+	build.insert(inviteMails).values(params('shareId', 'sealed')),
+)
+
+export function queueInviteMail({ tx, vault }: Caller, share: Share, link: string): void {
+	const sealed = vault.seal(`invite_mails:${share.id}`, inviteMail(share, link))
+	tx.defer(insertMail, { shareId: share.id, sealed })
+}
+
+// Taking a mail sets its next try, from a minute to an hour on, which also covers a crash.
+const takeMail = statement(
+	'invite-mails.take',
+	sql<{ shareId: string; sealed: Buffer; wanted: boolean }>`update invite_mails
+		set tries = tries + 1, due_at = now() + make_interval(mins => least(tries * tries + 1, 60))
+		where share_id = (
+			select share_id from invite_mails where due_at <= clock_timestamp() + interval '1 ms'
+			order by due_at limit 1 for update skip locked)
+		returning share_id, sealed, exists (
+			select from named_shares where id = share_id and status = 'invited'
+				and created_at > now() - make_interval(days => ${LINK_DAYS})) as wanted`,
+)
+
+const deleteMail = statement(
+	'invite-mails.delete',
+	build.delete(inviteMails).where(eq(inviteMails.shareId, param('shareId'))),
+)
+
+const markUndeliverable = statement(
+	'shares.mark-undeliverable',
+	build
+		.update(shares)
+		.set({ undeliverable: true })
+		.where(eq(shares.id, param('shareId'))),
+)
+
+/** Resolves to whether there may be more to send. */
+async function sendNext(services: Services): Promise<boolean> {
+	const { driver, vault, mailer } = services
+	const [row] = await runAlone(driver, takeMail)
+	if (!row) return false
+	const mail = vault.open<Mail>(`invite_mails:${row.shareId}`, row.sealed)
+	try {
+		const send = (): Promise<void> => mailer.send(mail)
+		if (row.wanted) await throttled(services, MAILS_TO_ONE_ADDRESS, { account: mail.to }, send)
+	} catch (error) {
+		if (error instanceof SlowDown) return true
+		if (!(error instanceof Refusal && error.code === 'invalid')) throw error
+		await runAlone(driver, markUndeliverable, row)
+	}
+	await runAlone(driver, deleteMail, row)
+	return true
+}
+
+/** Sends what is due. It stops at the first failure, which it logs, and never rejects. */
+export async function sendInviteMails(services: Services, log: FastifyBaseLogger): Promise<void> {
+	try {
+		while (await sendNext(services));
+	} catch (failure) {
+		log.warn({ failure }, 'invite mail is delayed')
+	}
+}

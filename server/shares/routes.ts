@@ -1,0 +1,174 @@
+// Sharing a pet: invites, the inbox, and changing or ending access.
+import { id, instant } from '@pet-journal/core/fields'
+import { patchShare } from '@pet-journal/core/shares/rules'
+import {
+	acceptanceSchema,
+	inviteProofSchema,
+	INVITES_PER_HOUR,
+	inviteSchema,
+	newShareSchema,
+	type Share,
+	sharePatchSchema,
+	shareSchema,
+} from '@pet-journal/core/shares/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import type { Caller } from '../http/caller'
+import { type Page, pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route, type Route } from '../http/route'
+import { requirePet } from '../pets/access'
+import { shares } from '../pets/tables'
+import { accept, clockOf, invite, openInvite } from './invites'
+import { sendInviteMails } from './mail'
+import {
+	giveUpShare,
+	loadShare,
+	lockShare,
+	revokeShare,
+	selectInbox,
+	selectPetShares,
+	toShare,
+	updateAlerts,
+	updateTerms,
+} from './queries'
+
+const sortKey = z.tuple([instant, id])
+
+async function listShares(
+	caller: Caller & { query: z.infer<typeof pageQuery> },
+	select: typeof selectInbox,
+	petId?: string,
+): Promise<Page<Share>> {
+	const { after, limit } = caller.query
+	const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
+	const rows = await caller.tx.run(select, { petId, createdAt, id, limit: limit + 1 })
+	return toPage(
+		rows,
+		limit,
+		(row) => [row.createdAt, row.id],
+		(row) => toShare(caller, row),
+	)
+}
+
+/** The reply does not wait for the mail server. */
+const thenSendMail =
+	(declared: Route): Route =>
+	(services) => ({
+		...declared(services),
+		onResponse: (request) => sendInviteMails(services, request.log),
+	})
+
+export const shareRoutes = [
+	route({
+		method: 'GET',
+		url: '/pets/:id/shares',
+		summary: 'A pet’s shares, ended ones too, oldest first',
+		params: idParams,
+		query: pageQuery,
+		reply: pageSchema(shareSchema),
+		async handle(caller) {
+			const petId = caller.params.id
+			const [, page] = await Promise.all([
+				requirePet(caller, petId, 'own'),
+				listShares(caller, selectPetShares, petId),
+			])
+			return page
+		},
+	}),
+	thenSendMail(
+		route({
+			method: 'POST',
+			url: '/pets/:id/shares',
+			summary: 'Invite someone by email, as viewer or editor',
+			params: idParams,
+			body: newShareSchema,
+			reply: shareSchema,
+			status: 201,
+			table: shares,
+			throttle: { name: 'invites', perAccount: INVITES_PER_HOUR, perIp: 300, windowS: 3600 },
+			handle(caller) {
+				const { services, request } = caller
+				// The Host header is the caller's to choose, so only a private server goes by it.
+				const origin = services.publicUrl ?? `${request.protocol}://${request.host}`
+				return invite(caller, caller.params.id, caller.body, origin)
+			},
+		}),
+	),
+	route({
+		method: 'GET',
+		url: '/shares',
+		summary: 'The inbox: invites to the caller and the shares that they hold, oldest first',
+		query: pageQuery,
+		reply: pageSchema(shareSchema),
+		handle: (caller) => listShares(caller, selectInbox),
+	}),
+	route({
+		method: 'GET',
+		url: '/shares/:id',
+		summary: 'One share',
+		params: idParams,
+		reply: shareSchema,
+		handle: (caller) => loadShare(caller, caller.params.id),
+	}),
+	route({
+		method: 'PATCH',
+		url: '/shares/:id',
+		summary: 'Change the role or expiry or, as the invitee, turn the pet’s alerts on or off',
+		params: idParams,
+		body: sharePatchSchema,
+		reply: shareSchema,
+		table: shares,
+		async handle(caller) {
+			const { tx, params, body } = caller
+			lockShare(caller, params.id)
+			const share = patchShare(await loadShare(caller, params.id), body, clockOf(caller))
+			tx.defer(share.incoming ? updateAlerts : updateTerms, share)
+			return share
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/shares/:id',
+		summary: 'Revoke a share or, as the invitee, decline or leave it',
+		params: idParams,
+		async handle(caller) {
+			lockShare(caller, caller.params.id)
+			const share = await loadShare(caller, caller.params.id)
+			caller.tx.defer(share.incoming ? giveUpShare : revokeShare, share)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/shares/:id/invitation',
+		summary: 'What an invite offers, without answering it',
+		params: idParams,
+		body: inviteProofSchema.nullish(),
+		reply: z.object({ invite: inviteSchema }),
+		handle: async (caller) => ({
+			invite: inviteSchema.parse(await openInvite(caller, caller.params.id, caller.body?.token)),
+		}),
+	}),
+	route({
+		method: 'POST',
+		url: '/shares/:id/accept',
+		summary: 'Accept an invite, as its addressee or with its link’s token',
+		params: idParams,
+		body: acceptanceSchema.nullish(),
+		reply: shareSchema,
+		table: shares,
+		async handle(caller) {
+			const { token, alerts = false } = caller.body ?? {}
+			return accept(caller, await openInvite(caller, caller.params.id, token), alerts)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/shares/:id/decline',
+		summary: 'Decline an invite, as its addressee or with its link’s token',
+		params: idParams,
+		body: inviteProofSchema.nullish(),
+		async handle(caller) {
+			caller.tx.defer(giveUpShare, await openInvite(caller, caller.params.id, caller.body?.token))
+		},
+	}),
+]

@@ -1,0 +1,71 @@
+// A pet, its owner, and one person in a given standing with it, for the access tests.
+import { addDays } from '@pet-journal/core/dates'
+import { sql } from 'drizzle-orm'
+import { PAST_WEEK, walk } from '../trips/testing/walks'
+import { ok, type TestApi } from './harness'
+
+export const STANDINGS = [
+	'owner',
+	'editor',
+	'viewer',
+	'invited',
+	'revoked',
+	'expired',
+	'stranger',
+	'signed out',
+] as const
+export type Standing = (typeof STANDINGS)[number]
+
+/** Names the pet and titles its records, so that a leak can be searched for. */
+export const SECRET = 'Whiskerwick'
+
+export type Scene = Awaited<ReturnType<typeof setScene>>
+
+/** Everyone is new, so a row may destroy whatever it likes. */
+export async function setScene(api: TestApi, standing: Standing) {
+	const owner = await api.signIn()
+	const actor = standing === 'owner' ? owner : await api.signIn()
+	const pet = await owner.addPet({ name: SECRET })
+	const invite = (inviteeEmail: string, role = 'editor') =>
+		ok(owner.post(`/pets/${pet.id}/shares`, { inviteeEmail, role }))
+
+	let ownShare: any
+	if (!['owner', 'stranger', 'signed out'].includes(standing)) {
+		ownShare = await invite(actor.email, standing === 'viewer' ? 'viewer' : 'editor')
+		if (standing !== 'invited') await ok(actor.post(`/shares/${ownShare.id}/accept`))
+		if (standing === 'revoked') await ok(owner.delete(`/shares/${ownShare.id}`))
+		if (standing === 'expired') {
+			await api.query(
+				sql`update shares set ends_at = now() - interval '1 second' where id = ${ownShare.id}`,
+			)
+		}
+	}
+
+	const entry = () =>
+		ok(
+			owner.post(`/pets/${pet.id}/entries`, {
+				type: 'vaccine',
+				title: SECRET,
+				date: PAST_WEEK,
+				nextDue: addDays(PAST_WEEK, 15),
+			}),
+		)
+	return {
+		api,
+		standing,
+		owner,
+		/** Who makes the request. Signed out, it is sent without their token. */
+		actor,
+		pet,
+		// Each of these makes a record of the owner's.
+		entry,
+		async reminder() {
+			await entry()
+			return (await ok(owner.get('/reminders'))).items[0]
+		},
+		trip: () => ok(owner.post('/trips', walk(`${PAST_WEEK}T10:00Z`, 300, { petIds: [pet.id] }))),
+		group: () => ok(owner.post('/groups', { name: 'Walkers' })),
+		/** The actor's own share where they have one, and otherwise an invite to someone else. */
+		share: async () => ownShare ?? invite(`other-${owner.email}`),
+	}
+}

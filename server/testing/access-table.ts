@@ -1,0 +1,211 @@
+// Who gets what from every route. A new route needs one row in ROUTE_ACCESS, and a new table of a
+// pet's records one in TABLE_ACCESS.
+import { addDays } from '@pet-journal/core/dates'
+import { sql, type SQL } from 'drizzle-orm'
+import { PAST_WEEK, walk } from '../trips/testing/walks'
+import { type Scene, type Standing, STANDINGS } from './access-scene'
+import { ok } from './harness'
+
+/** `ok` is any success. A refusal is written as `403 no_access`. */
+type Answers = Record<Standing, string>
+
+const NO_ACCESS = '403 no_access'
+const NOT_ALLOWED = '403 not_allowed'
+
+const everyone = (answer: string) =>
+	Object.fromEntries(STANDINGS.map((standing) => [standing, answer])) as Answers
+
+const PUBLIC = everyone('ok')
+const SIGNED_IN = { ...PUBLIC, 'signed out': '401 signed_out' }
+/** Something of the owner's that sharing a pet does not show. */
+const PRIVATE = { ...everyone(NO_ACCESS), owner: 'ok', 'signed out': '401 signed_out' }
+const READERS = { ...PRIVATE, editor: 'ok', viewer: 'ok' }
+const WRITERS = { ...READERS, viewer: NOT_ALLOWED }
+const OWNER = { ...WRITERS, editor: NOT_ALLOWED }
+const PARTIES = { ...READERS, invited: 'ok' }
+const INVITEES = { ...PARTIES, owner: NOT_ALLOWED }
+
+/** The path's parameters by name, and the rest of the request. */
+type Request = { body?: unknown; query?: string; headers?: Record<string, string> } & Record<
+	string,
+	unknown
+>
+
+/**
+ * `shows` lists exactly those whose reply holds SECRET. Without it, anyone who may read the pet
+ * can be shown it, and nobody else.
+ */
+type Row = [
+	answers: Answers,
+	request?: (scene: Scene) => Request | Promise<Request>,
+	shows?: Standing[],
+]
+
+export const INSIDERS: Standing[] = ['owner', 'editor', 'viewer']
+const WITH_INVITED: Standing[] = [...INSIDERS, 'invited']
+const ADDRESSED: Standing[] = ['editor', 'viewer', 'invited']
+
+const pet = (body?: unknown) => (scene: Scene) => ({ id: scene.pet.id, body })
+const made =
+	(kind: 'entry' | 'reminder' | 'trip' | 'group' | 'share', body?: unknown) =>
+	async (scene: Scene) => ({ id: (await scene[kind]()).id, body })
+const sending = (body: unknown) => () => ({ body })
+const groupCode = async ({ group }: Scene) => ({ body: { code: (await group()).code } })
+const NOTE = { type: 'note', title: 'Ate well', date: PAST_WEEK }
+
+export const ROUTE_ACCESS: Record<string, Row> = {
+	'GET /health': [PUBLIC],
+	'GET /.well-known/apple-app-site-association': [PUBLIC],
+	'GET /.well-known/assetlinks.json': [PUBLIC],
+	'POST /auth/email/request': [PUBLIC, sending({ email: 'ann@example.com' })],
+	'POST /auth/email/verify': [PUBLIC, sending({ email: 'ann@example.com', code: '000000' })],
+	'POST /auth/renew': [PUBLIC, ({ actor }) => ({ body: { deviceKey: actor.deviceKey } })],
+	'POST /auth/sign-out': [SIGNED_IN],
+	'GET /me': [SIGNED_IN],
+	'PATCH /me': [SIGNED_IN, sending({ name: 'Ann' })],
+	// An invite names its pet.
+	'GET /changes': [SIGNED_IN, made('entry'), WITH_INVITED],
+
+	'GET /pets': [SIGNED_IN, undefined, INSIDERS],
+	'POST /pets': [SIGNED_IN, sending({ name: 'Bruno', species: 'dog' })],
+	'GET /pets/:id': [READERS, pet(), INSIDERS],
+	'PATCH /pets/:id': [OWNER, pet({ breed: 'Collie' })],
+	'DELETE /pets/:id': [OWNER, pet()],
+
+	'GET /pets/:id/entries': [
+		READERS,
+		async ({ entry }) => ({ id: (await entry()).petId }),
+		INSIDERS,
+	],
+	'POST /pets/:id/entries': [WRITERS, pet(NOTE)],
+	'GET /entries/:id': [READERS, made('entry'), INSIDERS],
+	'PATCH /entries/:id': [OWNER, made('entry', { notes: 'Left leg' })],
+	'DELETE /entries/:id': [OWNER, made('entry')],
+	'POST /entries/:id/restore': [
+		{ ...OWNER, viewer: NO_ACCESS },
+		async ({ entry, owner }) => {
+			const { id } = await entry()
+			await ok(owner.delete(`/entries/${id}`))
+			return { id }
+		},
+	],
+
+	'GET /reminders': [SIGNED_IN, made('reminder'), INSIDERS],
+	'POST /reminders': [
+		WRITERS,
+		({ pet }) => ({ body: { petId: pet.id, title: 'Bath', dueDate: addDays(PAST_WEEK, 40) } }),
+	],
+	'GET /reminders/:id': [READERS, made('reminder'), INSIDERS],
+	'PATCH /reminders/:id': [WRITERS, made('reminder', { status: 'done' })],
+	'POST /reminders/:id/snooze': [OWNER, made('reminder', { until: addDays(PAST_WEEK, 40) })],
+	'POST /reminders/:id/given': [WRITERS, made('reminder', {})],
+	'DELETE /reminders/:id': [OWNER, made('reminder')],
+
+	'GET /trips': [SIGNED_IN, made('trip')],
+	// A pet that the walker cannot write to is left off.
+	'POST /trips': [
+		SIGNED_IN,
+		({ pet }) => ({ body: walk(`${PAST_WEEK}T10:00Z`, 300, { petIds: [pet.id] }) }),
+	],
+	'GET /pets/:id/trips': [READERS, async ({ trip }) => ({ id: (await trip()).petIds[0] })],
+	'GET /trips/:id': [READERS, made('trip')],
+	'PATCH /trips/:id': [OWNER, made('trip', { petIds: [] })],
+	'DELETE /trips/:id': [OWNER, made('trip')],
+
+	'GET /groups': [SIGNED_IN],
+	'POST /groups': [SIGNED_IN, sending({ name: 'Walkers' })],
+	'POST /groups/invitation': [SIGNED_IN, groupCode],
+	'POST /groups/join': [SIGNED_IN, groupCode],
+	'GET /groups/:id': [PRIVATE, made('group')],
+	'PATCH /groups/:id': [PRIVATE, made('group', { name: 'Strollers' })],
+	'DELETE /groups/:id': [PRIVATE, made('group')],
+	'POST /groups/:id/code': [PRIVATE, made('group')],
+	'DELETE /groups/:id/members/:userId': [
+		PRIVATE,
+		async ({ group, owner }) => ({ id: (await group()).id, userId: owner.id }),
+	],
+	'GET /groups/:id/leaderboard': [PRIVATE, made('group')],
+	'GET /groups/:id/history': [PRIVATE, made('group')],
+
+	'GET /pets/:id/shares': [OWNER, pet()],
+	'POST /pets/:id/shares': [
+		OWNER,
+		({ pet, owner }) => ({
+			id: pet.id,
+			body: { inviteeEmail: `vet-${owner.email}`, role: 'viewer' },
+		}),
+	],
+	'GET /shares': [SIGNED_IN, made('share'), ADDRESSED],
+	'GET /shares/:id': [PARTIES, made('share'), WITH_INVITED],
+	'PATCH /shares/:id': [{ ...OWNER, invited: NOT_ALLOWED }, made('share', { role: 'editor' })],
+	'DELETE /shares/:id': [PARTIES, made('share')],
+	'POST /shares/:id/invitation': [INVITEES, made('share'), ADDRESSED],
+	'POST /shares/:id/accept': [INVITEES, made('share'), ADDRESSED],
+	'POST /shares/:id/decline': [INVITEES, made('share')],
+
+	// Add routes above this line.
+}
+
+type TableRow = {
+	/** Makes one row of the owner's, and gives the condition that finds it. */
+	row: (scene: Scene) => Promise<SQL>
+	/** Each names the route whose answers the same act on the table must match. */
+	select: string
+	/** A copy of the row is inserted, with a new id and these columns changed. */
+	insert?: [route: string, changes: (scene: Scene) => object]
+	update?: [route: string, column: string]
+	delete?: string
+}
+
+const rowOf =
+	(kind: 'entry' | 'reminder' | 'trip', column = 'id') =>
+	async (scene: Scene) =>
+		sql`${sql.raw(column)} = ${(await scene[kind]()).id}`
+
+export const TABLE_ACCESS: Record<string, TableRow> = {
+	pets: {
+		row: async ({ pet }) => sql`id = ${pet.id}`,
+		select: 'GET /pets/:id',
+		update: ['PATCH /pets/:id', 'sealed'],
+		delete: 'DELETE /pets/:id',
+	},
+	entries: {
+		row: rowOf('entry'),
+		select: 'GET /entries/:id',
+		insert: ['POST /pets/:id/entries', ({ actor }) => ({ created_by: actor.id })],
+		update: ['PATCH /entries/:id', 'sealed'],
+		delete: 'DELETE /entries/:id',
+	},
+	reminders: {
+		row: rowOf('reminder'),
+		select: 'GET /reminders/:id',
+		insert: ['POST /reminders', ({ actor }) => ({ created_by: actor.id, source_entry_id: null })],
+		update: ['PATCH /reminders/:id', 'status'],
+		delete: 'DELETE /reminders/:id',
+	},
+	trips: {
+		row: rowOf('trip'),
+		select: 'GET /trips/:id',
+		update: ['PATCH /trips/:id', 'distance_m'],
+		delete: 'DELETE /trips/:id',
+	},
+	trip_pets: {
+		row: rowOf('trip', 'trip_id'),
+		select: 'GET /pets/:id/trips',
+		delete: 'PATCH /trips/:id',
+	},
+	// Only the one who may change a trip is ever given its path.
+	trip_paths: {
+		row: rowOf('trip', 'trip_id'),
+		select: 'PATCH /trips/:id',
+		update: ['PATCH /trips/:id', 'sealed'],
+	},
+	shares: {
+		row: async ({ api, pet }) =>
+			sql`id = ${(await api.share(pet.id, await api.signIn(), 'viewer')).id}`,
+		select: 'GET /pets/:id/shares',
+		insert: ['POST /pets/:id/shares', () => ({ status: 'invited', invitee_id: null })],
+		update: ['PATCH /shares/:id', 'role'],
+	},
+	// Add tables above this line.
+}
