@@ -6,7 +6,7 @@ import path from 'node:path'
 const DEBIAN_POSTGRES = '/usr/lib/postgresql'
 
 function onPath(...names: string[]): string | undefined {
-	const folders = (process.env.PATH ?? '').split(path.delimiter)
+	const folders: string[] = (process.env.PATH ?? '').split(path.delimiter)
 	return names
 		.flatMap((name) => folders.map((folder) => path.join(folder, name)))
 		.find((file) => existsSync(file))
