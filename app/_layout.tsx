@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
 import { NamePrompt } from '@/components/account/NamePrompt'
+import { UpgradeOpener } from '@/components/plans/UpgradeOpener'
 import { AlertOpener } from '@/components/reminders/AlertOpener'
 import { FiredAlerts } from '@/components/reminders/FiredAlerts'
 import { AppFrame } from '@/components/shell/AppFrame'
@@ -29,6 +30,7 @@ export default function App(): ReactNode {
 						<OfflineBanner />
 						<FiredAlerts />
 						<AlertOpener />
+						<UpgradeOpener />
 						<NamePrompt />
 						<TripWatch />
 					</WhileSignedIn>

@@ -2,6 +2,7 @@
 import { errorReplySchema, Refusal } from '@pet-journal/core/errors'
 import axios, { type AxiosRequestConfig } from 'axios'
 import { z } from 'zod'
+import { noticeLimit } from './plans'
 
 const TIMEOUT_MS = 15_000
 
@@ -46,7 +47,7 @@ export function createApi(baseURL: string, timeZone: () => string): Api {
 			.catch((cause: unknown) => {
 				throw new Unreachable(cause)
 			})
-		if (response.status >= 400) throw failureOf(response.data, request)
+		if (response.status >= 400) throw noticeLimit(failureOf(response.data, request))
 		const checked = reply.safeParse(response.data)
 		if (!checked.success) throw new Unreachable(checked.error)
 		return checked.data

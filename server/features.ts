@@ -8,6 +8,7 @@ import { groupRoutes } from './groups/routes'
 import type { Route } from './http/route'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
+import { planRoutes } from './plans/routes'
 import { syncedReminders } from './reminders/queries'
 import { reminderRoutes } from './reminders/routes'
 import { appLinkRoutes } from './shares/app-links'
@@ -39,5 +40,6 @@ export const ROUTES: Route[] = [
 	...groupRoutes,
 	...shareRoutes,
 	...appLinkRoutes,
+	...planRoutes,
 	// Add routes above this line.
 ]

@@ -3,17 +3,20 @@ import type { ReactNode } from 'react'
 import { PetCard } from '@/components/pets/PetCard'
 import { Column, EmptyState, IconButton, ListScreen, Loading, Section } from '@/components/ui'
 import { usePets } from '@/hooks/usePets'
+import { useRoomForPet } from '@/hooks/usePlan'
 import { useJournalReady } from '@/hooks/useRecords'
 import { useSync } from '@/hooks/useSync'
 import { useToday } from '@/hooks/useToday'
-
-const addPet = (): void => router.push('/pets/new')
 
 export default function PetsTab(): ReactNode {
 	const pets = usePets()
 	const today = useToday()
 	const ready = useJournalReady()
 	const firstArchived = pets.find((pet) => pet.archived)
+	const hasRoom = useRoomForPet()
+	const addPet = (): void => {
+		if (hasRoom()) router.push('/pets/new')
+	}
 	return (
 		<ListScreen
 			title="Pets"

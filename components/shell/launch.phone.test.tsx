@@ -9,6 +9,7 @@ jest.mock('@/lib/api', () => {
 		name: '',
 		email: 'sam@example.com',
 		tier: 'free',
+		plusUntil: null,
 		breederMode: false,
 		createdAt: '2027-01-01T00:00:00Z',
 		deletionRequestedAt: null,

@@ -1,4 +1,5 @@
 import { Refusal } from '@pet-journal/core/errors'
+import { plusWouldHelp } from '@pet-journal/core/plans/limits'
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -33,7 +34,8 @@ export async function attempt(change: () => unknown): Promise<boolean> {
 		await change()
 		return true
 	} catch (error) {
-		toast(messageOf(error))
+		// Upgrade opens, and says why.
+		if (!plusWouldHelp(error)) toast(messageOf(error))
 		return false
 	}
 }

@@ -7,7 +7,9 @@ export const userSchema = z.object({
 	/** Empty until the user gives one. It is never made from the email. */
 	name: z.string(),
 	email: z.string(),
+	/** As of the reply. A device that keeps the record works it out from `plusUntil`. */
 	tier: z.enum(['free', 'plus']),
+	plusUntil: instant.nullable(),
 	breederMode: z.boolean(),
 	createdAt: instant,
 	deletionRequestedAt: instant.nullable(),

@@ -1,6 +1,7 @@
 // Accounts, and the phones that their owners hold.
 import { randomUUID } from 'node:crypto'
 import type { User } from '@pet-journal/core/accounts/schema'
+import { TEST_PURCHASE } from '@pet-journal/server/plans/testing/purchase'
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test'
 import { PHONE } from './browser'
 import { installGps } from './gps'
@@ -11,6 +12,8 @@ export interface AccountOptions {
 	/** A new address by default. Give an earlier account's to sign in to it again. */
 	email?: string
 	name?: string
+	/** Makes the test purchase first. */
+	plus?: boolean
 }
 
 export type Account = Awaited<ReturnType<typeof createAccount>>
@@ -19,13 +22,14 @@ export const newEmail = () => `owner-${randomUUID().slice(0, 8)}@example.com`
 
 /** Signs in over REST, in a session that the account's phones know nothing of. */
 export async function createAccount(server: Server, options: AccountOptions = {}) {
-	const { email = newEmail(), name } = options
+	const { email = newEmail(), name, plus } = options
 	const address = ownClientAddress()
 	const anonymous = restClient(server.url, address)
 	await anonymous.post('/auth/email/request', { email })
 	const code = await server.codeFor(email)
 	const { token, user } = await anonymous.post('/auth/email/verify', { email, code })
 	const api = restClient(server.url, { ...address, Authorization: `Bearer ${token}` })
+	if (plus) await api.post('/entitlements', TEST_PURCHASE)
 	return { email, api, user: (name ? await api.patch('/me', { name }) : user) as User }
 }
 

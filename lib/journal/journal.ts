@@ -2,6 +2,7 @@
 import type { Refusal } from '@pet-journal/core/errors'
 import type { Changes } from '@pet-journal/core/sync/changes'
 import type { Device } from '../device/types'
+import { noticeLimit } from '../plans'
 import { Signal } from '../signal'
 import { takeTurns } from '../turns'
 import type { Vault } from '../vault'
@@ -129,7 +130,7 @@ export class Journal {
 			this.revision.set(this.revision.get() + 1)
 		} catch (error) {
 			this.rebuild()
-			throw error
+			throw noticeLimit(error)
 		}
 	}
 

@@ -1,19 +1,27 @@
 // Adding, changing and deleting a pet.
 import { createPet, patchPet } from '@pet-journal/core/pets/rules'
 import type { NewPet, PetPatch } from '@pet-journal/core/pets/schema'
+import { checkLimit } from '@pet-journal/core/plans/limits'
+import { petUsage } from '../plans'
 import { mustGet, typedValues, type Write } from './define'
 
 export const addPet: Write<NewPet & { id: string }> = {
-	apply(records, input, { userId, at }) {
-		if (!records.get('pets', input.id)) records.put('pets', createPet(input, userId, at))
+	apply(records, input, context) {
+		if (records.get('pets', input.id)) return
+		checkLimit('pets', petUsage(records, context))
+		records.put('pets', createPet(input, context.userId, context.at))
 	},
 	request: (input) => ({ method: 'POST', url: '/pets', data: input }),
 	summary: (input) => ({ title: `Add ${input.name}`, typed: typedValues(input) }),
 }
 
 export const editPet: Write<{ id: string; patch: PetPatch }> = {
-	apply: (records, { id, patch }) =>
-		records.put('pets', patchPet(mustGet(records, 'pets', id), patch)),
+	apply(records, { id, patch }, context) {
+		const before = mustGet(records, 'pets', id)
+		const after = patchPet(before, patch)
+		if (before.archived && !after.archived) checkLimit('pets', petUsage(records, context))
+		records.put('pets', after)
+	},
 	request: ({ id, patch }) => ({ method: 'PATCH', url: `/pets/${id}`, data: patch }),
 	summary: ({ id, patch }, records) => ({
 		title: `Change ${mustGet(records, 'pets', id).name}`,

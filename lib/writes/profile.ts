@@ -1,10 +1,14 @@
 // Changing one's own name or breeder mode.
 import type { UserPatch } from '@pet-journal/core/accounts/schema'
+import { checkBreederTools } from '@pet-journal/core/plans/limits'
+import { myTier } from '../plans'
 import { mustGet, typedValues, type Write } from './define'
 
 export const editProfile: Write<UserPatch> = {
-	apply: (records, patch, { userId }) =>
-		records.put('users', { ...mustGet(records, 'users', userId), ...patch }),
+	apply(records, patch, context) {
+		if (patch.breederMode) checkBreederTools(myTier(records, context))
+		records.put('users', { ...mustGet(records, 'users', context.userId), ...patch })
+	},
 	request: (patch) => ({ method: 'PATCH', url: '/me', data: patch }),
 	summary: (patch) => ({ title: 'Change your profile', typed: typedValues(patch) }),
 }

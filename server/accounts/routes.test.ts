@@ -130,17 +130,17 @@ describeApi(
 		})
 
 		test('a user changes their name and breeder mode, and nothing else', async () => {
-			const ann = await api.signIn()
+			const ann = await api.signIn({ plus: true })
 			const changed = await ok(
 				ann.patch('/me', {
 					name: ' Ann ',
 					breederMode: true,
-					tier: 'plus',
+					tier: 'free',
 					email: 'x@example.com',
 				}),
 			)
 			expect(changed).toEqual({ ...ann.user, name: 'Ann', breederMode: true })
-			expect(await ok(ann.patch('/me', { tier: 'plus' }))).toEqual(changed)
+			expect(await ok(ann.patch('/me', { tier: 'free', plusUntil: null }))).toEqual(changed)
 			expect(await ann.query(sql`select id from users`)).toEqual([{ id: ann.id }])
 		})
 	},

@@ -11,6 +11,7 @@ import { eq } from 'drizzle-orm'
 import { build } from '../db/statement'
 import { transact } from '../db/transaction'
 import { bearerOf, publicRoute, route } from '../http/route'
+import { requirePlus } from '../plans/limits'
 import { sendCode, signInWithCode } from './email-codes'
 import { endSession, renewSession } from './sessions'
 import { users } from './tables'
@@ -65,6 +66,7 @@ export const accountRoutes = [
 		async handle(caller) {
 			const { tx, vault, userId, body } = caller
 			if (Object.keys(body).length === 0) return loadUser(caller)
+			if (body.breederMode) await requirePlus(caller)
 			const [row] = await tx.query(
 				build.update(users).set(body).where(eq(users.id, userId)).returning(),
 			)

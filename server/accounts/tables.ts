@@ -8,6 +8,8 @@ export const users = pgTable('users', {
 	name: text().notNull().default(''),
 	/** `{ email, authId }` */
 	sealed: bytes().notNull(),
+	/** The latest expiry among the user's entitlements, kept by a trigger. */
+	plusUntil: moment(),
 	breederMode: boolean().notNull().default(false),
 	createdAt: moment()
 		.notNull()

@@ -1,6 +1,7 @@
 // A user's row and record, and the account behind an identity.
 import { randomUUID } from 'node:crypto'
 import type { User } from '@pet-journal/core/accounts/schema'
+import { tierAt } from '@pet-journal/core/plans/limits'
 import { and, eq } from 'drizzle-orm'
 import type { Vault } from '../crypto/vault'
 import { build, param, statement } from '../db/statement'
@@ -19,7 +20,8 @@ export const toUser = (vault: Vault, row: typeof users.$inferSelect): User => ({
 	id: row.id,
 	name: row.name,
 	...vault.open<UserText>(`users:${row.id}`, row.sealed),
-	tier: 'free',
+	tier: tierAt(row.plusUntil, Date.now()),
+	plusUntil: row.plusUntil,
 	breederMode: row.breederMode,
 	createdAt: row.createdAt,
 	deletionRequestedAt: row.deletionRequestedAt,

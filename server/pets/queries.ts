@@ -80,7 +80,14 @@ export const insertPet = statement(
 	build
 		.insert(pets)
 		.values({ ...details, ...params('id', 'ownerId', 'createdAt') })
-		.onConflictDoNothing(),
+		.onConflictDoNothing()
+		.returning({ id: pets.id }),
+)
+
+export const countOtherPets = statement(
+	'pets.count-others',
+	sql<{ used: number }>`select count(*) as used from ${myPets}
+		where role = 'owner' and not read_only and pet_id <> ${param('id')}`,
 )
 
 export const updatePet = statement(

@@ -88,7 +88,7 @@ describeApi('pets', (api) => {
 	})
 
 	test('a list pages without gaps or repeats', async () => {
-		const ann = await api.signIn()
+		const ann = await api.signIn({ plus: true })
 		const made = await Promise.all([1, 2, 3, 4, 5, 6].map(() => ann.addPet()))
 		const pages = []
 		for (let after = ''; after !== null; after = pages.at(-1).next) {

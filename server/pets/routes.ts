@@ -15,8 +15,10 @@ import { z } from 'zod'
 import { noAccess } from '../http/errors'
 import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
 import { idParams, route } from '../http/route'
+import { holdLimit } from '../plans/limits'
 import { checkAccess, lockPet, requirePet } from './access'
 import {
+	countOtherPets,
 	deletePet,
 	insertPet,
 	selectPet,
@@ -66,10 +68,13 @@ export const petRoutes = [
 			const { tx, body, userId, now } = caller
 			checkBirthDate(body, now)
 			const pet = createPet({ ...body, id: body.id ?? randomUUID() }, userId, now.toISOString())
-			tx.defer(insertPet, toPetValues(caller, pet))
 			// If the id was taken, this finds the caller's earlier pet, or nothing of theirs.
-			const [row] = await tx.run(selectPet, pet)
+			const [[added], [row]] = await Promise.all([
+				tx.run(insertPet, toPetValues(caller, pet)),
+				tx.run(selectPet, pet),
+			])
 			if (row?.role !== 'owner') throw noAccess()
+			if (added) await holdLimit(caller, 'pets', userId, countOtherPets, added)
 			return toPet(caller, row)
 		},
 	}),
@@ -100,6 +105,9 @@ export const petRoutes = [
 			if (row.sold) checkAccess(row, 'write')
 			checkBirthDate(body, now)
 			const pet = patchPet(toPet(caller, row), body)
+			if (row.archived && !pet.archived) {
+				await holdLimit(caller, 'pets', pet.ownerId, countOtherPets, params)
+			}
 			tx.defer(updatePet, toPetValues(caller, pet))
 			return pet
 		},

@@ -15,6 +15,8 @@ import { asCaller, type Caller } from '../http/caller'
 import { JsonText } from '../http/json-text'
 import type { Mail } from '../mail/mailer'
 import { shares } from '../pets/tables'
+import { entitlements } from '../plans/tables'
+import { TEST_PURCHASE } from '../plans/testing/purchase'
 import { runSql } from './postgres-server'
 
 export type DatabaseKind = 'embedded' | 'postgres'
@@ -133,7 +135,11 @@ export class TestApi {
 		transact(this.app.services.driver, (tx) => tx.query(query))
 
 	/** A new user, or another device of an existing one when `email` is theirs. */
-	async signIn({ email = `${randomUUID()}@example.com`, name = '' } = {}): Promise<TestUser> {
+	async signIn({
+		email = `${randomUUID()}@example.com`,
+		name = '',
+		plus = false,
+	} = {}): Promise<TestUser> {
 		const { services } = this.app
 		let code = '000000'
 		if (!services.standIn) {
@@ -143,6 +149,10 @@ export class TestApi {
 		const session = await ok(this.signedOut.post('/auth/email/verify', { email, code }))
 		const authorization = `Bearer ${session.token}`
 		const client = clientOf(this, { authorization })
+		if (plus) {
+			await ok(client.post('/entitlements', TEST_PURCHASE))
+			session.user = await ok(client.get('/me'))
+		}
 		if (name) session.user = await ok(client.patch('/me', { name }))
 		const transact: TestUser['transact'] = (work) =>
 			asCaller(services, readBearer(services.vault, authorization)!, { timeZone: 'UTC' }, work)
@@ -169,6 +179,15 @@ export class TestApi {
 			},
 		}
 	}
+
+	/** Lets the Plus of someone who signed in with `{ plus: true }` run out. */
+	lapse = (user: { id: string }) =>
+		this.query(
+			build
+				.update(entitlements)
+				.set({ expiresAt: new Date(Date.now() - 1000).toISOString() })
+				.where(sql`user_id = ${user.id}`),
+		)
 
 	/** Writes an accepted share straight into the table, and gives a way to change it there. */
 	async share(

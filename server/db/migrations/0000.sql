@@ -39,6 +39,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text DEFAULT '' NOT NULL,
 	"sealed" "bytea" NOT NULL,
+	"plus_until" timestamp (3) with time zone,
 	"breeder_mode" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
@@ -143,6 +144,14 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 
+CREATE TABLE "entitlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product" text NOT NULL,
+	"source" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+
 CREATE TABLE "reminders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"pet_id" uuid NOT NULL,
@@ -231,6 +240,8 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_pet_id_pets_id_fk" FOREIGN KEY ("p
 
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_source_entry_id_entries_id_fk" FOREIGN KEY ("source_entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;
@@ -278,6 +289,8 @@ CREATE INDEX "entries_series_hash_date_index" ON "entries" USING btree ("series_
 CREATE INDEX "entries_created_by_index" ON "entries" USING btree ("created_by");
 
 CREATE INDEX "applied_writes_record_id_index" ON "applied_writes" USING btree ("record_id");
+
+CREATE INDEX "entitlements_user_id_expires_at_index" ON "entitlements" USING btree ("user_id","expires_at");
 
 CREATE INDEX "reminders_pet_id_status_due_date_due_time_id_index" ON "reminders" USING btree ("pet_id","status","due_date","due_time","id");
 
@@ -709,6 +722,27 @@ begin
 		set_config('role', 'pet_journal_user', true);
 end $$;
 revoke all on function enter_request from public;
+
+-- plans/access.sql
+-- No grant to insert or update: only the server itself gives Plus.
+alter table entitlements enable row level security;
+grant select, delete on entitlements to pet_journal_user;
+create policy own on entitlements using (user_id = caller_id());
+
+-- With the expiry on the user's row, the refresh carries it and a tier costs no join.
+create function copy_plus_until() returns trigger language plpgsql security definer
+set search_path from current as $$
+declare
+	holder uuid := coalesce(new.user_id, old.user_id);
+begin
+	-- Waiting here first lets the next statement see a simultaneous purchase.
+	perform from users where id = holder for no key update;
+	update users set plus_until = (select max(expires_at) from entitlements where user_id = holder)
+	where id = holder;
+	return null;
+end $$;
+create trigger copy_plus_until after insert or update or delete on entitlements
+	for each row execute function copy_plus_until();
 
 -- reminders/access.sql
 alter table reminders enable row level security;

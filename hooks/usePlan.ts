@@ -1,0 +1,15 @@
+import { limitRefusal, type Tier, tierAt } from '@pet-journal/core/plans/limits'
+import { useAccount } from '@/contexts/AccountContext'
+import { noticeLimit, petUsage } from '@/lib/plans'
+import { useMe } from './useRecords'
+import { useMinute } from './useToday'
+
+/** The tier at this minute. `useMe().tier` is only as of the last refresh. */
+export const useTier = (): Tier => tierAt(useMe()?.plusUntil ?? null, useMinute())
+
+/** Asks whether another pet fits, before a form is filled in vain. If not, Upgrade opens. */
+export function useRoomForPet(): () => boolean {
+	const { journal, userId } = useAccount()
+	return () =>
+		!noticeLimit(limitRefusal('pets', petUsage(journal.records, { userId, at: Date.now() })))
+}

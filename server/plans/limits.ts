@@ -1,0 +1,53 @@
+// Holds requests to the free plan's limits.
+import {
+	checkBreederTools,
+	checkLimit,
+	tierAt,
+	type Limit,
+	type Tier,
+} from '@pet-journal/core/plans/limits'
+import { eq } from 'drizzle-orm'
+import { users } from '../accounts/tables'
+import { build, param, privilegedStatement, type Statement, type Values } from '../db/statement'
+import type { Caller } from '../http/caller'
+
+// Privileged, because an editor cannot read the owner's row.
+const selectPlusUntil = privilegedStatement(
+	'plans.plus-until',
+	build
+		.select({ plusUntil: users.plusUntil })
+		.from(users)
+		.where(eq(users.id, param('userId'))),
+)
+
+async function tierOf({ tx, now }: Caller, userId: string): Promise<Tier> {
+	const [user] = await tx.run(selectPlusUntil, { userId })
+	return tierAt(user?.plusUntil ?? null, now)
+}
+
+/**
+ * Refuses one more unless the plan of the pet's owner has room. Simultaneous requests take turns
+ * from here to their commit, so take any other lock first.
+ *
+ * `counting` gives how many there are without the new one. It is run with `values` and `ownerId`,
+ * and must be privileged if an editor can add. Skip this for a repeat of a create.
+ */
+export async function holdLimit(
+	caller: Caller,
+	limit: Limit,
+	ownerId: string,
+	counting: Statement<{ used: number }>,
+	values?: Values,
+): Promise<void> {
+	caller.tx.lock(`limit:${limit}:${ownerId}`)
+	const [tier, [row]] = await Promise.all([
+		tierOf(caller, ownerId),
+		caller.tx.run(counting, { ...values, ownerId }),
+	])
+	checkLimit(limit, { tier, used: row!.used, byEditor: ownerId !== caller.userId })
+}
+
+/** For breeder tools. In a `Promise.all` with the route's reads, it costs no round trip. */
+export async function requirePlus(caller: Caller): Promise<void> {
+	checkBreederTools(await tierOf(caller, caller.userId))
+}

@@ -1,0 +1,119 @@
+// The caller's entitlements, and the test purchase.
+import { randomUUID } from 'node:crypto'
+import { Refusal } from '@pet-journal/core/errors'
+import { id, instant } from '@pet-journal/core/fields'
+import {
+	entitlementSchema,
+	purchaseSchema,
+	TEST_RECEIPT,
+	type Entitlement,
+	type Product,
+} from '@pet-journal/core/plans/schema'
+import { addMonths } from 'date-fns'
+import { desc, eq, sql } from 'drizzle-orm'
+import { MAX } from 'uuid'
+import { z } from 'zod'
+import { build, param, params, privilegedStatement, statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import type { Services } from '../services'
+import { entitlements } from './tables'
+
+const MONTHS: Record<Product, number> = { 'plus.yearly': 12, 'plus.monthly': 1 }
+
+/** No store's receipt can be checked yet, so only a server that takes test purchases sells Plus. */
+export const sellsPlus = ({ publicUrl }: Services): boolean => !publicUrl
+
+const byId = eq(entitlements.id, param('id'))
+const selectOne = statement('entitlements.get', build.select().from(entitlements).where(byId))
+const deleteOne = statement('entitlements.delete', build.delete(entitlements).where(byId))
+
+const selectPage = statement(
+	'entitlements.list',
+	build
+		.select()
+		.from(entitlements)
+		.where(
+			sql`(${entitlements.expiresAt}, ${entitlements.id}) < (${param('expiresAt')}::timestamptz, ${param('id')}::uuid)`,
+		)
+		.orderBy(desc(entitlements.expiresAt), desc(entitlements.id))
+		.limit(sql.placeholder('limit')),
+)
+
+const insertOne = privilegedStatement(
+	'entitlements.insert',
+	build
+		.insert(entitlements)
+		.values(params('id', 'userId', 'product', 'source', 'expiresAt'))
+		.onConflictDoNothing(),
+)
+
+async function loadEntitlement({ tx }: Caller, id: string): Promise<Entitlement> {
+	const [row] = await tx.run(selectOne, { id })
+	if (!row) throw noAccess()
+	return row
+}
+
+const sortKey = z.tuple([instant, id])
+
+export const planRoutes = [
+	route({
+		method: 'GET',
+		url: '/entitlements',
+		summary: 'The caller’s purchases and grants, latest expiry first',
+		query: pageQuery,
+		reply: pageSchema(entitlementSchema),
+		async handle({ tx, query: { after, limit } }) {
+			const [expiresAt, id] = readAfter(after, sortKey) ?? ['infinity', MAX]
+			const rows = await tx.run(selectPage, { expiresAt, id, limit: limit + 1 })
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.expiresAt, row.id],
+				(row) => row,
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/entitlements',
+		summary: 'Make a test purchase of Plus',
+		body: purchaseSchema,
+		reply: entitlementSchema,
+		status: 201,
+		table: entitlements,
+		async handle(caller) {
+			const { tx, body, userId, now, services } = caller
+			if (!sellsPlus(services)) {
+				throw new Refusal('not_allowed', 'Plus is not on sale on this server.')
+			}
+			if (body.receipt !== TEST_RECEIPT) {
+				throw new Refusal('invalid', 'This server takes only test purchases.', 'receipt')
+			}
+			const id = body.id ?? randomUUID()
+			const expiresAt = addMonths(now, MONTHS[body.product]).toISOString()
+			tx.defer(insertOne, { ...body, id, userId, expiresAt })
+			return loadEntitlement(caller, id)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/entitlements/:id',
+		summary: 'One entitlement',
+		params: idParams,
+		reply: entitlementSchema,
+		handle: (caller) => loadEntitlement(caller, caller.params.id),
+	}),
+	route({
+		method: 'DELETE',
+		url: '/entitlements/:id',
+		summary: 'Give up an entitlement at once',
+		params: idParams,
+		async handle(caller) {
+			await loadEntitlement(caller, caller.params.id)
+			caller.tx.defer(deleteOne, caller.params)
+		},
+	}),
+]

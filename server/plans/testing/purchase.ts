@@ -1,0 +1,1 @@
+export const TEST_PURCHASE = { product: 'plus.yearly', source: 'apple', receipt: 'test' }
