@@ -148,6 +148,19 @@ test.each([
 	expect(await locationSource.request()).toBe(problem)
 })
 
+test('the system is asked only until it has granted precise location', async () => {
+	system.permission = { granted: false }
+	const prompt = jest
+		.spyOn(system, 'answerPrompt')
+		.mockImplementation(() => (system.permission = grant('full', 'fine')))
+	expect([await locationSource.request(), await locationSource.request()]).toEqual([
+		undefined,
+		undefined,
+	])
+	expect(prompt).toHaveBeenCalledTimes(1)
+	prompt.mockRestore()
+})
+
 test('the link to settings leads to where the switch is', async () => {
 	const appSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
 	const intent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue()

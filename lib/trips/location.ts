@@ -5,7 +5,7 @@ import * as Location from 'expo-location'
 import { defineTask } from 'expo-task-manager'
 import { AppState, Linking, Platform } from 'react-native'
 import { PALETTES } from '@/styles'
-import type { LocationSource } from './location-source'
+import type { LocationProblem, LocationSource } from './location-source'
 
 // The system stores this name. Under another, an update would cut off a running trip.
 const TASK = 'trip-fixes'
@@ -34,13 +34,22 @@ const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
 	accuracy: coords.accuracy,
 })
 
+function problemWith({
+	granted,
+	ios,
+	android,
+}: Location.LocationPermissionResponse): LocationProblem | undefined {
+	if (!granted) return 'denied'
+	return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : undefined
+}
+
 export const locationSource: LocationSource = {
 	async request() {
 		// First, since iOS reports every app as denied while the service is off.
 		if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff'
-		const { granted, ios, android } = await Location.requestForegroundPermissionsAsync()
-		if (!granted) return 'denied'
-		return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : undefined
+		// Asking can pause the app on Android even when granted, and a paused app cannot start the service.
+		if (!problemWith(await Location.getForegroundPermissionsAsync())) return undefined
+		return problemWith(await Location.requestForegroundPermissionsAsync())
 	},
 	listen(listener) {
 		// An error comes without data. It is a lost signal, which the trip's screen shows by itself.

@@ -5,6 +5,7 @@ let finished
 export const system = {
 	servicesOn: true,
 	permission: {},
+	answerPrompt: () => system.permission,
 	/** The registered task, as `{ name, options }`. */
 	task: undefined,
 	/** Runs the task as the system does, and resolves when the app says that it has finished. */
@@ -28,7 +29,8 @@ export const system = {
 // It has no requestBackgroundPermissionsAsync, so asking for "always" would throw.
 export const location = {
 	hasServicesEnabledAsync: async () => system.servicesOn,
-	requestForegroundPermissionsAsync: async () => system.permission,
+	getForegroundPermissionsAsync: async () => system.permission,
+	requestForegroundPermissionsAsync: async () => system.answerPrompt(),
 	startLocationUpdatesAsync: async (name, options) => void (system.task = { name, options }),
 	hasStartedLocationUpdatesAsync: async (name) => system.task?.name === name,
 	stopLocationUpdatesAsync: async () => void (system.task = undefined),
