@@ -1,5 +1,6 @@
 // Puts the HTTP server together on an open database.
 import cors from '@fastify/cors'
+import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
 import { sql } from 'drizzle-orm'
 import fastify, { type FastifyInstance } from 'fastify'
@@ -19,6 +20,7 @@ import { acceptJson } from './http/json-body'
 import { JsonText } from './http/json-text'
 import { publicRoute } from './http/route'
 import { serveWebApp } from './http/web-app'
+import { keepFilesSwept } from './media/sweeper'
 import type { Services } from './services'
 import { RETRY_MAIL_EVERY_MS, sendInviteMails } from './shares/mail'
 
@@ -98,6 +100,8 @@ export async function createApp({
 		return driver.close()
 	})
 
+	keepFilesSwept(http, services)
+
 	http.setValidatorCompiler(validatorCompiler)
 	// Replies are typed by their schema, and checked against it in tests rather than on every request.
 	http.setSerializerCompiler(
@@ -135,7 +139,15 @@ export async function createApp({
 	http.get('/openapi.json', { schema: { hide: true } }, async () => http.swagger())
 	await http.register(async (api) => {
 		if (!standIn) await limitFloods(api, rateLimit)
-		for (const route of ROUTES) api.route(route(services))
+		for (const options of ROUTES.map((route) => route(services))) {
+			if (!options.schema?.consumes) api.route(options)
+			// In a scope of its own, so that its parser and hooks cost the other routes nothing.
+			else
+				await api.register(async (forms) => {
+					await forms.register(multipart)
+					forms.route(options)
+				})
+		}
 	})
 	if (webDir) await serveWebApp(http, webDir)
 	return { http, services }

@@ -6,6 +6,8 @@ import { entryRoutes } from './health/routes'
 import { syncedGroups } from './groups/queries'
 import { groupRoutes } from './groups/routes'
 import type { Route } from './http/route'
+import { syncedMedia } from './media/queries'
+import { mediaRoutes } from './media/routes'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { planRoutes } from './plans/routes'
@@ -27,6 +29,7 @@ const SYNCED_KINDS = [
 	syncedTrips,
 	syncedGroups,
 	syncedShares,
+	syncedMedia,
 	// Add kinds above this line.
 ]
 
@@ -41,5 +44,6 @@ export const ROUTES: Route[] = [
 	...shareRoutes,
 	...appLinkRoutes,
 	...planRoutes,
+	...mediaRoutes,
 	// Add routes above this line.
 ]

@@ -1,6 +1,8 @@
 // The real server: embedded database on disk, or PostgreSQL through DATABASE_URL.
+import { join } from 'node:path'
 import { loadDataKey } from './crypto/data-key'
 import { openPostgres } from './db/postgres'
+import { filesOnDisk } from './files/on-disk'
 import { printingMailer, smtpMailer } from './mail/mailer'
 import { serve } from './serve'
 import { readSettings } from './settings'
@@ -19,6 +21,7 @@ await serve(async () => {
 			? openPostgres(DATABASE_URL)
 			: await (await import('./db/on-disk')).openOnDisk(DATA_DIR),
 		dataKey: Buffer.from(settings.DATA_KEY ?? loadDataKey(DATA_DIR)),
+		files: filesOnDisk(join(DATA_DIR, 'files')),
 		mailer: SMTP_URL ? smtpMailer(SMTP_URL, sender) : printingMailer,
 		webDir: settings.WEB_DIR,
 		publicUrl: PUBLIC_URL,

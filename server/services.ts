@@ -1,12 +1,14 @@
 // What routes are given to work with.
 import type { Vault } from './crypto/vault'
 import type { Driver } from './db/driver'
+import type { FileStore } from './files/store'
 import type { Mailer } from './mail/mailer'
 import type { LinkedApps } from './shares/app-links'
 
 export type Services = {
 	driver: Driver
 	vault: Vault
+	files: FileStore
 	mailer: Mailer
 	/** See `installation.epoch`. */
 	epoch: string

@@ -52,5 +52,7 @@ export const newPetSchema = petFields
 	.extend({ id: id.optional() })
 export type NewPet = z.infer<typeof newPetSchema>
 
-export const petPatchSchema = petFields.extend({ archived: z.boolean() }).partial()
+export const petPatchSchema = petFields
+	.extend({ archived: z.boolean(), photoKey: id.nullable() })
+	.partial()
 export type PetPatch = z.infer<typeof petPatchSchema>

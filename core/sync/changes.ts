@@ -4,6 +4,7 @@ import { userSchema } from '../accounts/schema'
 import { id } from '../fields'
 import { groupSchema } from '../groups/schema'
 import { entrySchema } from '../health/schema'
+import { mediaItemSchema } from '../media/schema'
 import { petSchema } from '../pets/schema'
 import { reminderSchema } from '../reminders/schema'
 import { shareSchema } from '../shares/schema'
@@ -17,6 +18,7 @@ const changedSchema = z.object({
 	reminders: z.array(reminderSchema),
 	trips: z.array(tripSchema),
 	groups: z.array(groupSchema),
+	media: z.array(mediaItemSchema),
 	shares: z.array(shareSchema),
 })
 

@@ -32,6 +32,7 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	reminders: { parent: ofPet, atLaunch: (reminder) => reminder.status === 'pending' },
 	trips: { atLaunch: never },
 	groups: { atLaunch: always },
+	media: { parent: { kind: 'pets', idOf: (item) => item.petId ?? 'none' }, atLaunch: never },
 	shares: {
 		// An invite stands alone, so it outlasts an earlier share of the same pet.
 		parent: {

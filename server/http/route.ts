@@ -1,7 +1,7 @@
 // Declares a route. Its zod schemas give the validation, the handler's types and /openapi.json.
 import { errorReplySchema } from '@pet-journal/core/errors'
 import { id } from '@pet-journal/core/fields'
-import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify'
+import type { FastifyReply, FastifyRequest, onRequestHookHandler, RouteOptions } from 'fastify'
 import { z } from 'zod'
 import { readBearer, type Bearer } from '../accounts/tokens'
 import { sqlStateOf } from '../db/driver'
@@ -95,6 +95,14 @@ const bearers = new WeakMap<FastifyRequest, Bearer>()
 
 export const bearerOf = (request: FastifyRequest): Bearer | undefined => bearers.get(request)
 
+export const requireBearer =
+	({ vault }: Services): onRequestHookHandler =>
+	(request, _reply, done) => {
+		const bearer = readBearer(vault, request.headers.authorization)
+		if (bearer) bearers.set(request, bearer)
+		done(bearer ? undefined : signedOut())
+	}
+
 /** A route for a signed-in user. Throwing rolls back all that it wrote. */
 export function route<Params, Query, Body, Reply = void>(
 	spec: Description<Params, Query, Body, Reply> & {
@@ -154,11 +162,7 @@ export function route<Params, Query, Body, Reply = void>(
 		...options,
 		schema: { ...options.schema, security: [{ bearer: [] }] },
 		attachValidation: true,
-		onRequest(request, _reply, done) {
-			const bearer = readBearer(services.vault, request.headers.authorization)
-			if (bearer) bearers.set(request, bearer)
-			done(bearer ? undefined : signedOut())
-		},
+		onRequest: requireBearer(services),
 		async handler(request: FastifyRequest, reply: FastifyReply) {
 			const bearer = bearerOf(request)!
 			const attempt = (): Promise<unknown> => answer(services, request, bearer)

@@ -16,6 +16,7 @@ import { noAccess } from '../http/errors'
 import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { holdLimit } from '../plans/limits'
+import { requirePetPhoto } from '../media/queries'
 import { checkAccess, lockPet, requirePet } from './access'
 import {
 	countOtherPets,
@@ -105,6 +106,7 @@ export const petRoutes = [
 			if (row.sold) checkAccess(row, 'write')
 			checkBirthDate(body, now)
 			const pet = patchPet(toPet(caller, row), body)
+			if (body.photoKey) await requirePetPhoto(caller, pet.id, body.photoKey)
 			if (row.archived && !pet.archived) {
 				await holdLimit(caller, 'pets', pet.ownerId, countOtherPets, params)
 			}

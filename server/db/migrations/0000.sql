@@ -144,6 +144,26 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 
+CREATE TABLE "loose_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_id" uuid NOT NULL,
+	"uploading" boolean DEFAULT false NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL
+);
+
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pet_id" uuid,
+	"kind" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"file_id" uuid NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
 CREATE TABLE "entitlements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -240,6 +260,10 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_pet_id_pets_id_fk" FOREIGN KEY ("p
 
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
+ALTER TABLE "media" ADD CONSTRAINT "media_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "media" ADD CONSTRAINT "media_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;
+
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
@@ -289,6 +313,18 @@ CREATE INDEX "entries_series_hash_date_index" ON "entries" USING btree ("series_
 CREATE INDEX "entries_created_by_index" ON "entries" USING btree ("created_by");
 
 CREATE INDEX "applied_writes_record_id_index" ON "applied_writes" USING btree ("record_id");
+
+CREATE INDEX "loose_files_due_at_index" ON "loose_files" USING btree ("due_at");
+
+CREATE INDEX "loose_files_file_id_index" ON "loose_files" USING btree ("file_id");
+
+CREATE INDEX "media_pet_id_created_at_id_index" ON "media" USING btree ("pet_id","created_at","id");
+
+CREATE INDEX "media_pet_id_changed_in_index" ON "media" USING btree ("pet_id","changed_in");
+
+CREATE INDEX "media_file_id_index" ON "media" USING btree ("file_id");
+
+CREATE INDEX "media_created_by_index" ON "media" USING btree ("created_by");
 
 CREATE INDEX "entitlements_user_id_expires_at_index" ON "entitlements" USING btree ("user_id","expires_at");
 
@@ -722,6 +758,31 @@ begin
 		set_config('role', 'pet_journal_user', true);
 end $$;
 revoke all on function enter_request from public;
+
+-- media/access.sql
+-- Policies add up, so another home brings its own for reading, adding and removing.
+alter table media enable row level security;
+grant select, insert, delete on media to pet_journal_user;
+create policy readable_with_pet on media for select using (pet_id in (select pet_id from my_pets));
+create policy addable_to_pet on media for insert
+	with check (created_by = caller_id() and pet_id in (select pet_id from my_pets where not read_only));
+create policy removable_from_pet on media for delete using (exists (
+	select from my_pets p where p.pet_id = media.pet_id and not p.read_only
+		and (p.role = 'owner' or media.created_by = caller_id())));
+call track_changes('media');
+call track_deletes('media', 'media', 'id', 'pet_id');
+
+alter table loose_files enable row level security;
+
+-- However an item goes, by a cascade too, its bytes are queued in the same transaction.
+create function release_file() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	insert into loose_files (file_id) values (old.file_id);
+	update pets set photo_key = null where id = old.pet_id and photo_key = old.id::text;
+	return null;
+end $$;
+create trigger release_file after delete on media for each row execute function release_file();
 
 -- plans/access.sql
 -- No grant to insert or update: only the server itself gives Plus.

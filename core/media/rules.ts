@@ -1,0 +1,61 @@
+// Which files are taken, and what an upload makes, on the phone and the server alike.
+import { Refusal } from '../errors'
+import { MEDIA_TYPES, type MediaItem, type MediaType, type NewMedia } from './schema'
+
+export const MAX_FILE_BYTES = 20 * 1024 * 1024
+export const MAX_PIXELS = 110_000_000
+/** The longer side of a thumbnail, in pixels. */
+export const THUMBNAIL_SIDE = 480
+
+export const EXTENSIONS: Record<MediaType, string> = {
+	'application/pdf': 'pdf',
+	'image/jpeg': 'jpg',
+	'image/png': 'png',
+	'image/webp': 'webp',
+}
+
+export const isImage = ({ mime }: Pick<MediaItem, 'mime'>): boolean => mime !== 'application/pdf'
+
+export const fileTooLarge = (): Refusal =>
+	new Refusal('too_large', 'That file is too large. The limit is 20 MB.', 'file')
+
+export const tooManyPixels = (): Refusal =>
+	new Refusal('too_large', 'That image is too large. The limit is 110 megapixels.', 'file')
+
+export const damagedImage = (): Refusal =>
+	new Refusal('unsupported_type', 'That image is damaged, and cannot be read.', 'file')
+
+/** `found` is the type that the file's content shows, whatever its name or its sender says. */
+export function acceptedType(kind: MediaItem['kind'], found: string | undefined): MediaType {
+	const mime = MEDIA_TYPES.find((type) => type === found)
+	if (mime && (kind === 'document' || isImage({ mime }))) return mime
+	const choices = kind === 'document' ? 'PDF, JPEG, PNG or WebP' : 'JPEG, PNG or WebP'
+	const message = `That type of file cannot be added. Choose a ${choices}.`
+	throw new Refusal('unsupported_type', message, 'file')
+}
+
+export function createMediaItem(
+	input: NewMedia & Pick<MediaItem, 'id' | 'mime' | 'sizeBytes'>,
+	createdBy: string,
+	createdAt: string,
+): MediaItem {
+	const { id, petId = null, kind, mime, sizeBytes } = input
+	const title = input.title ?? (kind === 'photo' ? 'Photo' : 'Document')
+	return { id, petId, kind, storageKey: id, mime, sizeBytes, title, createdBy, createdAt }
+}
+
+/** The title as a name that any system can save, ending as the real type does. */
+export function fileNameOf({ title, mime }: Pick<MediaItem, 'title' | 'mime'>): string {
+	const plain = title
+		.replace(/\.(pdf|jpe?g|png|webp|hei[cf])$/i, '')
+		.replace(/[\p{C}\\/:*?"<>|%#]+/gu, ' ')
+	// 60 characters of four bytes each still fit a file system's 255.
+	const stem = [...plain]
+		.slice(0, 60)
+		.join('')
+		.replace(/^[\s.]+|[\s.]+$/g, '')
+	return `${stem || 'File'}.${EXTENSIONS[mime]}`
+}
+
+export const notAPhotoOfPet = (): Refusal =>
+	new Refusal('invalid', 'Choose one of this pet’s own photos.', 'photoKey')

@@ -1,0 +1,40 @@
+// Stored photos and documents.
+import { z } from 'zod'
+import { id, instant, optionalText } from '../fields'
+
+export const MEDIA_KINDS = ['photo', 'document'] as const
+export const MEDIA_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'] as const
+export type MediaType = (typeof MEDIA_TYPES)[number]
+
+/** What is stored of an item. A PDF has no thumbnail. */
+export type MediaPart = 'original' | 'thumbnail'
+
+export const MAX_TITLE_LENGTH = 200
+
+export const mediaItemSchema = z.object({
+	id,
+	/** Null for a photo that belongs to something other than a pet. */
+	petId: id.nullable(),
+	kind: z.enum(MEDIA_KINDS),
+	/** Names the item in `/media/:key` and in a `photoKey`. It equals `id`, so it is known offline. */
+	storageKey: id,
+	mime: z.enum(MEDIA_TYPES),
+	sizeBytes: z.int(),
+	title: z.string(),
+	createdBy: id.nullable(),
+	createdAt: instant,
+})
+export type MediaItem = z.infer<typeof mediaItemSchema>
+
+/** What an item can belong to. An upload names exactly one. */
+const homeSchema = z.object({
+	petId: id.optional(),
+})
+export type MediaHome = z.infer<typeof homeSchema>
+
+export const newMediaSchema = homeSchema.extend({
+	id: id.optional(),
+	kind: z.enum(MEDIA_KINDS, 'The kind must be photo or document.'),
+	title: optionalText('Title', MAX_TITLE_LENGTH).optional(),
+})
+export type NewMedia = z.infer<typeof newMediaSchema>

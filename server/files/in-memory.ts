@@ -1,0 +1,14 @@
+// The stand-in's file store.
+import type { FileStore } from './store'
+
+export function filesInMemory(): FileStore {
+	const files = new Map<string, Buffer>()
+	return {
+		put: async (name, bytes) => void files.set(name, bytes),
+		get: async (name) => files.get(name),
+		delete: async (name) => void files.delete(name),
+		async *list() {
+			yield* files.keys()
+		},
+	}
+}

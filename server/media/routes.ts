@@ -1,0 +1,64 @@
+// Photos and documents.
+import { Refusal } from '@pet-journal/core/errors'
+import { id, instant } from '@pet-journal/core/fields'
+import { mediaItemSchema } from '@pet-journal/core/media/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { lockPet, requirePet } from '../pets/access'
+import { downloadRoute, keyParams } from './download'
+import { deleteMedia, selectMedia, selectPetMedia, toMediaItem } from './queries'
+import { uploadRoute } from './upload'
+
+const sortKey = z.tuple([instant, id])
+
+export const mediaRoutes = [
+	uploadRoute,
+	downloadRoute('/media/:key', 'original', 'The bytes of a photo or document'),
+	downloadRoute('/media/:key/thumbnail', 'thumbnail', 'A small JPEG of an image'),
+	route({
+		method: 'GET',
+		url: '/pets/:id/media',
+		summary: 'A pet’s photos and documents, newest first',
+		params: idParams,
+		query: pageQuery,
+		reply: pageSchema(mediaItemSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const petId = caller.params.id
+			const [createdAt, id] = readAfter(after, sortKey) ?? ['infinity', NIL]
+			const [, rows] = await Promise.all([
+				requirePet(caller, petId, 'read'),
+				caller.tx.run(selectPetMedia, { petId, createdAt, id, limit: limit + 1 }),
+			])
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.createdAt, row.id],
+				(row) => toMediaItem(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/media/:key',
+		summary: 'Delete a photo or document, and its bytes',
+		params: keyParams,
+		async handle(caller) {
+			const { tx, params } = caller
+			const item = { id: params.key }
+			tx.lock(`media:${item.id}`)
+			const [row] = await tx.run(selectMedia, item)
+			if (!row) throw noAccess()
+			if (row.petId) {
+				// It may be the pet's own photo, which the delete then clears.
+				lockPet(caller, row.petId)
+				await requirePet(caller, row.petId, 'write')
+			}
+			const [deleted] = await tx.run(deleteMedia, item)
+			if (!deleted) throw new Refusal('not_allowed', 'You cannot delete what someone else added.')
+		},
+	}),
+]

@@ -1,0 +1,57 @@
+// Deletes the bytes that no item needs. Any number of servers may do it at once.
+import { sql } from 'drizzle-orm'
+import type { FastifyInstance } from 'fastify'
+import pLimit from 'p-limit'
+import { param, statement } from '../db/statement'
+import { runAlone } from '../db/transaction'
+import type { Services } from '../services'
+import { storedNames } from './stored'
+
+const SWEEP_EVERY_MS = 30_000
+const BATCH = 100
+
+// A row stays until its bytes are gone, and falls due again if this server dies meanwhile.
+const takeDue = statement(
+	'loose-files.take',
+	sql<{ id: string; fileId: string; needed: boolean }>`
+		with due as (
+			select id from loose_files where due_at <= now() limit ${param('limit')} for update skip locked)
+		update loose_files set uploading = false, due_at = now() + interval '1 min'
+		where id in (select id from due)
+		returning id, file_id, exists (select from media where file_id = loose_files.file_id) as needed`,
+)
+const forget = statement(
+	'loose-files.forget',
+	sql`delete from loose_files where id = any(${param('ids')}::uuid[])`,
+)
+
+export async function sweepFiles({ driver, files }: Services): Promise<void> {
+	for (let more = true; more;) {
+		const due = await runAlone(driver, takeDue, { limit: BATCH })
+		if (due.length === 0) return
+		for (const { fileId } of due.filter(({ needed }) => !needed))
+			await Promise.all(storedNames(fileId).map((name) => files.delete(name)))
+		await runAlone(driver, forget, { ids: due.map(({ id }) => id) })
+		more = due.length === BATCH
+	}
+}
+
+/** Sweeps after every DELETE, and at intervals for whatever else let go of a file. */
+export function keepFilesSwept(http: FastifyInstance, services: Services): void {
+	const inTurn = pLimit(1)
+	let closing = false
+	const sweep = (): void => {
+		if (closing || inTurn.pendingCount > 0) return
+		inTurn(sweepFiles, services).catch((failure) => http.log.warn({ failure }, 'sweep failed'))
+	}
+	const timer = setInterval(sweep, SWEEP_EVERY_MS).unref()
+	http.addHook('onRoute', (route) => {
+		if (route.method === 'DELETE')
+			route.onResponse = [route.onResponse ?? [], async () => sweep()].flat()
+	})
+	http.addHook('preClose', () => {
+		closing = true
+		clearInterval(timer)
+		return inTurn(() => {})
+	})
+}

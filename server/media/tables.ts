@@ -1,0 +1,47 @@
+import { MEDIA_KINDS, MEDIA_TYPES } from '@pet-journal/core/media/schema'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { users } from '../accounts/tables'
+import { bytes, changeStamp, moment } from '../db/columns'
+import { pets } from '../pets/tables'
+
+export const media = pgTable(
+	'media',
+	{
+		id: uuid().primaryKey(),
+		// One column for each home in homes.ts. Exactly one is set.
+		petId: uuid().references(() => pets.id, { onDelete: 'cascade' }),
+		kind: text({ enum: MEDIA_KINDS }).notNull(),
+		mime: text({ enum: MEDIA_TYPES }).notNull(),
+		sizeBytes: integer().notNull(),
+		/** `{ title }` */
+		sealed: bytes().notNull(),
+		/** Names the bytes in the file store. Copies of an item share them. */
+		fileId: uuid().notNull(),
+		createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+		createdAt: moment().notNull(),
+		...changeStamp,
+	},
+	(table) => [
+		index().on(table.petId, table.createdAt, table.id),
+		index().on(table.petId, table.changedIn),
+		index().on(table.fileId),
+		index().on(table.createdBy),
+	],
+)
+
+/** Bytes that no item may need: an upload under way, or a deleted item's. See sweeper.ts. */
+export const looseFiles = pgTable(
+	'loose_files',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		fileId: uuid().notNull(),
+		/** The upload may still claim them. */
+		uploading: boolean().notNull().default(false),
+		dueAt: moment()
+			.notNull()
+			// Cut, since rounding up would put it after a sweep that follows at once.
+			.default(sql`date_trunc('milliseconds', now())`),
+	},
+	(table) => [index().on(table.dueAt), index().on(table.fileId)],
+)

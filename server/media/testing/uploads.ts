@@ -1,0 +1,38 @@
+// Makes files, and sends them as a client would.
+import { randomBytes } from 'node:crypto'
+import sharp from 'sharp'
+import type { Reply, TestApi, TestUser } from '../../testing/harness'
+
+export const pdfOf = (size = 300): Buffer =>
+	Buffer.concat([Buffer.from('%PDF-1.4\n'), randomBytes(size - 9)])
+
+export const imageOf = (width = 60, height = 40) =>
+	sharp({ create: { width, height, channels: 3, background: 'teal' }, limitInputPixels: false })
+
+/** A small PDF document, unless `file` and `kind` say otherwise. */
+export async function upload(
+	user: Pick<TestUser, 'post'>,
+	{ file = pdfOf(), ...fields }: Record<string, string | Buffer | undefined>,
+	headers: Record<string, string> = {},
+): Promise<Reply> {
+	const form = new FormData()
+	for (const [name, value] of Object.entries({ kind: 'document', title: 'Scan', ...fields }))
+		if (value !== undefined) form.append(name, String(value))
+	form.append('file', new Blob([Buffer.from(file)]), 'file')
+	const encoded = new Response(form)
+	const type = { 'content-type': encoded.headers.get('content-type')! }
+	return user.post('/media', Buffer.from(await encoded.arrayBuffer()), { ...type, ...headers })
+}
+
+export async function download(api: TestApi, user: TestUser, url: string): Promise<Buffer> {
+	const headers = { authorization: `Bearer ${user.token}` }
+	const reply = await api.app.http.inject({ url, headers })
+	if (reply.statusCode !== 200) throw new Error(reply.body)
+	return reply.rawPayload
+}
+
+export async function storedNamesOf(api: TestApi): Promise<string[]> {
+	const names = []
+	for await (const name of api.app.services.files.list()) names.push(name)
+	return names
+}
