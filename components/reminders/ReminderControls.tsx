@@ -31,7 +31,10 @@ export function ReminderControls({ reminder, pet, checking }: Props): ReactNode 
 		if (mayUntick(pet, userId, reminder)) {
 			return <Button kind="outline" label="Reopen" onPress={actions.untick} />
 		}
-		const wasGiven = dose?.id === doseIdOf(reminder.id) && mayChange(pet, userId, dose)
+		const wasGiven =
+			!!dose &&
+			[doseIdOf(reminder.id), doseIdOf(reminder.id, dose.date)].includes(dose.id) &&
+			mayChange(pet, userId, dose)
 		return wasGiven && <Button kind="outline" label="Reopen" onPress={() => actions.ungive(dose)} />
 	}
 

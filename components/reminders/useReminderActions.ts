@@ -36,7 +36,8 @@ export function useReminderActions(reminder: Reminder): ReminderActions {
 		return next?.status === 'pending' ? ` Next due ${describeDay(next.dueDate, today())}.` : ''
 	}
 
-	const untick = (): Promise<void> => journal.write('untickReminder', { id })
+	const untick = (doneAt: string | null): Promise<void> =>
+		journal.write('untickReminder', { id, doneAt })
 
 	return {
 		async tick() {
@@ -49,19 +50,20 @@ export function useReminderActions(reminder: Reminder): ReminderActions {
 			}
 			if (early && !(await confirm(question))) return false
 			return attempt(async () => {
-				await journal.write('tickReminder', tickArgs(id, new Date()))
-				offerUndo(`${title} done.${whatComesNext()}`, untick)
+				const tick = tickArgs(id, new Date())
+				await journal.write('tickReminder', tick)
+				offerUndo(`${title} done.${whatComesNext()}`, () => untick(tick.doneAt))
 			})
 		},
 
-		untick: () => attempt(untick),
+		untick: () => attempt(() => untick(reminder.doneAt)),
 
 		give: (source, date) =>
 			attempt(async () => {
-				const dose = { ...givenArgs(journal.records, reminder, new Date()), date }
+				const dose = givenArgs(journal.records, reminder, date)
 				await journal.write('markGiven', dose)
 				offerUndo(`${title} ${givenWord(source).toLowerCase()}.${whatComesNext()}`, () =>
-					journal.write('deleteEntry', { id: dose.id }),
+					journal.write('deleteEntry', { id: dose.id, onlyMine: true }),
 				)
 			}),
 

@@ -75,9 +75,14 @@ export function updateEntry(
 	return entryChanged(records, entry, patchedEntry(entry, patch, writer))
 }
 
-export function deleteEntry(records: HealthRecords, writer: Writer, id: string): Outcome {
+export function deleteEntry(
+	records: HealthRecords,
+	writer: Writer,
+	id: string,
+	onlyMine = false,
+): Outcome {
 	const entry = findById(records.entries, id)
-	if (!entry) return outcomeOf()
+	if (!entry || (onlyMine && entry.createdBy !== writer.userId)) return outcomeOf()
 	requireOwn(records.pet, writer, entry)
 	return entryChanged(records, entry, undefined)
 }

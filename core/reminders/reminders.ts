@@ -134,7 +134,9 @@ export function updateReminder(
 		if (meant)
 			return outcomeOf({ reminders: ticked(records, meant, { ...writer, at: doneAt }, local) })
 	}
-	if (status === 'pending' && wasTicked(before)) {
+	// An undo that names its tick leaves another device's tick standing.
+	const undoesThisTick = !doneAt || Date.parse(doneAt) === Date.parse(before.doneAt ?? '')
+	if (status === 'pending' && wasTicked(before) && undoesThisTick) {
 		if (!mayUntick(records.pet, writer.userId, before)) {
 			throw new Refusal('not_allowed', 'Only the owner can undo a tick that someone else made.')
 		}

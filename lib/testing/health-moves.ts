@@ -110,7 +110,7 @@ export class Player {
 		if (!reminder) return undefined
 		const { id } = reminder
 		const lately = new Date(Date.now() - (pick % 4) * DAY_MS)
-		if (act === 'markGiven') return givenArgs(records, reminder, lately)
+		if (act === 'markGiven') return givenArgs(records, reminder, localDateOf(lately))
 		if (act === 'tickReminder') return tickArgs(id, lately)
 		if (act === 'snoozeReminder') return { id, until: addDays(reminder.dueDate, 1 + pick) }
 		if (act === 'editReminder') return { id, patch: { dueTime: `${10 + (pick % 12)}:30` } }

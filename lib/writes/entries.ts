@@ -1,5 +1,5 @@
 // Adding, changing, deleting and restoring a health entry, and recording a dose as given.
-import { localDateOf } from '@pet-journal/core/dates'
+import type { CalendarDate } from '@pet-journal/core/fields'
 import * as rules from '@pet-journal/core/health/entries'
 import { givenDoseId, giveDose, type GivenDose } from '@pet-journal/core/health/given'
 import type { EntryPatch, NewEntry } from '@pet-journal/core/health/schema'
@@ -31,13 +31,17 @@ export const editEntry: Write<{ id: string; patch: EntryPatch }> = {
 	subject: ({ id }) => ['entries', id],
 }
 
-/** Also undoes "Given", with the id of the dose. */
-export const deleteEntry: Write<{ id: string }> = {
-	apply: (records, { id }, context) =>
+/** Undoing "Given" is `onlyMine`: someone else may have recorded the same dose meanwhile. */
+export const deleteEntry: Write<{ id: string; onlyMine?: true }> = {
+	apply: (records, { id, onlyMine }, context) =>
 		applyRule(records, mustGet(records, 'entries', id).petId, context, (health, by) =>
-			rules.deleteEntry(health, by, id),
+			rules.deleteEntry(health, by, id, onlyMine),
 		),
-	request: ({ id }) => ({ method: 'DELETE', url: `/entries/${id}` }),
+	request: ({ id, onlyMine }) => ({
+		method: 'DELETE',
+		url: `/entries/${id}`,
+		params: { onlyMine },
+	}),
 	summary: ({ id }, records) => ({
 		title: `Delete ${titleWithPet(records, mustGet(records, 'entries', id))}`,
 		typed: [],
@@ -69,11 +73,11 @@ export const restoreEntry: Write<rules.DeletedEntry> = {
 
 type GivenArgs = GivenDose & { reminderId: string }
 
-/** The arguments of `markGiven` for a dose given today. Their `id` is the dose's. */
-export const givenArgs = (records: Reader, reminder: Reminder, now: Date): GivenArgs => ({
+/** The arguments of `markGiven`. Their `id` is the dose's. */
+export const givenArgs = (records: Reader, reminder: Reminder, date: CalendarDate): GivenArgs => ({
 	reminderId: reminder.id,
-	id: givenDoseId(records.list('entries', reminder.petId), reminder, localDateOf(now)),
-	date: localDateOf(now),
+	id: givenDoseId(records.list('entries', reminder.petId), reminder, date),
+	date,
 })
 
 export const markGiven: Write<GivenArgs> = {

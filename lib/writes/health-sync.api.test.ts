@@ -1,5 +1,6 @@
 // Two real clients and the real server. SYNC_RUNS and SYNC_SEED widen or move the random search.
 import { randomUUID } from 'node:crypto'
+import { localDateOf } from '@pet-journal/core/dates'
 import { doseLabel, isAnswered } from '@pet-journal/core/health/testing/oracle'
 import { wantedAlerts } from '@pet-journal/core/reminders/alerts'
 import { reminderIdOf } from '@pet-journal/core/reminders/ids'
@@ -72,7 +73,10 @@ describeApi('health records on two devices', (api) => {
 
 	const ACTS = {
 		Given: (phone, reminder) =>
-			phone.write('markGiven', givenArgs(phone.account.journal.records, reminder, new Date())),
+			phone.write(
+				'markGiven',
+				givenArgs(phone.account.journal.records, reminder, localDateOf(new Date())),
+			),
 		tick: (phone, reminder) => phone.write('tickReminder', tickArgs(reminder.id, new Date())),
 	}
 
@@ -97,6 +101,29 @@ describeApi('health records on two devices', (api) => {
 		expect(phones[1].list('reminders').filter(({ status }) => status === 'pending')).toHaveLength(1)
 		expect(phones[1].get('reminders', reminderIdOf(id)).doneByName).toBe('Ann')
 	})
+
+	test.each(['tick', 'Given'])(
+		'undoing a %s offline leaves someone else’s standing',
+		async (act) => {
+			const { pet, phones, settle } = await household(true)
+			const [owner, editor] = phones
+			const id = randomUUID()
+			const dose = { type: 'treatment', title: 'Flea', date: '2024-01-04', nextDue: '2024-02-04' }
+			await owner.write('addEntry', { ...dose, id, petId: pet.id })
+			await settle()
+			const reminder = (phone) => phone.get('reminders', reminderIdOf(id))
+			await ACTS[act](editor, reminder(editor))
+			await editor.sync()
+
+			await ACTS[act](owner, reminder(owner))
+			const { doneAt, closedByEntryId } = reminder(owner)
+			if (act === 'tick') await owner.write('untickReminder', { id: reminderIdOf(id), doneAt })
+			else await owner.write('deleteEntry', { id: closedByEntryId, onlyMine: true })
+			expect(reminder(owner).status).toBe('pending')
+			await settle()
+			expect(reminder(owner)).toMatchObject({ status: 'done', doneByName: 'Ben' })
+		},
+	)
 
 	const games = fc.sample(
 		fc.record({

@@ -80,7 +80,10 @@ export const tickReminder = patching<TickArgs>('Tick off', ({ doneAt, doneLocal 
 	doneLocal,
 }))
 
-export const untickReminder = patching<{ id: string }>('Reopen', () => ({ status: 'pending' }))
+export const untickReminder = patching<{ id: string; doneAt?: string | null }>(
+	'Reopen',
+	({ doneAt }) => ({ status: 'pending', doneAt }),
+)
 
 export const snoozeReminder = onReminder<{ id: string; until: CalendarDate }>({
 	verb: 'Snooze',

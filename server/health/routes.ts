@@ -127,9 +127,11 @@ export const entryRoutes = [
 		url: '/entries/:id',
 		summary: 'Delete a health entry with its reminder, and reopen what it closed',
 		params: idParams,
+		query: z.object({ onlyMine: z.stringbool().optional() }),
 		async handle(caller) {
 			const excerpt = new Excerpt(caller)
 			const entry = await openOwnEntry(excerpt, caller.params.id)
+			if (caller.query.onlyMine && entry.createdBy !== caller.userId) return
 			await excerpt.readAround(entry, 'leaving')
 			keepDeleted(caller, keepForUndo(excerpt.records, entry))
 			excerpt.apply((records, writer) => deleteEntry(records, writer, entry.id))
