@@ -161,6 +161,8 @@ test('an invite link, and the owner’s tools', async ({ newPerson }) => {
 	await shown(page, changed.code)
 	await halfAMinute(sam.page)
 	await shown(sam.page, 'You are not in this group')
+	await sam.open(`/join/${group.code}`)
+	await shown(sam.page, /No group has that code/)
 
 	await tap(page, 'Delete group')
 	await tap(page, 'Delete')

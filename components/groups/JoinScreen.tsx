@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useEnsureName } from '@/components/account/NamePrompt'
 import { Button, FormError, Screen, TextField, useSchemaForm } from '@/components/ui'
 import { useAccount } from '@/contexts/AccountContext'
+import { isRefusal } from '@/lib/api'
 import { countOf } from '@/lib/format'
 import { joinGroup, readInvitation } from '@/lib/groups/requests'
 import { NAME_REASON, WhatMembersSee } from './WhatMembersSee'
@@ -13,12 +14,17 @@ export function JoinScreen({ linkCode }: { linkCode?: string }): ReactNode {
 	const account = useAccount()
 	const ensureName = useEnsureName()
 	const [invitation, setInvitation] = useState<Invitation>()
-	const { control, formState, submit } = useSchemaForm(joinSchema, { code: linkCode ?? '' })
+	const { control, formState, setError, submit } = useSchemaForm(joinSchema, {
+		code: linkCode ?? '',
+	})
 
 	useEffect(() => {
-		// On a failure the form stays, and Join says what is wrong.
-		if (linkCode) readInvitation(account, linkCode).then(setInvitation, () => undefined)
-	}, [account, linkCode])
+		if (!linkCode) return
+		readInvitation(account, linkCode).then(setInvitation, (error: Error) => {
+			// Any other failure leaves the form as it is, and Join says what is wrong.
+			if (isRefusal(error, 'not_found', 'invalid')) setError('code', { message: error.message })
+		})
+	}, [account, linkCode, setError])
 
 	const join = (): Promise<void> =>
 		submit(async ({ code }) => {

@@ -1,7 +1,7 @@
 // The six characters that let someone into a group.
 import { z } from 'zod'
 
-export const CODE_LENGTH = 6
+const CODE_LENGTH = 6
 
 /** No 0, O, 1, I or L, and no B, S or Z, which pass for 8, 5 and 2. */
 export const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY23456789'

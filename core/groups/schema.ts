@@ -5,8 +5,8 @@ import { typedCode } from './codes'
 
 export const MAX_MEMBERS = 200
 export const MAX_GROUPS = 50
-export const MIN_GOAL_M = 100
-export const MAX_GOAL_M = 100_000_000
+const MIN_GOAL_M = 100
+const MAX_GOAL_M = 100_000_000
 
 /** Stands for a member who has given no name. */
 export const UNNAMED_MEMBER = 'Walker'
