@@ -1,6 +1,6 @@
 // The app's native and web configuration. Settings come from the environment:
 //   APP_VARIANT          development, preview or production (the default); they install side by side
-//   API_URL              the backend's address
+//   API_URL              the backend's address; if https, its links open the app
 //   GOOGLE_MAPS_API_KEY  optional; without it Android draws a trip's path with no map behind it
 //   WEB_BASE_PATH        set by the web build alone, to /app: the API has the server's root
 import type { ExpoConfig } from 'expo/config'
@@ -16,6 +16,11 @@ const variant = VARIANTS[process.env.APP_VARIANT || 'production']
 if (!variant) throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}.`)
 
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined
+
+// Phones verify a link's host over https alone. The server lists the same paths for iOS.
+const LINKED_PATHS = ['/app/invite/', '/app/join/', '/app/breeders/']
+const apiUrl = process.env.API_URL
+const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined
 
 // This file runs in Node, which cannot import the TypeScript in styles/.
 const BRAND = '#059669'
@@ -40,7 +45,11 @@ const config: ExpoConfig = {
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	icon: './assets/icon.png',
-	ios: { bundleIdentifier: variant.id, supportsTablet: true },
+	ios: {
+		bundleIdentifier: variant.id,
+		supportsTablet: true,
+		associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+	},
 	android: {
 		package: variant.id,
 		// The cache's key stays in this phone's keystore, so a restored copy could not be read.
@@ -55,10 +64,24 @@ const config: ExpoConfig = {
 			// Without it, an alert for a pill can be an hour late.
 			'android.permission.SCHEDULE_EXACT_ALARM',
 		],
+		intentFilters: linkHost
+			? [
+					{
+						action: 'VIEW',
+						autoVerify: true,
+						category: ['BROWSABLE', 'DEFAULT'],
+						data: LINKED_PATHS.map((pathPrefix) => ({
+							scheme: 'https',
+							host: linkHost,
+							pathPrefix,
+						})),
+					},
+				]
+			: undefined,
 		blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
 	},
 	web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
-	extra: { apiUrl: process.env.API_URL || undefined, hasMapsKey: mapsKey !== undefined },
+	extra: { apiUrl: apiUrl || undefined, hasMapsKey: mapsKey !== undefined },
 	plugins: [
 		'expo-router',
 		'expo-localization',

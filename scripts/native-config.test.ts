@@ -4,6 +4,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { afterAll, beforeAll, expect, test } from 'vitest'
+import { LINKED_PATHS } from '../server/shares/app-links'
 import { EXPO_ENV } from './bundles'
 import { ROOT } from './processes'
 
@@ -17,7 +18,13 @@ beforeAll(() => {
 	symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'))
 	execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
 		cwd: copy,
-		env: { ...process.env, ...EXPO_ENV, APP_VARIANT: 'production', CI: '1' },
+		env: {
+			...process.env,
+			...EXPO_ENV,
+			APP_VARIANT: 'production',
+			API_URL: 'https://pets.example',
+			CI: '1',
+		},
 		stdio: 'pipe',
 	})
 }, 180_000)
@@ -51,4 +58,13 @@ test('iOS has the location background mode, and says why it asks', () => {
 		'<string>location</string>',
 	)
 	expect(plist).toMatch(/NSLocationWhenInUseUsageDescription<\/key>\s*<string>[^<]+measure a trip/)
+})
+
+test('both phones open the server’s invite, group and breeder links', () => {
+	expect(read('ios/PetJournal/PetJournal.entitlements')).toContain('applinks:pets.example')
+	const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(
+		read('android/app/src/main/AndroidManifest.xml'),
+	)
+	expect(filter).toContain('android:scheme="https" android:host="pets.example"')
+	expect(filter.match(/(?<=pathPrefix=")[^"]+/g)).toEqual(LINKED_PATHS)
 })

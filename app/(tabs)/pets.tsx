@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { PetCard } from '@/components/pets/PetCard'
+import { Inbox } from '@/components/sharing/Inbox'
 import { Column, EmptyState, IconButton, ListScreen, Loading, Section } from '@/components/ui'
 import { usePets } from '@/hooks/usePets'
 import { useRoomForPet } from '@/hooks/usePlan'
@@ -50,6 +51,8 @@ export default function PetsTab(): ReactNode {
 					<Loading label="Fetching your journal" />
 				)
 			}
-		/>
+		>
+			<Inbox />
+		</ListScreen>
 	)
 }

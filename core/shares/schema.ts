@@ -56,7 +56,7 @@ export const inviteProofSchema = z.object({ token: z.string().max(200).optional(
 
 export const acceptanceSchema = inviteProofSchema.extend({ alerts: alerts.optional() })
 
-export const inviteSchema = shareSchema.pick({
+const inviteSchema = shareSchema.pick({
 	id: true,
 	petName: true,
 	species: true,
@@ -65,3 +65,5 @@ export const inviteSchema = shareSchema.pick({
 	expiresAt: true,
 })
 export type Invite = z.infer<typeof inviteSchema>
+
+export const invitationSchema = z.object({ invite: inviteSchema })

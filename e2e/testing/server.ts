@@ -66,6 +66,11 @@ export async function startServer(settings: Record<string, string> = {}) {
 			const start = `Sign-in code for ${email.trim().toLowerCase()}: `
 			return (await takeLine((line) => line.startsWith(start))).slice(start.length)
 		},
+		/** The next invite link that the server prints for this address. */
+		async inviteLinkFor(email: string) {
+			const start = `Invite link for ${email}: `
+			return (await takeLine((line) => line.startsWith(start))).slice(start.length)
+		},
 		/** Kills the server outright, and starts it again on the same data and port. */
 		async crashAndRestart() {
 			await end('SIGKILL')

@@ -23,7 +23,7 @@ export function applyChanges(tables: Tables, pages: Changes[]): void {
 }
 
 /** Someone else's trip is here only for its pets, and goes with the last of them. */
-function dropTripsOfLostPets(tables: Tables): void {
+export function dropTripsOfLostPets(tables: Tables): void {
 	const [me] = tables.list('users')
 	for (const { id, userId, petIds } of tables.list('trips')) {
 		if (userId !== me?.id && !petIds.some((petId) => tables.get('pets', petId)))

@@ -3,11 +3,12 @@ import type { Refusal } from '@pet-journal/core/errors'
 import type { Changes } from '@pet-journal/core/sync/changes'
 import type { Device } from '../device/types'
 import { noticeLimit } from '../plans'
+import { lapsedRecords } from '../shares/lapsed'
 import { Signal } from '../signal'
 import { takeTurns } from '../turns'
 import type { Vault } from '../vault'
 import { type ArgsOf, type WriteName, writeNamed } from '../writes'
-import { applyChanges } from './apply-changes'
+import { applyChanges, dropTripsOfLostPets } from './apply-changes'
 import { Cache, type Position } from './cache'
 import type { Kind, RecordRef, Records } from './kinds'
 import { Queue, type QueuedWrite } from './queue'
@@ -46,6 +47,7 @@ export class Journal {
 		// Queued writes may build on any record.
 		if (this.queue.all().some((write) => !write.refusal)) await this.load()
 		else this.rebuild()
+		await this.dropLapsed()
 	}
 
 	load(): Promise<void> {
@@ -107,9 +109,15 @@ export class Journal {
 		return this.changeCache(() => {
 			if (!this.cache.tables.get(kind, id)) return
 			this.cache.tables.remove(kind, id)
+			if (kind === 'pets') dropTripsOfLostPets(this.cache.tables)
 			// Should it be visible after all, only a full refresh would send it again.
 			this.cache.position = { ...this.position, cursor: undefined }
 		})
+	}
+
+	/** Ends shares by this device's clock. If that is wrong, the next refresh brings them back. */
+	async dropLapsed(): Promise<void> {
+		for (const lapsed of lapsedRecords(this.cache.tables, new Date())) await this.drop(lapsed)
 	}
 
 	/** Takes in a whole refresh from `since`, which includes the effects of the `settled` writes. */

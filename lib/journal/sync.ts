@@ -39,6 +39,7 @@ export class Sync {
 		const unsent = await troubleOf(this.sendRecords())
 		if (this.journal.queue.next('uploads')) void this.sendUploads()
 		const unrefreshed = await troubleOf(this.refresh())
+		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
 		this.state.set({ trouble: unsent ?? unrefreshed, syncedAt: this.journal.position.syncedAt })
 	})
 

@@ -12,6 +12,7 @@ import {
 	tickReminder,
 	untickReminder,
 } from './reminders'
+import { addShare, editShare, endShare } from './shares'
 import { addTrip, deleteTrip, trimTrip } from './trips'
 
 const WRITES = {
@@ -36,6 +37,9 @@ const WRITES = {
 	untickReminder,
 	snoozeReminder,
 	deleteReminder,
+	addShare,
+	editShare,
+	endShare,
 }
 
 export type WriteName = keyof typeof WRITES

@@ -12,10 +12,12 @@ import { noAccess } from '../http/errors'
 import { checkAccess, lockPet } from '../pets/access'
 import { selectPet, toPet } from '../pets/queries'
 import { shares } from '../pets/tables'
+import { holdLimit } from '../plans/limits'
 import { momentOf } from '../reminders/zoned'
 import { CALLER_ID } from '../sync/kind'
 import { queueInviteMail } from './mail'
 import {
+	countOpenShares,
 	insertShare,
 	loadShare,
 	lockShare,
@@ -53,6 +55,7 @@ export async function invite(
 
 	const shares = open.map((row) => toShare(caller, row))
 	const share = createShare({ ...input, id }, { pet, owner, shares }, clockOf(caller))
+	await holdLimit(caller, 'shares', pet.ownerId, countOpenShares, { petId })
 	const token = randomSecret()
 	const [inserted] = await tx.run(insertShare, {
 		...share,

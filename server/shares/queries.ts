@@ -62,13 +62,19 @@ export async function loadShare(caller: Caller, id: string): Promise<Share> {
 }
 
 const ofPet = eq(myShares.petId, param('petId'))
+const openOfPet = and(ofPet, sql`${myShares.status} in ('invited', 'active')`)
 
 export const selectOpenShares = statement(
 	'shares.open',
+	build.select().from(myShares).where(openOfPet),
+)
+
+export const countOpenShares = statement(
+	'shares.count-open',
 	build
-		.select()
+		.select({ used: sql<number>`count(*)` })
 		.from(myShares)
-		.where(and(ofPet, sql`${myShares.status} in ('invited', 'active')`)),
+		.where(openOfPet),
 )
 
 const pageOf = (name: string, where: SQL): Statement<ShareRow> =>

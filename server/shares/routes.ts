@@ -3,9 +3,9 @@ import { id, instant } from '@pet-journal/core/fields'
 import { patchShare } from '@pet-journal/core/shares/rules'
 import {
 	acceptanceSchema,
+	invitationSchema,
 	inviteProofSchema,
 	INVITES_PER_HOUR,
-	inviteSchema,
 	newShareSchema,
 	type Share,
 	sharePatchSchema,
@@ -143,10 +143,11 @@ export const shareRoutes = [
 		summary: 'What an invite offers, without answering it',
 		params: idParams,
 		body: inviteProofSchema.nullish(),
-		reply: z.object({ invite: inviteSchema }),
-		handle: async (caller) => ({
-			invite: inviteSchema.parse(await openInvite(caller, caller.params.id, caller.body?.token)),
-		}),
+		reply: invitationSchema,
+		async handle(caller) {
+			const share = await openInvite(caller, caller.params.id, caller.body?.token)
+			return invitationSchema.parse({ invite: share })
+		},
 	}),
 	route({
 		method: 'POST',

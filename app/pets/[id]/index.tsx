@@ -8,6 +8,7 @@ import { PetFacts } from '@/components/pets/PetFacts'
 import { OwnerActions, ReadOnlyNotice } from '@/components/pets/PetStanding'
 import { WithPet } from '@/components/pets/WithPet'
 import { describePet } from '@/components/pets/words'
+import { PetSharing } from '@/components/sharing/PetSharing'
 import { PetTrips } from '@/components/trips/PetTrips'
 import { Button, Screen } from '@/components/ui'
 import { useSync } from '@/hooks/useSync'
@@ -37,6 +38,7 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 			<ReadOnlyNotice pet={pet} />
 			<PetHealth pet={pet} />
 			<PetTrips pet={pet} />
+			<PetSharing pet={pet} />
 			<PetFacts pet={pet} />
 			<OwnerActions pet={pet} />
 		</Screen>

@@ -1,0 +1,72 @@
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { newShareSchema, type Share } from '@pet-journal/core/shares/schema'
+import { type ReactNode, useEffect } from 'react'
+import { View } from 'react-native'
+import { Button, FormError, Row, Section, Sheet, TextField, useSchemaForm } from '@/components/ui'
+import { newId, useWrite } from '@/hooks/useWrite'
+import { limitMet } from '@/lib/plans'
+import { TermsFields } from './TermsFields'
+import { useEndShare } from './useEndShare'
+import { describeStanding, describeTerms, inviteeOf } from './words'
+
+interface Props {
+	pet: Pet
+	shares: Share[]
+	open: boolean
+	onClose: () => void
+}
+
+/** The form is held outside the sheet, so closing it keeps what was typed. */
+export function ShareSheet({ pet, shares, open, onClose }: Props): ReactNode {
+	const write = useWrite()
+	const { revoke } = useEndShare()
+	const { control, formState, reset, submit } = useSchemaForm(newShareSchema, {
+		inviteeEmail: '',
+		role: 'viewer',
+		expiresAt: null,
+	})
+	// Upgrade opens, and the sheet would cover it.
+	useEffect(() => limitMet.subscribe(onClose), [onClose])
+	const send = (): Promise<void> =>
+		submit(async (invite) => {
+			await write('addShare', { ...invite, id: newId(), petId: pet.id })
+			reset()
+		})
+
+	return (
+		<Sheet open={open} title={`Share ${pet.name}`} onClose={onClose}>
+			<TextField
+				control={control}
+				name="inviteeEmail"
+				label="Their email"
+				keypad="email"
+				autoComplete="off"
+			/>
+			<TermsFields control={control} />
+			<FormError control={control} />
+			<Button label="Send invite" busy={formState.isSubmitting} onPress={send} />
+			{shares.length > 0 && (
+				<Section title="Who has access">
+					<View aria-live="polite">
+						{shares.map((share) => (
+							<Row
+								key={share.id}
+								title={inviteeOf(share)}
+								detail={`${describeTerms(share)}\n${describeStanding(share)}`}
+								control={
+									<Button
+										kind="danger"
+										compact
+										label="Revoke"
+										spokenLabel={`Revoke ${inviteeOf(share)}`}
+										onPress={() => revoke(share)}
+									/>
+								}
+							/>
+						))}
+					</View>
+				</Section>
+			)}
+		</Sheet>
+	)
+}

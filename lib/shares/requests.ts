@@ -1,0 +1,35 @@
+// Reading and answering an invite, which only the server can judge.
+import {
+	type Invite,
+	invitationSchema,
+	type Share,
+	shareSchema,
+} from '@pet-journal/core/shares/schema'
+import { anyReply, type ApiRequest } from '../api'
+import type { Account } from '../session'
+
+/** An invite opened from the inbox has no token. */
+export interface InviteLink {
+	id: string
+	token?: string
+}
+
+// Anyone can write a link, so its id must not be able to name another route.
+const about = ({ id, token }: InviteLink, act: string, data?: object): ApiRequest => ({
+	method: 'POST',
+	url: `/shares/${encodeURIComponent(id)}/${act}`,
+	data: { token, ...data },
+})
+
+export const readInvite = async ({ api }: Account, link: InviteLink): Promise<Invite> =>
+	(await api(about(link, 'invitation'), invitationSchema)).invite
+
+export const acceptInvite = (
+	{ sync }: Account,
+	link: InviteLink,
+	alerts: boolean,
+): Promise<Share> => sync.ask(about(link, 'accept', { alerts }), shareSchema)
+
+export async function declineInvite({ sync }: Account, link: InviteLink): Promise<void> {
+	await sync.ask(about(link, 'decline'), anyReply)
+}
