@@ -23,7 +23,10 @@ export const ownClientAddress = () => ({
 export type Server = Awaited<ReturnType<typeof startServer>>
 
 /** Takes settings such as DATABASE_URL. None of the developer's own reach the server. */
-export async function startServer(settings: Record<string, string> = {}) {
+export async function startServer(
+	settings: Record<string, string> = {},
+	program = 'server/main.ts',
+) {
 	const dataDir = await mkdtemp(path.join(tmpdir(), 'pet-journal-server-'))
 	const unread: string[] = []
 	let child: ChildProcess
@@ -40,7 +43,7 @@ export async function startServer(settings: Record<string, string> = {}) {
 	}
 
 	async function launch(PORT: string) {
-		child = spawn(process.execPath, [...NODE_ARGS, 'server/main.ts'], {
+		child = spawn(process.execPath, [...NODE_ARGS, program], {
 			cwd: ROOT,
 			env: { PORT, DATA_DIR: dataDir, TRUST_PROXY: '127.0.0.1', ...settings } as any,
 			stdio: ['ignore', 'pipe', 'pipe'],
@@ -61,6 +64,7 @@ export async function startServer(settings: Record<string, string> = {}) {
 	const url = await launch('0')
 	return {
 		url,
+		pid: () => child.pid,
 		/** The next code that the server prints for this address. */
 		async codeFor(email: string) {
 			const start = `Sign-in code for ${email.trim().toLowerCase()}: `
