@@ -8,6 +8,7 @@ import { groupRoutes } from './groups/routes'
 import type { Route } from './http/route'
 import { syncedMedia } from './media/queries'
 import { mediaRoutes } from './media/routes'
+import { identityRoutes } from './identities/routes'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { planRoutes } from './plans/routes'
@@ -45,5 +46,6 @@ export const ROUTES: Route[] = [
 	...appLinkRoutes,
 	...planRoutes,
 	...mediaRoutes,
+	...identityRoutes,
 	// Add routes above this line.
 ]

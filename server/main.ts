@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { loadDataKey } from './crypto/data-key'
 import { openPostgres } from './db/postgres'
 import { filesOnDisk } from './files/on-disk'
+import { providersFrom } from './identities/providers'
 import { printingMailer, smtpMailer } from './mail/mailer'
 import { serve } from './serve'
 import { readSettings } from './settings'
@@ -26,6 +27,7 @@ await serve(async () => {
 		webDir: settings.WEB_DIR,
 		publicUrl: PUBLIC_URL,
 		linkedApps: { ios: settings.IOS_APP_IDS, android: settings.ANDROID_APPS },
+		providers: providersFrom(settings),
 		trustProxy: settings.TRUST_PROXY,
 		rateLimit: settings.RATE_LIMIT,
 		standIn: false,

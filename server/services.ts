@@ -2,6 +2,7 @@
 import type { Vault } from './crypto/vault'
 import type { Driver } from './db/driver'
 import type { FileStore } from './files/store'
+import type { Providers } from './identities/providers'
 import type { Mailer } from './mail/mailer'
 import type { LinkedApps } from './shares/app-links'
 
@@ -16,6 +17,8 @@ export type Services = {
 	publicUrl?: string
 	/** The phone apps that may open this server's links. */
 	linkedApps?: LinkedApps
+	/** Those of Apple and Google that are set up for sign-in. */
+	providers?: Providers
 	/** The stand-in takes code 000000 for any address and has no per-IP limits. */
 	standIn: boolean
 }

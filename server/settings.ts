@@ -1,4 +1,5 @@
 // The server's settings, from the environment.
+import { createPrivateKey, type KeyObject } from 'node:crypto'
 import { join, resolve } from 'node:path'
 import { z } from 'zod'
 import { StartupError } from './startup-error'
@@ -12,6 +13,18 @@ const listOf = (item: RegExp, rule: string): z.ZodType<string[]> =>
 		.transform((text) => text.split(/[\s,]+/).filter(Boolean))
 		.refine((items) => items.every((each) => item.test(each)), rule)
 		.default([])
+
+/** On one line, its breaks may be written as `\n`. */
+function readAppleKey(pem: string, context: z.RefinementCtx): KeyObject {
+	try {
+		const key = createPrivateKey(pem.replaceAll('\\n', '\n'))
+		if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key
+	} catch {
+		// Reported below, without quoting the key.
+	}
+	context.addIssue('must be the text of the .p8 key file from Apple')
+	return z.NEVER
+}
 
 const environmentSchema = z.object({
 	PORT: z.coerce
@@ -49,6 +62,14 @@ const environmentSchema = z.object({
 		/^[\w.]+(:[\da-f]{2}){32}$/i,
 		'must list a package and its SHA-256 fingerprint, like app.petjournal:14:6D:…:E5',
 	),
+	APPLE_CLIENT_IDS: listOf(/^[\w.-]+$/, 'must list bundle ids like app.petjournal'),
+	APPLE_TEAM_ID: z.string().trim().optional(),
+	APPLE_KEY_ID: z.string().trim().optional(),
+	APPLE_PRIVATE_KEY: z.string().transform(readAppleKey).optional(),
+	GOOGLE_CLIENT_IDS: listOf(
+		/\.apps\.googleusercontent\.com$/,
+		'must list ids that end in .apps.googleusercontent.com',
+	),
 	TRUST_PROXY: z.string().optional(),
 })
 
@@ -61,9 +82,14 @@ export function readSettings(environment: Record<string, string | undefined>): S
 		throw new StartupError(
 			error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '),
 		)
-	const missing = (['DATABASE_URL', 'SMTP_URL', 'DATA_KEY'] as const).filter((name) => !data[name])
-	if (data.PUBLIC_URL && missing.length > 0) {
-		throw new StartupError(`A public server (PUBLIC_URL) also needs ${missing.join(', ')}.`)
+	const need = (what: string, names: (keyof Settings)[]): void => {
+		const missing = names.filter((name) => !data[name])
+		if (missing.length > 0) throw new StartupError(`${what} also needs ${missing.join(', ')}.`)
+	}
+	if (data.PUBLIC_URL)
+		need('A public server (PUBLIC_URL)', ['DATABASE_URL', 'SMTP_URL', 'DATA_KEY'])
+	if (data.APPLE_CLIENT_IDS.length > 0) {
+		need('Apple sign-in (APPLE_CLIENT_IDS)', ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'])
 	}
 	return data
 }

@@ -6,6 +6,7 @@ export const userSchema = z.object({
 	authId: z.string(),
 	/** Empty until the user gives one. It is never made from the email. */
 	name: z.string(),
+	/** Empty for an account made through a provider that vouched for no address. */
 	email: z.string(),
 	/** As of the reply. A device that keeps the record works it out from `plusUntil`. */
 	tier: z.enum(['free', 'plus']),

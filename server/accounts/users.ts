@@ -13,7 +13,8 @@ type UserText = Pick<User, 'email' | 'authId'>
 type Identity = {
 	provider: typeof identities.$inferSelect.provider
 	subject: string
-	email: string
+	/** Only an address that is proven to be theirs. */
+	email?: string
 }
 
 export const toUser = (vault: Vault, row: typeof users.$inferSelect): User => ({
@@ -48,12 +49,12 @@ export async function loadUser({
 	return toUser(vault, row!)
 }
 
-/** Gives the user's id. The first sign-in makes the account. */
-export async function findOrCreateUser(
+/** Gives the user's id, and holds other sign-ins with this identity until the transaction ends. */
+export async function findUser(
 	tx: Tx,
 	vault: Vault,
-	{ provider, subject, email }: Identity,
-): Promise<string> {
+	{ provider, subject }: Identity,
+): Promise<string | undefined> {
 	const subjectHash = vault.hash(provider, subject)
 	tx.lock(`identity:${subjectHash.toString('hex')}`)
 	const [known] = await tx.query(
@@ -62,13 +63,31 @@ export async function findOrCreateUser(
 			.from(identities)
 			.where(and(eq(identities.provider, provider), eq(identities.subjectHash, subjectHash))),
 	)
-	if (known) return known.userId
+	return known?.userId
+}
 
-	const id = randomUUID()
+/**
+ * Gives the user's id. A first sign-in joins the account that has its address, or makes one. The
+ * address then becomes a way in too, and invites to it reach the account.
+ */
+export async function findOrCreateUser(tx: Tx, vault: Vault, identity: Identity): Promise<string> {
+	const known = await findUser(tx, vault, identity)
+	if (known) return known
+
+	const { provider, subject, email = '' } = identity
+	const address: Identity[] =
+		provider !== 'email' && email ? [{ provider: 'email', subject: email }] : []
+	const joined = address[0] && (await findUser(tx, vault, address[0]))
+	const id = joined ?? randomUUID()
 	const text: UserText = { email, authId: `${provider}:${subject}` }
+	const waysIn = (joined ? [identity] : [identity, ...address]).map((way) => ({
+		provider: way.provider,
+		subjectHash: vault.hash(way.provider, way.subject),
+		userId: id,
+	}))
 	await Promise.all([
-		tx.query(build.insert(users).values({ id, sealed: vault.seal(`users:${id}`, text) })),
-		tx.query(build.insert(identities).values({ provider, subjectHash, userId: id })),
+		joined ?? tx.query(build.insert(users).values({ id, sealed: vault.seal(`users:${id}`, text) })),
+		tx.query(build.insert(identities).values(waysIn)),
 	])
 	return id
 }

@@ -2,6 +2,7 @@
 // pet's records one in TABLE_ACCESS.
 import { addDays } from '@pet-journal/core/dates'
 import { sql, type SQL } from 'drizzle-orm'
+import { TEST_PURCHASE } from '../plans/testing/purchase'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
 import { type Scene, type Standing, STANDINGS } from './access-scene'
 import { ok } from './harness'
@@ -51,6 +52,7 @@ const made =
 	async (scene: Scene) => ({ id: (await scene[kind]()).id, body })
 const sending = (body: unknown) => () => ({ body })
 const groupCode = async ({ group }: Scene) => ({ body: { code: (await group()).code } })
+const purchase = async ({ owner }: Scene) => ok(owner.post('/entitlements', TEST_PURCHASE))
 const NOTE = { type: 'note', title: 'Ate well', date: PAST_WEEK }
 
 export const ROUTE_ACCESS: Record<string, Row> = {
@@ -142,6 +144,15 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'POST /shares/:id/invitation': [INVITEES, made('share'), ADDRESSED],
 	'POST /shares/:id/accept': [INVITEES, made('share'), ADDRESSED],
 	'POST /shares/:id/decline': [INVITEES, made('share')],
+
+	'GET /capabilities': [PUBLIC],
+	// No provider is set up here. identities/routes.test.ts tries them with one.
+	'POST /auth/apple': [everyone(NOT_ALLOWED), sending({ identityToken: 'a.b.c' })],
+	'POST /auth/google': [everyone(NOT_ALLOWED), sending({ identityToken: 'a.b.c' })],
+	'GET /entitlements': [SIGNED_IN],
+	'POST /entitlements': [SIGNED_IN, sending(TEST_PURCHASE)],
+	'GET /entitlements/:id': [PRIVATE, purchase],
+	'DELETE /entitlements/:id': [PRIVATE, purchase],
 
 	// Add routes above this line.
 }

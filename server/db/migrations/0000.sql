@@ -144,6 +144,14 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 
+CREATE TABLE "apple_grants" (
+	"user_id" uuid NOT NULL,
+	"subject_hash" "bytea" NOT NULL,
+	"client_id" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	CONSTRAINT "apple_grants_user_id_subject_hash_client_id_pk" PRIMARY KEY("user_id","subject_hash","client_id")
+);
+
 CREATE TABLE "loose_files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -259,6 +267,8 @@ ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_pet_id_pets_id_fk"
 ALTER TABLE "entries" ADD CONSTRAINT "entries_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "apple_grants" ADD CONSTRAINT "apple_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "media" ADD CONSTRAINT "media_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
 
@@ -758,6 +768,10 @@ begin
 		set_config('role', 'pet_journal_user', true);
 end $$;
 revoke all on function enter_request from public;
+
+-- identities/access.sql
+-- Only the server itself reads these: the restricted role has no grant on them.
+alter table apple_grants enable row level security;
 
 -- media/access.sql
 -- Policies add up, so another home brings its own for reading, adding and removing.

@@ -1,0 +1,24 @@
+// Signing in with Apple or Google, and what a server has been set up to offer.
+import { z } from 'zod'
+
+export const PROVIDER_NAMES = { apple: 'Apple', google: 'Google' } as const
+export type Provider = keyof typeof PROVIDER_NAMES
+
+export const identityProofSchema = z.object({
+	identityToken: z.string('Send the identity token.').max(10_000),
+	/** Apple only: the secret whose SHA-256, in hex, was given to Apple as the nonce. */
+	nonce: z.string().max(200).optional(),
+	/** Apple only: lets the server revoke the grant when the account is deleted. */
+	authorizationCode: z.string().max(1000).optional(),
+	/** Names an account that has no name yet. Apple tells it once, outside the token. */
+	name: z.string().optional(),
+})
+export type IdentityProof = z.infer<typeof identityProofSchema>
+
+export const capabilitiesSchema = z.object({
+	signIn: z.object({ apple: z.boolean(), google: z.boolean() }),
+	plusOnSale: z.boolean(),
+})
+
+export const notSetUp = (provider: Provider): string =>
+	`Sign-in with ${PROVIDER_NAMES[provider]} is not set up on this server. Use your email instead.`

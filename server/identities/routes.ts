@@ -1,0 +1,66 @@
+// Signing in with Apple or Google, and what this server offers.
+import {
+	capabilitiesSchema,
+	identityProofSchema,
+	PROVIDER_NAMES,
+	type Provider,
+} from '@pet-journal/core/accounts/providers'
+import { signedInSchema, userPatchSchema } from '@pet-journal/core/accounts/schema'
+import { and, eq } from 'drizzle-orm'
+import { startSession } from '../accounts/sessions'
+import { users } from '../accounts/tables'
+import { findOrCreateUser } from '../accounts/users'
+import { build, param, params, statement } from '../db/statement'
+import { transact } from '../db/transaction'
+import { publicRoute, type Route } from '../http/route'
+import { sellsPlus } from '../plans/routes'
+import { exchangeCode, keepGrant } from './apple-grants'
+import { verifyIdentity } from './verify'
+
+const nameIfUnnamed = statement(
+	'users.name-if-unnamed',
+	build
+		.update(users)
+		.set(params('name'))
+		.where(and(eq(users.id, param('userId')), eq(users.name, ''))),
+)
+
+const signInRoute = (provider: Provider): Route =>
+	publicRoute({
+		method: 'POST',
+		url: `/auth/${provider}`,
+		summary: `Sign in with an identity token from ${PROVIDER_NAMES[provider]}`,
+		body: identityProofSchema,
+		reply: signedInSchema,
+		async handle({ services: { driver, vault, providers }, body }) {
+			const identity = await verifyIdentity(providers, provider, body)
+			const apple = provider === 'apple' && providers?.apple
+			const refreshToken =
+				apple &&
+				body.authorizationCode &&
+				(await exchangeCode(apple, identity, body.authorizationCode))
+			// A name that does not fit is no reason to refuse: the app asks when it needs one.
+			const name = userPatchSchema.safeParse({ name: body.name }).data?.name
+			return transact(driver, async (tx) => {
+				const userId = await findOrCreateUser(tx, vault, identity)
+				if (refreshToken) keepGrant(tx, vault, userId, identity, refreshToken)
+				if (name) tx.defer(nameIfUnnamed, { userId, name })
+				return startSession(tx, vault, userId)
+			})
+		},
+	})
+
+export const identityRoutes = [
+	signInRoute('apple'),
+	signInRoute('google'),
+	publicRoute({
+		method: 'GET',
+		url: '/capabilities',
+		summary: 'Which sign-in providers are set up, and whether Plus is on sale',
+		reply: capabilitiesSchema,
+		handle: async ({ services }) => ({
+			signIn: { apple: !!services.providers?.apple, google: !!services.providers?.google },
+			plusOnSale: sellsPlus(services),
+		}),
+	}),
+]
