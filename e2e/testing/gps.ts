@@ -60,7 +60,7 @@ export function straightWalk(metres: number, { metresPerSecond = 1.4, lat = 59.3
  * They keep their spacing in time but start at the page's present, and its clock moves with them.
  */
 export async function replayFixes(page: Page, fixes: Fix[]) {
-	await page.waitForFunction('testGps.isWatched()')
+	await page.waitForFunction(() => (window as any).testGps.isWatched())
 	let clock = await page.evaluate(() => Date.now())
 	const shift = clock - toMillis(fixes[0]?.t ?? 0)
 	const waiting = fixes.map((fix) => ({ ...fix, t: toMillis(fix.t) + shift }))
