@@ -1,6 +1,9 @@
 // Every feature's routes and synced kinds. Tables and policies are found by `npm run db:generate`.
 import { accountRoutes } from './accounts/routes'
 import { syncedUsers } from './accounts/users'
+import { syncedProfiles } from './breeders/profile'
+import { ancestorRecords, litterRecords, matingRecords } from './breeders/records'
+import { breederRoutes } from './breeders/routes'
 import { syncedEntries } from './health/queries'
 import { entryRoutes } from './health/routes'
 import { syncedGroups } from './groups/queries'
@@ -31,6 +34,10 @@ const SYNCED_KINDS = [
 	syncedGroups,
 	syncedShares,
 	syncedMedia,
+	syncedProfiles,
+	ancestorRecords.synced,
+	matingRecords.synced,
+	litterRecords.synced,
 	// Add kinds above this line.
 ]
 
@@ -47,5 +54,6 @@ export const ROUTES: Route[] = [
 	...planRoutes,
 	...mediaRoutes,
 	...identityRoutes,
+	...breederRoutes,
 	// Add routes above this line.
 ]

@@ -29,6 +29,8 @@ export type MediaItem = z.infer<typeof mediaItemSchema>
 /** What an item can belong to. An upload names exactly one. */
 const homeSchema = z.object({
 	petId: id.optional(),
+	/** A breeder profile's id, which is its breeder's. */
+	profileId: id.optional(),
 })
 export type MediaHome = z.infer<typeof homeSchema>
 

@@ -53,6 +53,11 @@ export const newPetSchema = petFields
 export type NewPet = z.infer<typeof newPetSchema>
 
 export const petPatchSchema = petFields
-	.extend({ archived: z.boolean(), photoKey: id.nullable() })
+	.extend({
+		archived: z.boolean(),
+		photoKey: id.nullable(),
+		sireId: id.nullable(),
+		damId: id.nullable(),
+	})
 	.partial()
 export type PetPatch = z.infer<typeof petPatchSchema>

@@ -1,6 +1,12 @@
 // The reply of `GET /changes`: the one refresh that serves every feature.
 import { z } from 'zod'
 import { userSchema } from '../accounts/schema'
+import {
+	ancestorSchema,
+	breederProfileSchema,
+	litterSchema,
+	matingSchema,
+} from '../breeders/schema'
 import { id } from '../fields'
 import { groupSchema } from '../groups/schema'
 import { entrySchema } from '../health/schema'
@@ -18,6 +24,10 @@ const changedSchema = z.object({
 	reminders: z.array(reminderSchema),
 	trips: z.array(tripSchema),
 	groups: z.array(groupSchema),
+	breederProfiles: z.array(breederProfileSchema),
+	ancestors: z.array(ancestorSchema),
+	matings: z.array(matingSchema),
+	litters: z.array(litterSchema),
 	media: z.array(mediaItemSchema),
 	shares: z.array(shareSchema),
 })

@@ -32,6 +32,10 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	reminders: { parent: ofPet, atLaunch: (reminder) => reminder.status === 'pending' },
 	trips: { atLaunch: never },
 	groups: { atLaunch: always },
+	breederProfiles: { atLaunch: never },
+	ancestors: { atLaunch: never },
+	matings: { atLaunch: never },
+	litters: { atLaunch: never },
 	media: { parent: { kind: 'pets', idOf: (item) => item.petId ?? 'none' }, atLaunch: never },
 	shares: {
 		// An invite stands alone, so it outlasts an earlier share of the same pet.

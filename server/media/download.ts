@@ -14,6 +14,11 @@ import { readStored } from './stored'
 
 export const keyParams = z.object({ key: id })
 
+export const BYTES_REPLY = {
+	200: { content: { '*/*': { schema: z.string().meta({ format: 'binary' }) } } },
+	default: errorReplySchema,
+}
+
 const percentEncoded = (text: string): string =>
 	encodeURIComponent(text).replace(/['()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`)
 
@@ -48,10 +53,7 @@ export const downloadRoute =
 			summary,
 			params: keyParams,
 			security: [{ bearer: [] }],
-			response: {
-				200: { content: { '*/*': { schema: z.string().meta({ format: 'binary' }) } } },
-				default: errorReplySchema,
-			},
+			response: BYTES_REPLY,
 		},
 		onRequest: requireBearer(services),
 		async handler(request, reply) {

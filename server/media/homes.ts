@@ -1,6 +1,7 @@
 // What a media item can belong to, and who may add one there.
 import { Refusal } from '@pet-journal/core/errors'
 import type { MediaHome, NewMedia } from '@pet-journal/core/media/schema'
+import { admitProfilePhoto } from '../breeders/profile'
 import type { Caller } from '../http/caller'
 import { requirePet } from '../pets/access'
 import { holdLimit } from '../plans/limits'
@@ -15,6 +16,7 @@ const HOMES: Record<keyof MediaHome, Admit> = {
 		const { ownerId } = await requirePet(caller, petId, 'write')
 		await holdLimit(caller, 'media', ownerId, countOwnersMedia)
 	},
+	profileId: admitProfilePhoto,
 }
 
 const FIELDS = Object.keys(HOMES) as (keyof MediaHome)[]

@@ -2,6 +2,7 @@ import { MEDIA_KINDS, MEDIA_TYPES } from '@pet-journal/core/media/schema'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../accounts/tables'
+import { breederProfiles } from '../breeders/tables'
 import { bytes, changeStamp, moment } from '../db/columns'
 import { pets } from '../pets/tables'
 
@@ -11,6 +12,7 @@ export const media = pgTable(
 		id: uuid().primaryKey(),
 		// One column for each home in homes.ts. Exactly one is set.
 		petId: uuid().references(() => pets.id, { onDelete: 'cascade' }),
+		profileId: uuid().references(() => breederProfiles.id, { onDelete: 'cascade' }),
 		kind: text({ enum: MEDIA_KINDS }).notNull(),
 		mime: text({ enum: MEDIA_TYPES }).notNull(),
 		sizeBytes: integer().notNull(),
@@ -25,6 +27,7 @@ export const media = pgTable(
 	(table) => [
 		index().on(table.petId, table.createdAt, table.id),
 		index().on(table.petId, table.changedIn),
+		index().on(table.profileId),
 		index().on(table.fileId),
 		index().on(table.createdBy),
 	],

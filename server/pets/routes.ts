@@ -12,6 +12,7 @@ import {
 } from '@pet-journal/core/pets/schema'
 import { NIL } from 'uuid'
 import { z } from 'zod'
+import { holdFamilyRules, lockFamily } from '../breeders/family'
 import { noAccess } from '../http/errors'
 import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
 import { idParams, route } from '../http/route'
@@ -93,19 +94,22 @@ export const petRoutes = [
 	route({
 		method: 'PATCH',
 		url: '/pets/:id',
-		summary: 'Change, archive or bring back a pet',
+		summary: 'Change, archive or bring back a pet, or set its parents',
 		params: idParams,
 		body: petPatchSchema,
 		reply: petSchema,
 		table: pets,
 		async handle(caller) {
 			const { tx, params, body, now } = caller
+			lockFamily(caller)
 			lockPet(caller, params.id)
 			const [found] = await tx.run(selectPet, params)
 			const row = checkAccess(found, 'own')
 			if (row.sold) checkAccess(row, 'write')
 			checkBirthDate(body, now)
-			const pet = patchPet(toPet(caller, row), body)
+			const before = toPet(caller, row)
+			const pet = patchPet(before, body)
+			await holdFamilyRules(caller, before, body)
 			if (body.photoKey) await requirePetPhoto(caller, pet.id, body.photoKey)
 			if (row.archived && !pet.archived) {
 				await holdLimit(caller, 'pets', pet.ownerId, countOtherPets, params)
@@ -120,6 +124,7 @@ export const petRoutes = [
 		summary: 'Delete a pet and its journal',
 		params: idParams,
 		async handle(caller) {
+			lockFamily(caller)
 			lockPet(caller, caller.params.id)
 			await requirePet(caller, caller.params.id, 'own')
 			caller.tx.defer(deletePet, caller.params)

@@ -3,6 +3,7 @@
 import { addDays } from '@pet-journal/core/dates'
 import { sql, type SQL } from 'drizzle-orm'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
+import { BREEDING, breeding, kennelPhoto, PROFILE } from '../breeders/testing/kennel'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
 import { type Scene, type Standing, STANDINGS } from './access-scene'
 import { ok } from './harness'
@@ -54,6 +55,26 @@ const sending = (body: unknown) => () => ({ body })
 const groupCode = async ({ group }: Scene) => ({ body: { code: (await group()).code } })
 const purchase = async ({ owner }: Scene) => ok(owner.post('/entitlements', TEST_PURCHASE))
 const NOTE = { type: 'note', title: 'Ate well', date: PAST_WEEK }
+
+/** Only the owner has Plus. */
+const BREEDER = { ...everyone('402 upgrade_required'), owner: 'ok', 'signed out': '401 signed_out' }
+
+const breedingRows = (kind: keyof typeof BREEDING, patch: object): Record<string, Row> => {
+	const record = (body?: object) => async (scene: Scene) => ({
+		id: (await breeding(scene, kind)).id,
+		body,
+	})
+	return {
+		[`GET /${kind}`]: [SIGNED_IN, record()],
+		[`POST /${kind}`]: [
+			BREEDER,
+			async (scene) => ({ body: { ...(await breeding(scene, kind)), id: undefined } }),
+		],
+		[`GET /${kind}/:id`]: [PRIVATE, record()],
+		[`PATCH /${kind}/:id`]: [PRIVATE, record(patch)],
+		[`DELETE /${kind}/:id`]: [PRIVATE, record()],
+	}
+}
 
 export const ROUTE_ACCESS: Record<string, Row> = {
 	'GET /health': [PUBLIC],
@@ -153,6 +174,27 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'POST /entitlements': [SIGNED_IN, sending(TEST_PURCHASE)],
 	'GET /entitlements/:id': [PRIVATE, purchase],
 	'DELETE /entitlements/:id': [PRIVATE, purchase],
+	'GET /breeder-profile': [
+		{ ...everyone('404 not_found'), owner: 'ok', 'signed out': '401 signed_out' },
+		kennelPhoto,
+	],
+	'PUT /breeder-profile': [
+		BREEDER,
+		async (scene) => ({ ...(await kennelPhoto(scene)), body: PROFILE }),
+	],
+	'DELETE /breeder-profile': [SIGNED_IN],
+	// The pet has had a litter, and is not itself on the page.
+	'GET /breeders/:slug': [
+		PUBLIC,
+		(scene) => breeding(scene, 'litters').then(() => kennelPhoto(scene)),
+		[],
+	],
+	'GET /breeders/:slug/photos/:key': [PUBLIC, kennelPhoto],
+	'GET /breeders/:slug/photos/:key/thumbnail': [PUBLIC, kennelPhoto],
+	'GET /pets/:id/pedigree': [READERS, pet(), INSIDERS],
+	...breedingRows('ancestors', { regNo: 'SE 1/2020' }),
+	...breedingRows('matings', { notes: 'Went well' }),
+	...breedingRows('litters', { keptIds: [] }),
 
 	// Add routes above this line.
 }
@@ -217,6 +259,23 @@ export const TABLE_ACCESS: Record<string, TableRow> = {
 		select: 'GET /pets/:id/shares',
 		insert: ['POST /pets/:id/shares', () => ({ status: 'invited', invitee_id: null })],
 		update: ['PATCH /shares/:id', 'role'],
+	},
+	...Object.fromEntries(
+		(['ancestors', 'matings', 'litters'] as const).map((kind) => [
+			kind,
+			{
+				row: async (scene: Scene) => sql`id = ${(await breeding(scene, kind)).id}`,
+				select: `GET /${kind}/:id`,
+				insert: [`POST /${kind}`, () => ({})],
+				update: [`PATCH /${kind}/:id`, 'sire_id'],
+				delete: `DELETE /${kind}/:id`,
+			},
+		]),
+	),
+	breeder_profiles: {
+		row: async (scene) => sql`slug = ${(await kennelPhoto(scene)).slug}`,
+		select: 'GET /breeder-profile',
+		update: ['PUT /breeder-profile', 'published'],
 	},
 	// Add tables above this line.
 }

@@ -89,6 +89,55 @@ CREATE TABLE "shares" (
 	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 
+CREATE TABLE "ancestors" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sire_id" uuid,
+	"dam_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"sex" text NOT NULL
+);
+
+CREATE TABLE "breeder_profiles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"slug" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"species" text[] NOT NULL,
+	"photo_keys" text[] DEFAULT '{}' NOT NULL,
+	"published" boolean NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "breeder_profiles_slug_unique" UNIQUE("slug")
+);
+
+CREATE TABLE "litters" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sire_id" uuid,
+	"dam_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"mating_id" uuid,
+	"mating_date" date,
+	"birth_date" date NOT NULL,
+	"count" integer NOT NULL,
+	"offspring_ids" uuid[] NOT NULL,
+	"kept_ids" uuid[] NOT NULL
+);
+
+CREATE TABLE "matings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"sire_id" uuid,
+	"dam_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"date" date NOT NULL
+);
+
 CREATE TABLE "group_members" (
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -162,6 +211,7 @@ CREATE TABLE "loose_files" (
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"pet_id" uuid,
+	"profile_id" uuid,
 	"kind" text NOT NULL,
 	"mime" text NOT NULL,
 	"size_bytes" integer NOT NULL,
@@ -258,6 +308,14 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_pet_id_pets_id_fk" FOREIGN KEY ("pet
 
 ALTER TABLE "shares" ADD CONSTRAINT "shares_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
+ALTER TABLE "ancestors" ADD CONSTRAINT "ancestors_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "breeder_profiles" ADD CONSTRAINT "breeder_profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "litters" ADD CONSTRAINT "litters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "matings" ADD CONSTRAINT "matings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
@@ -271,6 +329,8 @@ ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk"
 ALTER TABLE "apple_grants" ADD CONSTRAINT "apple_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "media" ADD CONSTRAINT "media_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "media" ADD CONSTRAINT "media_profile_id_breeder_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."breeder_profiles"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "media" ADD CONSTRAINT "media_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;
 
@@ -310,6 +370,12 @@ CREATE INDEX "shares_invitee_email_hash_index" ON "shares" USING btree ("invitee
 
 CREATE UNIQUE INDEX "shares_one_active" ON "shares" USING btree ("invitee_id","pet_id") WHERE status = 'active';
 
+CREATE INDEX "ancestors_owner_id_changed_in_index" ON "ancestors" USING btree ("owner_id","changed_in");
+
+CREATE INDEX "litters_owner_id_changed_in_index" ON "litters" USING btree ("owner_id","changed_in");
+
+CREATE INDEX "matings_owner_id_changed_in_index" ON "matings" USING btree ("owner_id","changed_in");
+
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");
 
 CREATE INDEX "deleted_entries_pet_id_index" ON "deleted_entries" USING btree ("pet_id");
@@ -331,6 +397,8 @@ CREATE INDEX "loose_files_file_id_index" ON "loose_files" USING btree ("file_id"
 CREATE INDEX "media_pet_id_created_at_id_index" ON "media" USING btree ("pet_id","created_at","id");
 
 CREATE INDEX "media_pet_id_changed_in_index" ON "media" USING btree ("pet_id","changed_in");
+
+CREATE INDEX "media_profile_id_index" ON "media" USING btree ("profile_id");
 
 CREATE INDEX "media_file_id_index" ON "media" USING btree ("file_id");
 
@@ -528,6 +596,91 @@ create trigger share_deleted after delete on shares for each row when (old.statu
 
 create policy addressed on tombstones for select
 	using (user_id = caller_id() or pet_id in (select pet_id from my_pets));
+
+-- breeders/access.sql
+-- The breeder can neither change the slug nor lift a suspension, even by starting afresh.
+alter table breeder_profiles enable row level security;
+grant select, insert (id, slug, sealed, species, published), update (sealed, species, published), delete
+	on breeder_profiles to pet_journal_user;
+create policy own on breeder_profiles using (id = caller_id());
+create policy unless_suspended on breeder_profiles as restrictive for delete using (not suspended);
+call track_changes('breeder_profiles');
+call track_deletes('breeder_profiles', 'breederProfiles', 'id', 'id');
+
+create policy of_own_profile on media using (profile_id = caller_id())
+	with check (profile_id = caller_id() and created_by = caller_id() and pet_id is null);
+
+-- With the keys on the profile's row, the refresh carries them and the page costs no join.
+create function list_profile_photo() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	if tg_op = 'INSERT' then
+		update breeder_profiles set photo_keys = photo_keys || new.id::text where id = new.profile_id;
+	else
+		update breeder_profiles set photo_keys = array_remove(photo_keys, old.id::text) where id = old.profile_id;
+	end if;
+	return null;
+end $$;
+create trigger list_profile_photo after insert on media
+	for each row when (new.profile_id is not null) execute function list_profile_photo();
+create trigger unlist_profile_photo after delete on media
+	for each row when (old.profile_id is not null) execute function list_profile_photo();
+
+do $$
+declare
+	target text;
+begin
+	foreach target in array array['ancestors', 'matings', 'litters'] loop
+		execute format('alter table %I enable row level security', target);
+		execute format('grant select, insert, update, delete on %I to pet_journal_user', target);
+		execute format('create policy own on %I using (owner_id = caller_id())', target);
+		call track_changes(target::regclass);
+		call track_deletes(target::regclass, target, 'id', 'owner_id');
+	end loop;
+end $$;
+
+-- What the public can see, written once. Both views give ids alone.
+create view public_breeders as
+	select profiles.id as breeder_id, profiles.slug
+	from breeder_profiles profiles join users on users.id = profiles.id
+	where profiles.published and not profiles.suspended and users.breeder_mode
+		and users.plus_until > now() and users.deletion_requested_at is null;
+
+create view available_offspring as
+	select pets.id as pet_id, breeder_id, slug
+	from public_breeders join pets on pets.owner_id = breeder_id
+	where not pets.sold and not pets.archived
+		and (select pets.id <> all(kept_ids) from litters where litters.id = pets.litter_id);
+
+grant select on public_breeders, available_offspring to pet_journal_user;
+
+-- Whatever named a deleted record forgets it. When the whole account is going, there is no need.
+create function forget_links() returns trigger language plpgsql security definer
+set search_path from current as $$
+declare
+	target text;
+begin
+	if not exists (select from users where id = old.owner_id) then
+		return null;
+	elsif tg_table_name = 'matings' then
+		update litters set mating_id = null where owner_id = old.owner_id and mating_id = old.id;
+	elsif tg_table_name = 'litters' then
+		update pets set litter_id = null where id = any(old.offspring_ids) and litter_id = old.id;
+	else
+		foreach target in array array['pets', 'ancestors', 'matings', 'litters'] loop
+			execute format('update %I set sire_id = nullif(sire_id, $1), dam_id = nullif(dam_id, $1)
+				where owner_id = $2 and $1 in (sire_id, dam_id)', target) using old.id, old.owner_id;
+		end loop;
+		update litters
+		set offspring_ids = array_remove(offspring_ids, old.id), kept_ids = array_remove(kept_ids, old.id)
+		where owner_id = old.owner_id and old.id = any(offspring_ids);
+	end if;
+	return null;
+end $$;
+create trigger forget_links after delete on pets for each row execute function forget_links();
+create trigger forget_links after delete on ancestors for each row execute function forget_links();
+create trigger forget_links after delete on matings for each row execute function forget_links();
+create trigger forget_links after delete on litters for each row execute function forget_links();
 
 -- groups/access.sql
 create view my_groups as

@@ -1,0 +1,131 @@
+// The caller's own breeder profile.
+import { randomBytes } from 'node:crypto'
+import {
+	checkNotSuspended,
+	checkRoomForPhoto,
+	saveProfile,
+	slugOf,
+} from '@pet-journal/core/breeders/profile'
+import {
+	breederProfileSchema,
+	profileInputSchema,
+	type BreederProfile,
+} from '@pet-journal/core/breeders/schema'
+import { Refusal } from '@pet-journal/core/errors'
+import type { NewMedia } from '@pet-journal/core/media/schema'
+import { and, eq, not, sql } from 'drizzle-orm'
+import { users } from '../accounts/tables'
+import { build, param, statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { noAccess } from '../http/errors'
+import { route } from '../http/route'
+import { requirePlus } from '../plans/limits'
+import { CALLER_ID, changedSince, syncedKind } from '../sync/kind'
+import { lockFamily } from './family'
+import { breederProfiles } from './tables'
+
+type ProfileText = Pick<BreederProfile, 'kennelName' | 'description' | 'region'>
+
+export const toProfile = (
+	{ vault }: Pick<Caller, 'vault'>,
+	{ sealed, changedIn: _, ...row }: typeof breederProfiles.$inferSelect,
+): BreederProfile => ({
+	...row,
+	userId: row.id,
+	...vault.open<ProfileText>(`breeder_profiles:${row.id}`, sealed),
+})
+
+const mine = eq(breederProfiles.id, CALLER_ID)
+const selectProfile = statement('profile.get', build.select().from(breederProfiles).where(mine))
+const deleteProfile = statement('profile.delete', build.delete(breederProfiles).where(mine))
+
+// Drizzle's insert names every column, and the restricted role may write only these.
+const upsertProfile = statement(
+	'profile.save',
+	sql`insert into ${breederProfiles} (id, slug, sealed, species, published)
+		values (${CALLER_ID}, ${param('slug')}, ${param('sealed')}, ${param('species')}, ${param('published')})
+		on conflict (id) do update
+		set sealed = excluded.sealed, species = excluded.species, published = excluded.published`,
+)
+
+const enterBreederMode = statement(
+	'profile.enter-breeder-mode',
+	build
+		.update(users)
+		.set({ breederMode: true })
+		.where(and(eq(users.id, CALLER_ID), not(users.breederMode))),
+)
+
+async function findProfile(caller: Caller): Promise<BreederProfile | undefined> {
+	const [row] = await caller.tx.run(selectProfile)
+	return row && toProfile(caller, row)
+}
+
+export async function admitProfilePhoto(
+	caller: Caller,
+	id: string,
+	{ kind }: NewMedia,
+): Promise<void> {
+	lockFamily(caller)
+	const profile = await findProfile(caller)
+	if (profile?.id !== id) throw noAccess()
+	await requirePlus(caller)
+	if (kind !== 'photo') throw new Refusal('invalid', 'A breeder profile takes only photos.', 'kind')
+	checkRoomForPhoto(profile)
+}
+
+export const syncedProfiles = syncedKind(
+	'breederProfiles',
+	breederProfiles,
+	build.select().from(breederProfiles).$dynamic(),
+	and(mine, changedSince(breederProfiles)),
+	toProfile,
+)
+
+export const profileRoutes = [
+	route({
+		method: 'GET',
+		url: '/breeder-profile',
+		summary: 'The caller’s breeder profile',
+		reply: breederProfileSchema,
+		async handle(caller) {
+			const profile = await findProfile(caller)
+			if (!profile) throw new Refusal('not_found', 'You have no breeder profile yet.')
+			return profile
+		},
+	}),
+	route({
+		method: 'PUT',
+		url: '/breeder-profile',
+		summary: 'Save the caller’s breeder profile. Publishing it turns breeder mode on',
+		body: profileInputSchema,
+		reply: breederProfileSchema,
+		table: breederProfiles,
+		async handle(caller) {
+			const { tx, vault, userId, body } = caller
+			lockFamily(caller)
+			const [before] = await Promise.all([findProfile(caller), requirePlus(caller)])
+			const profile = saveProfile(before, body, userId)
+			profile.slug ||= slugOf(profile.kennelName, randomBytes(4).toString('hex'))
+			const { kennelName, description, region } = profile
+			const text: ProfileText = { kennelName, description, region }
+			tx.defer(upsertProfile, {
+				...profile,
+				sealed: vault.seal(`breeder_profiles:${userId}`, text),
+			})
+			// The page hides while the mode is off, so nobody has a page that their app does not show.
+			if (profile.published) tx.defer(enterBreederMode)
+			return profile
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/breeder-profile',
+		summary: 'Delete the caller’s breeder profile and its photos. Its link stops working for good',
+		async handle(caller) {
+			lockFamily(caller)
+			checkNotSuspended(await findProfile(caller))
+			caller.tx.defer(deleteProfile)
+		},
+	}),
+]
