@@ -2,7 +2,9 @@
 import { errorReplySchema, Refusal } from '@pet-journal/core/errors'
 import axios, { type AxiosRequestConfig } from 'axios'
 import { z } from 'zod'
+import type { Device, PlainCopy, PlainFile } from './device/types'
 import { noticeLimit } from './plans'
+import { DeviceFull } from './vault'
 
 const TIMEOUT_MS = 15_000
 
@@ -15,11 +17,13 @@ export class Unreachable extends Error {
 
 export type ApiRequest = Pick<
 	AxiosRequestConfig,
-	'data' | 'params' | 'timeout' | 'responseType' | 'onUploadProgress'
+	'data' | 'params' | 'timeout' | 'responseType' | 'onUploadProgress' | 'signal'
 > & {
 	method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
 	url: string
 	headers?: Record<string, string>
+	/** Makes the request a multipart form: the fields of `data`, then this. */
+	file?: PlainFile
 }
 
 export type Api = <Reply>(request: ApiRequest, reply: z.ZodType<Reply>) => Promise<Reply>
@@ -39,14 +43,38 @@ export function isPassing(error: unknown): boolean {
 	)
 }
 
-export function createApi(baseURL: string, timeZone: () => string): Api {
+type Sender = Pick<Device, 'timeZone' | 'plainCopy'>
+
+function copyForSending(device: Sender, file: PlainFile): PlainCopy {
+	try {
+		return device.plainCopy(file)
+	} catch (cause) {
+		throw new DeviceFull(cause)
+	}
+}
+
+function formOf(fields: object, { formPart }: PlainCopy): FormData {
+	const form = new FormData()
+	for (const [name, value] of Object.entries(fields)) if (value != null) form.append(name, value)
+	form.append('file', formPart)
+	return form
+}
+
+export function createApi(baseURL: string, device: Sender): Api {
 	const client = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null })
-	return async (request, reply) => {
+	return async ({ file, ...request }, reply) => {
+		const copy = file && copyForSending(device, file)
+		const data: unknown = copy ? formOf(request.data, copy) : request.data
 		const response = await client
-			.request<unknown>({ ...request, headers: { 'Time-Zone': timeZone(), ...request.headers } })
+			.request<unknown>({
+				...request,
+				data,
+				headers: { 'Time-Zone': device.timeZone(), ...request.headers },
+			})
 			.catch((cause: unknown) => {
 				throw new Unreachable(cause)
 			})
+			.finally(copy?.remove)
 		if (response.status >= 400) throw noticeLimit(failureOf(response.data, request))
 		const checked = reply.safeParse(response.data)
 		if (!checked.success) throw new Unreachable(checked.error)

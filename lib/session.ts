@@ -37,7 +37,7 @@ export class Session {
 		private readonly device: Device,
 		apiUrl: string,
 	) {
-		this.publicApi = createApi(apiUrl, device.timeZone)
+		this.publicApi = createApi(apiUrl, device)
 	}
 
 	get account(): Account | undefined {

@@ -2,6 +2,7 @@ import { newPetSchema, type Pet, type PetPatch, SPECIES } from '@pet-journal/cor
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import {
+	attempt,
 	Button,
 	ChoiceField,
 	DateField,
@@ -12,9 +13,11 @@ import {
 	useLeaveGuard,
 	useSchemaForm,
 } from '@/components/ui'
+import { useUpload } from '@/hooks/useMedia'
 import { useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { localDate } from '@/lib/format'
+import { PetPhotoField, type PhotoChange } from './PetPhotoField'
 import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from './words'
 
 const formSchema = newPetSchema.extend({
@@ -46,7 +49,15 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 		birthDate: opened?.birthDate ?? null,
 		chipNo: groupChipNumber(opened?.chipNo ?? ''),
 	})
-	const release = useLeaveGuard(formState.isDirty)
+	const upload = useUpload()
+	const [photo, setPhoto] = useState<PhotoChange>()
+	const release = useLeaveGuard(formState.isDirty || !!photo)
+
+	async function savePhoto(id: string): Promise<void> {
+		if (!photo) return
+		const photoKey = photo === 'removed' ? null : await upload({ petId: id, kind: 'photo' }, photo)
+		await write('setPetPhoto', { id, photoKey })
+	}
 
 	const save = (): Promise<void> =>
 		submit(async (typed) => {
@@ -54,6 +65,8 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 			const patch = opened && changesTo(opened, typed)
 			if (!patch) await write('addPet', { ...typed, id })
 			else if (Object.keys(patch).length > 0) await write('editPet', { id, patch })
+			// A new pet is saved by now, and saving the form again would make a second.
+			await (opened ? savePhoto(id) : attempt(() => savePhoto(id)))
 			release()
 			if (opened) goBack(`/pets/${id}`)
 			else router.replace(`/pets/${id}`)
@@ -71,6 +84,7 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 				</>
 			}
 		>
+			<PetPhotoField pet={pet} change={photo} onChange={setPhoto} />
 			<TextField control={control} name="name" label="Name" keypad="name" autoComplete="off" />
 			<ChoiceField
 				control={control}

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { getCalendars } from 'expo-localization'
 import { cipherFor, newKey } from './cipher'
 import { keychain } from './keychain'
+import { plainCopy } from './plain-copies'
 import { openStore } from './store'
 import type { Device } from './types'
 
@@ -11,6 +12,7 @@ export const device: Device = {
 	openStore,
 	newKey,
 	cipherFor,
+	plainCopy,
 	newId: randomUUID,
 	timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
 }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fromByteArray, toByteArray } from 'base64-js'
 import { Directory, File, Paths } from 'expo-file-system'
+import { removePlainCopies } from './plain-copies'
 import type { Device, Shelf } from './types'
 
 function valueShelf(prefix: string): Shelf {
@@ -49,11 +50,13 @@ export const openStore: Device['openStore'] = async ({ storeId }) => {
 	// Not the cache directory, which the system may empty while an upload waits there.
 	const folder = new Directory(Paths.document, storeId)
 	folder.create({ idempotent: true })
+	removePlainCopies()
 	const values = valueShelf(`${storeId}/`)
 	return {
 		values,
 		files: fileShelf(folder),
 		async erase() {
+			removePlainCopies()
 			await values.remove(await values.names())
 			folder.delete()
 		},

@@ -1,5 +1,6 @@
 // An account's store in the browser. It uses IndexedDB, since AsyncStorage here holds only 5 MB.
 import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval'
+import { removePlainCopies } from './plain-copies'
 import type { Credentials, Device, Shelf } from './types'
 
 const SHELVES = ['values', 'files'] as const
@@ -47,6 +48,7 @@ export const openStore: Device['openStore'] = async (credentials, onLost) => {
 		values,
 		files,
 		async erase() {
+			removePlainCopies()
 			for (const shelf of [values, files]) await shelf.remove(await shelf.names())
 		},
 	}

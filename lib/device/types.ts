@@ -39,12 +39,26 @@ export interface Keychain {
 	erase(userId: string): Promise<void>
 }
 
+export interface PlainFile {
+	bytes: Uint8Array
+	name: string
+	type: string
+}
+
+/** A file in the clear, for a viewer or an upload. Remove it as soon as that is done. */
+export interface PlainCopy {
+	uri: string
+	formPart: Blob
+	remove(): void
+}
+
 export interface Device {
 	keychain: Keychain
 	/** `onLost` is called when another browser tab takes the store over. */
 	openStore(credentials: Credentials, onLost: () => void): Promise<Store>
 	newKey(): Promise<string>
 	cipherFor(key: string): Promise<Cipher>
+	plainCopy(file: PlainFile): PlainCopy
 	newId(): string
 	timeZone(): string
 }

@@ -10,8 +10,8 @@ import type { Vault } from '../vault'
 import { type ArgsOf, type WriteName, writeNamed } from '../writes'
 import { applyChanges, dropTripsOfLostPets } from './apply-changes'
 import { Cache, type Position } from './cache'
-import type { Kind, RecordRef, Records } from './kinds'
-import { Queue, type QueuedWrite } from './queue'
+import { type Kind, KINDS, type RecordRef, type Records } from './kinds'
+import { laneOf, Queue, type QueuedWrite } from './queue'
 import { orphanedFiles } from './record-files'
 import type { Reader } from './tables'
 import { View } from './view'
@@ -83,7 +83,7 @@ export class Journal {
 		})
 	}
 
-	/** Gives up on a refused write, or on an upload that keeps failing. */
+	/** Gives up on a refused write. */
 	dismiss(write: QueuedWrite): Promise<void> {
 		return this.change(async () => {
 			await this.queue.remove([write])
@@ -134,12 +134,28 @@ export class Journal {
 		write: Pick<QueuedWrite, 'name' | 'args' | 'context' | 'summary'>,
 	): Promise<void> {
 		try {
-			await this.queue.add({ ...write, ...this.view.apply(write), key: this.device.newId() })
-			this.revision.set(this.revision.get() + 1)
+			const shown = this.shownUploads()
+			const effects = this.view.apply(write)
+			// What the user deletes before it is uploaded is never sent.
+			const left = new Set(this.shownUploads())
+			const deleted = shown.filter((upload) => !left.has(upload))
+			await this.queue.remove(
+				deleted.flatMap((upload) => [upload, ...this.queue.dependingOn(upload)]),
+			)
+			await this.queue.add({ ...write, ...effects, key: this.device.newId() })
+			if (deleted.length > 0) this.rebuild()
+			else this.revision.set(this.revision.get() + 1)
 		} catch (error) {
 			this.rebuild()
 			throw noticeLimit(error)
 		}
+	}
+
+	/** The waiting uploads whose records are in the view. */
+	private shownUploads(): QueuedWrite[] {
+		const isShown = (id: string): boolean => KINDS.some((kind) => this.records.get(kind, id))
+		const { waiting } = this.queue.state.get()
+		return waiting.filter((write) => laneOf(write) === 'uploads' && write.creates.some(isShown))
 	}
 
 	/** A settled write leaves the queue only once the cache that includes it is stored. */

@@ -85,16 +85,22 @@ export class Queue {
 		this.publish(this.writes)
 	}
 
-	/** Refuses a write, and every later one that names a record which it would have made. */
+	/** The later writes that name a record which this one would make, or which they would. */
+	dependingOn(write: QueuedWrite): QueuedWrite[] {
+		const unmade = new Set(write.creates)
+		return this.state.get().waiting.filter((later) => {
+			if (later.position <= write.position || !mentionsAny(later, unmade)) return false
+			for (const id of later.creates) unmade.add(id)
+			return true
+		})
+	}
+
+	/** Refuses a write, and those that depend on it. */
 	async refuse(write: QueuedWrite, refusal: NonNullable<QueuedWrite['refusal']>): Promise<void> {
 		const message = `This depends on “${write.summary.title}”, which was not saved.`
 		const refused = new Map([[write, { ...write, refusal }]])
-		const unmade = new Set(write.creates)
-		for (const later of this.state.get().waiting) {
-			if (later.position <= write.position || !mentionsAny(later, unmade)) continue
+		for (const later of this.dependingOn(write))
 			refused.set(later, { ...later, refusal: { code: 'conflict', message } })
-			for (const id of later.creates) unmade.add(id)
-		}
 		if (!this.writes.includes(write)) return
 		await this.values.write(Object.fromEntries([...refused.values()].map((w) => [nameOf(w), w])))
 		this.publish(this.writes.map((queued) => refused.get(queued) ?? queued))

@@ -1,7 +1,7 @@
 // Sends the queue to the server and brings the server's changes back.
 import { Refusal } from '@pet-journal/core/errors'
 import { type Changes, changesSchema } from '@pet-journal/core/sync/changes'
-import { anyReply, type Api, isPassing, isRefusal } from '../api'
+import { anyReply, type Api, type ApiRequest, isPassing, isRefusal } from '../api'
 import { Signal } from '../signal'
 import { coalesce } from '../turns'
 import { DeviceFull, type Vault } from '../vault'
@@ -23,6 +23,9 @@ export class Sync {
 	readonly state: Signal<SyncState>
 	readonly uploads = new Signal<UploadStates>({})
 	private stopped = false
+	private uploading?: AbortController
+	/** One deleted when it had all been sent. The delete must not reach the server before it. */
+	private deletedUpload?: Promise<unknown>
 
 	constructor(
 		private readonly journal: Journal,
@@ -54,30 +57,63 @@ export class Sync {
 	/** Tries each waiting upload once, so that one that fails does not hold up the rest. */
 	readonly sendUploads: () => Promise<void> = coalesce(async () => {
 		const tried = new Set<string>()
-		let anySent = false
+		let refreshed: Promise<void> | undefined
 		for (let write; !this.stopped && (write = this.journal.queue.next('uploads', tried));) {
-			const { key } = write
-			const show = (state: UploadStates[string]): void =>
-				this.uploads.set({ ...this.uploads.get(), [key]: state })
-			tried.add(key)
-			show(0)
-			if (await troubleOf(this.send(write, show))) show('failed')
-			else anySent = true
+			tried.add(write.key)
+			// At once, so that a write which waited for this one does not wait for the next too.
+			if (await this.upload(write)) refreshed = this.now()
 		}
-		if (anySent) await this.now()
+		await refreshed
 	})
 
 	stop(): void {
 		this.stopped = true
+		this.uploading?.abort()
+	}
+
+	/** Whether the server answered. */
+	private async upload(write: QueuedWrite): Promise<boolean> {
+		const { queue } = this.journal
+		const show = (state?: UploadStates[string]): void => {
+			const { [write.key]: _before, ...others } = this.uploads.get()
+			this.uploads.set(state === undefined ? others : { ...others, [write.key]: state })
+		}
+		const uploading = (this.uploading = new AbortController())
+		let share = 0
+		let ended = false
+		show(share)
+		const sending = troubleOf(
+			this.send(write, {
+				signal: uploading.signal,
+				onUploadProgress({ progress = 0 }) {
+					// Axios holds some reports back, so one can come after the end.
+					if (!ended) show((share = progress))
+				},
+			}),
+		)
+		const stopWatching = queue.state.subscribe(() => {
+			if (queue.all().some(({ key }) => key === write.key)) return
+			if (share < 1) uploading.abort()
+			else this.deletedUpload = sending
+		})
+		const trouble = await sending.finally(stopWatching)
+		ended = true
+		const waits = queue.all().includes(write)
+		show(trouble && waits ? 'failed' : undefined)
+		return !trouble
 	}
 
 	private async sendRecords(): Promise<void> {
 		for (let write; !this.stopped && (write = this.journal.queue.next('records'));) {
+			await this.deletedUpload
 			await this.send(write)
 		}
 	}
 
-	private async send(write: QueuedWrite, onProgress?: (share: number) => void): Promise<void> {
+	private async send(
+		write: QueuedWrite,
+		options?: Pick<ApiRequest, 'signal' | 'onUploadProgress'>,
+	): Promise<void> {
 		const { request: requestOf, subject } = writeNamed(write.name)
 		let deletes = false
 		try {
@@ -88,8 +124,7 @@ export class Sync {
 				'Idempotency-Key': write.key,
 				'Time-Zone': write.context.timeZone,
 			}
-			const onUploadProgress = onProgress && (({ progress = 0 }): void => onProgress(progress))
-			await this.api({ ...request, headers, onUploadProgress }, anyReply)
+			await this.api({ ...request, ...options, headers }, anyReply)
 		} catch (error) {
 			if (isPassing(error) || !(error instanceof Refusal)) throw error
 			const gone = isRefusal(error, 'no_access')

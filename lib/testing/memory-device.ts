@@ -43,6 +43,10 @@ export function memoryDevice() {
 				erase: async () => whole.remove(await whole.names()),
 			}
 		},
+		plainCopy: ({ bytes, name, type }) => ({
+			formPart: new File([bytes], name, { type }),
+			remove() {},
+		}),
 		newKey: async () => randomBytes(32).toString('hex'),
 		async cipherFor(key) {
 			const cipher = () => managedNonce(gcm)(Uint8Array.from(Buffer.from(key, 'hex')))

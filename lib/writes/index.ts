@@ -2,6 +2,7 @@
 import type { Write } from './define'
 import { addEntry, deleteEntry, editEntry, markGiven, restoreEntry } from './entries'
 import { deleteGroup, editGroup, removeMember } from './groups'
+import { addMedia, deleteMedia, setPetPhoto } from './media'
 import { addPet, deletePet, editPet } from './pets'
 import { editProfile } from './profile'
 import {
@@ -19,6 +20,9 @@ const WRITES = {
 	addPet,
 	editPet,
 	deletePet,
+	setPetPhoto,
+	addMedia,
+	deleteMedia,
 	editProfile,
 	addTrip,
 	trimTrip,

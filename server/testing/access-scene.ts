@@ -1,6 +1,7 @@
 // A pet, its owner, and one person in a given standing with it, for the access tests.
 import { addDays } from '@pet-journal/core/dates'
 import { sql } from 'drizzle-orm'
+import { imageOf, upload } from '../media/testing/uploads'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
 import { ok, type TestApi } from './harness'
 
@@ -64,6 +65,10 @@ export async function setScene(api: TestApi, standing: Standing) {
 			return (await ok(owner.get('/reminders'))).items[0]
 		},
 		trip: () => ok(owner.post('/trips', walk(`${PAST_WEEK}T10:00Z`, 300, { petIds: [pet.id] }))),
+		async photo() {
+			const file = await imageOf().jpeg().toBuffer()
+			return ok(upload(owner, { petId: pet.id, kind: 'photo', title: SECRET, file }))
+		},
 		group: () => ok(owner.post('/groups', { name: 'Walkers' })),
 		/** The actor's own share where they have one, and otherwise an invite to someone else. */
 		share: async () => ownShare ?? invite(`other-${owner.email}`),

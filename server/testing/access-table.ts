@@ -4,6 +4,7 @@ import { addDays } from '@pet-journal/core/dates'
 import { sql, type SQL } from 'drizzle-orm'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
 import { BREEDING, breeding, kennelPhoto, PROFILE } from '../breeders/testing/kennel'
+import { encodedForm } from '../media/testing/uploads'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
 import { type Scene, type Standing, STANDINGS } from './access-scene'
 import { ok } from './harness'
@@ -54,6 +55,7 @@ const made =
 const sending = (body: unknown) => () => ({ body })
 const groupCode = async ({ group }: Scene) => ({ body: { code: (await group()).code } })
 const purchase = async ({ owner }: Scene) => ok(owner.post('/entitlements', TEST_PURCHASE))
+const photoKey = async ({ photo }: Scene) => ({ key: (await photo()).storageKey })
 const NOTE = { type: 'note', title: 'Ate well', date: PAST_WEEK }
 
 /** Only the owner has Plus. */
@@ -195,6 +197,11 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	...breedingRows('ancestors', { regNo: 'SE 1/2020' }),
 	...breedingRows('matings', { notes: 'Went well' }),
 	...breedingRows('litters', { keptIds: [] }),
+	'POST /media': [WRITERS, ({ pet }) => encodedForm({ petId: pet.id })],
+	'GET /pets/:id/media': [READERS, async ({ photo }) => ({ id: (await photo()).petId }), INSIDERS],
+	'GET /media/:key': [READERS, photoKey],
+	'GET /media/:key/thumbnail': [READERS, photoKey],
+	'DELETE /media/:key': [OWNER, photoKey],
 
 	// Add routes above this line.
 }
@@ -211,7 +218,7 @@ type TableRow = {
 }
 
 const rowOf =
-	(kind: 'entry' | 'reminder' | 'trip', column = 'id') =>
+	(kind: 'entry' | 'reminder' | 'trip' | 'photo', column = 'id') =>
 	async (scene: Scene) =>
 		sql`${sql.raw(column)} = ${(await scene[kind]()).id}`
 
@@ -276,6 +283,12 @@ export const TABLE_ACCESS: Record<string, TableRow> = {
 		row: async (scene) => sql`slug = ${(await kennelPhoto(scene)).slug}`,
 		select: 'GET /breeder-profile',
 		update: ['PUT /breeder-profile', 'published'],
+	},
+	media: {
+		row: rowOf('photo'),
+		select: 'GET /media/:key',
+		insert: ['POST /media', ({ actor }) => ({ created_by: actor.id })],
+		delete: 'DELETE /media/:key',
 	},
 	// Add tables above this line.
 }

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { AddEntryButton } from '@/components/health/AddEntryButton'
 import { PetHealth } from '@/components/health/PetHealth'
+import { PetFiles } from '@/components/media/PetFiles'
 import { PetAvatar } from '@/components/pets/PetAvatar'
 import { PetFacts } from '@/components/pets/PetFacts'
 import { OwnerActions, ReadOnlyNotice } from '@/components/pets/PetStanding'
@@ -37,6 +38,8 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 		>
 			<ReadOnlyNotice pet={pet} />
 			<PetHealth pet={pet} />
+			<PetFiles pet={pet} kind="document" />
+			<PetFiles pet={pet} kind="photo" />
 			<PetTrips pet={pet} />
 			<PetSharing pet={pet} />
 			<PetFacts pet={pet} />

@@ -3,6 +3,8 @@ import { randomBytes } from 'node:crypto'
 import sharp from 'sharp'
 import type { Reply, TestApi, TestUser } from '../../testing/harness'
 
+type Fields = Record<string, string | Buffer | undefined>
+
 export const pdfOf = (size = 300): Buffer =>
 	Buffer.concat([Buffer.from('%PDF-1.4\n'), randomBytes(size - 9)])
 
@@ -10,18 +12,23 @@ export const imageOf = (width = 60, height = 40) =>
 	sharp({ create: { width, height, channels: 3, background: 'teal' }, limitInputPixels: false })
 
 /** A small PDF document, unless `file` and `kind` say otherwise. */
-export async function upload(
-	user: Pick<TestUser, 'post'>,
-	{ file = pdfOf(), ...fields }: Record<string, string | Buffer | undefined>,
-	headers: Record<string, string> = {},
-): Promise<Reply> {
+export function formOf({ file = pdfOf(), ...fields }: Fields): FormData {
 	const form = new FormData()
 	for (const [name, value] of Object.entries({ kind: 'document', title: 'Scan', ...fields }))
 		if (value !== undefined) form.append(name, String(value))
 	form.append('file', new Blob([Buffer.from(file)]), 'file')
-	const encoded = new Response(form)
-	const type = { 'content-type': encoded.headers.get('content-type')! }
-	return user.post('/media', Buffer.from(await encoded.arrayBuffer()), { ...type, ...headers })
+	return form
+}
+
+export async function encodedForm(fields: Fields) {
+	const encoded = new Response(formOf(fields))
+	const headers = { 'content-type': encoded.headers.get('content-type')! }
+	return { body: Buffer.from(await encoded.arrayBuffer()), headers }
+}
+
+export async function upload(user: TestUser, fields: Fields, more = {}): Promise<Reply> {
+	const { body, headers } = await encodedForm(fields)
+	return user.post('/media', body, { ...headers, ...more })
 }
 
 export async function download(api: TestApi, user: TestUser, url: string): Promise<Buffer> {

@@ -1,0 +1,36 @@
+import type { MediaItem } from '@pet-journal/core/media/schema'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { type ReactNode, useState } from 'react'
+import { Button } from '@/components/ui'
+import { useRoomForMedia, useUpload } from '@/hooks/useMedia'
+import { PickFileSheet } from './PickFileSheet'
+
+interface Props {
+	pet: Pet
+	kind: MediaItem['kind']
+	/** It is the screen's main action. */
+	main?: boolean
+}
+
+export function AddFileButton({ pet, kind, main }: Props): ReactNode {
+	const [open, setOpen] = useState(false)
+	const hasRoom = useRoomForMedia(pet)
+	const upload = useUpload()
+	return (
+		<>
+			<Button
+				label={`Add ${kind}`}
+				kind={main ? 'primary' : 'outline'}
+				compact={!main}
+				onPress={() => setOpen(hasRoom())}
+			/>
+			<PickFileSheet
+				many
+				open={open}
+				kind={kind}
+				onClose={() => setOpen(false)}
+				onPicked={(file) => upload({ petId: pet.id, kind }, file)}
+			/>
+		</>
+	)
+}

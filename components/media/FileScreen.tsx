@@ -1,0 +1,60 @@
+import { mayChange } from '@pet-journal/core/health/records'
+import type { MediaItem } from '@pet-journal/core/media/schema'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { attempt, Button, Column, confirm, goBack, Inline, Text } from '@/components/ui'
+import { Page } from '@/components/ui/Page'
+import { BackBar } from '@/components/ui/ScreenHeader'
+import { useAccount } from '@/contexts/AccountContext'
+import { useWrite } from '@/hooks/useWrite'
+import { centredColumn, space } from '@/styles'
+import { FileView } from './FileView'
+import { UploadStatus } from './UploadStatus'
+import { describeFile } from './words'
+
+/** One of a pet's files. The screen does not scroll, so that the file can. */
+export function FileScreen({ pet, item }: { pet: Pet; item: MediaItem }): ReactNode {
+	const { userId } = useAccount()
+	const write = useWrite()
+	const { bottom } = useSafeAreaInsets()
+	const { id, kind, title, mime } = item
+	const back = `/pets/${pet.id}` as const
+
+	async function remove(): Promise<void> {
+		const sure = await confirm({
+			title: `Delete this ${kind}?`,
+			message: 'It is deleted for everyone who can see this pet, and cannot be brought back.',
+			confirmLabel: 'Delete',
+			danger: true,
+		})
+		if (sure && (await attempt(() => write('deleteMedia', { id })))) goBack(back)
+	}
+
+	const action = mayChange(pet, userId, item) && (
+		<Button compact kind="danger" label="Delete" spokenLabel={`Delete ${kind}`} onPress={remove} />
+	)
+	return (
+		<Page title={title}>
+			<BackBar {...{ title, back, action }} ruled={false} />
+			<Column grow gap="lg" style={[styles.content, { paddingBottom: bottom + space.md }]}>
+				<Inline>
+					<Column gap="xs" grow>
+						<Text variant="section" heading={1} numberOfLines={3}>
+							{title}
+						</Text>
+						<Text tone="quiet">{describeFile(item)}</Text>
+					</Column>
+					<UploadStatus fileKey={id} title={title} style={styles.status} />
+				</Inline>
+				<FileView file={{ key: item.storageKey }} title={title} mime={mime} />
+			</Column>
+		</Page>
+	)
+}
+
+const styles = StyleSheet.create({
+	content: { ...centredColumn, paddingTop: space.md, paddingHorizontal: space.xl },
+	status: { minWidth: 64 },
+})

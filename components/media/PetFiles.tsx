@@ -1,0 +1,84 @@
+import type { MediaItem } from '@pet-journal/core/media/schema'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useMemo } from 'react'
+import { Card, EmptyState, ListScreen, Section, Text } from '@/components/ui'
+import { usePetMedia } from '@/hooks/useMedia'
+import { useSync } from '@/hooks/useSync'
+import { countOf } from '@/lib/format'
+import { AddFileButton } from './AddFileButton'
+import { DocumentCard } from './DocumentCard'
+import { PhotoRow, PHOTOS_IN_ROW } from './PhotoRow'
+import { KIND_WORDS } from './words'
+
+interface Props {
+	pet: Pet
+	kind: MediaItem['kind']
+}
+
+type FileRow = [MediaItem, ...MediaItem[]]
+
+const ROWS_IN_SECTION = 2
+
+function useRows({ pet, kind }: Props): { count: number; rows: FileRow[] } {
+	const items = usePetMedia(pet.id, kind)
+	return useMemo(() => {
+		const width = kind === 'photo' ? PHOTOS_IN_ROW : 1
+		const rows = Array.from(
+			{ length: Math.ceil(items.length / width) },
+			(_, row) => items.slice(row * width, (row + 1) * width) as FileRow,
+		)
+		return { count: items.length, rows }
+	}, [items, kind])
+}
+
+const Files = ({ row }: { row: FileRow }): ReactNode =>
+	row[0].kind === 'photo' ? <PhotoRow items={row} /> : <DocumentCard item={row[0]} />
+
+const emptyMessage = ({ pet, kind }: Props): string =>
+	pet.readOnly ? `${pet.name} has no ${kind}s.` : KIND_WORDS[kind].invitation
+
+/** The Documents or the Photos section of Pet detail. */
+export function PetFiles(props: Props): ReactNode {
+	const { pet, kind } = props
+	const { rows } = useRows(props)
+	const { title, path } = KIND_WORDS[kind]
+	const seeAll = {
+		label: 'See all',
+		spokenLabel: `See all ${path}`,
+		onPress: () => router.push(`/pets/${pet.id}/${path}`),
+	}
+	return (
+		<Section title={title} action={rows.length > ROWS_IN_SECTION ? seeAll : undefined}>
+			{rows.length === 0 && (
+				<Card>
+					<Text tone="quiet">{emptyMessage(props)}</Text>
+				</Card>
+			)}
+			{rows.slice(0, ROWS_IN_SECTION).map((row) => (
+				<Files key={row[0].id} row={row} />
+			))}
+			{!pet.readOnly && <AddFileButton {...props} />}
+		</Section>
+	)
+}
+
+/** All of a pet's documents, or all of its photos. */
+export function FilesScreen(props: Props): ReactNode {
+	const { pet, kind } = props
+	const { count, rows } = useRows(props)
+	const { title, emoji } = KIND_WORDS[kind]
+	return (
+		<ListScreen
+			title={title}
+			subtitle={`${pet.name} · ${countOf(count, kind)}`}
+			back={`/pets/${pet.id}`}
+			onRefresh={useSync().refresh}
+			data={rows}
+			keyExtractor={(row) => row[0].id}
+			renderItem={({ item: row }) => <Files row={row} />}
+			empty={<EmptyState emoji={emoji} title={`No ${kind}s yet`} message={emptyMessage(props)} />}
+			footer={!pet.readOnly && <AddFileButton {...props} main />}
+		/>
+	)
+}

@@ -1,0 +1,87 @@
+// How a phone shows a decrypted copy.
+import { File } from 'expo-file-system'
+import { startActivityAsync } from 'expo-intent-launcher'
+import type { ReactNode } from 'react'
+import { Image, Platform, StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import { WebView } from 'react-native-webview'
+import { toast } from '@/components/ui'
+import { OpenElsewhere, type ViewerProps } from './OpenElsewhere'
+
+const MOST_ZOOM = 6
+const GRANT_READ_URI_PERMISSION = 1
+
+export function PdfView({ uri, title }: ViewerProps): ReactNode {
+	if (Platform.OS === 'ios') {
+		// A link in the document matches no listed origin, so the system opens it, outside the app.
+		return (
+			<WebView
+				aria-label={title}
+				source={{ uri }}
+				originWhitelist={['file://*']}
+				javaScriptEnabled={false}
+				incognito
+			/>
+		)
+	}
+	// Android's WebView cannot show a PDF.
+	const open = (): void =>
+		void startActivityAsync('android.intent.action.VIEW', {
+			data: new File(uri).contentUri,
+			type: 'application/pdf',
+			flags: GRANT_READ_URI_PERMISSION,
+		}).catch(() => toast('No app on this phone can open a PDF.'))
+	return <OpenElsewhere message="It opens in your phone’s PDF viewer." onOpen={open} />
+}
+
+export function ZoomableImage({ uri, title }: ViewerProps): ReactNode {
+	const frame = useSharedValue({ width: 0, height: 0 })
+	const view = useSharedValue({ scale: 1, x: 0, y: 0 })
+
+	const move = (zoom: number, right: number, down: number): void => {
+		'worklet'
+		const before = view.get()
+		const scale = clamp(before.scale * zoom, 1, MOST_ZOOM)
+		const grown = scale / before.scale
+		const spareX = (frame.get().width * (scale - 1)) / 2
+		const spareY = (frame.get().height * (scale - 1)) / 2
+		view.set({
+			scale,
+			x: clamp(before.x * grown + right, -spareX, spareX),
+			y: clamp(before.y * grown + down, -spareY, spareY),
+		})
+	}
+	const gestures = Gesture.Simultaneous(
+		Gesture.Pinch().onChange(({ scaleChange }) => move(scaleChange, 0, 0)),
+		Gesture.Pan().onChange(({ changeX, changeY }) => move(1, changeX, changeY)),
+		Gesture.Tap()
+			.numberOfTaps(2)
+			.onEnd(() => move(view.get().scale > 1 ? 0 : 3, 0, 0)),
+	)
+	const moved = useAnimatedStyle(() => {
+		const { scale, x, y } = view.get()
+		return { transform: [{ translateX: x }, { translateY: y }, { scale }] }
+	})
+
+	return (
+		<GestureDetector gesture={gestures}>
+			<View style={styles.frame} onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}>
+				<Animated.View style={[styles.fill, moved]}>
+					<Image
+						accessible
+						role="img"
+						aria-label={title}
+						source={{ uri }}
+						resizeMode="contain"
+						// Android would otherwise decode only enough pixels for the unzoomed frame.
+						resizeMethod="scale"
+						style={styles.fill}
+					/>
+				</Animated.View>
+			</View>
+		</GestureDetector>
+	)
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } })

@@ -1,0 +1,17 @@
+// A file's real type, from its first bytes. Pickers often name none, or that of another version.
+import type { MediaType } from '@pet-journal/core/media/schema'
+
+type KnownType = MediaType | 'image/heic'
+
+const SIGNATURES: [KnownType, RegExp][] = [
+	['application/pdf', /^%PDF/],
+	['image/jpeg', /^\xff\xd8\xff/],
+	['image/png', /^\x89PNG/],
+	['image/webp', /^RIFF[^]{4}WEBP/],
+	['image/heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/],
+]
+
+export function contentTypeOf(bytes: Uint8Array): KnownType | undefined {
+	const start = String.fromCharCode(...bytes.subarray(0, 12))
+	return SIGNATURES.find(([, signature]) => signature.test(start))?.[0]
+}

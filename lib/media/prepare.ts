@@ -1,0 +1,65 @@
+// Checks a chosen file, and makes it ready to be queued or printed.
+import { Refusal } from '@pet-journal/core/errors'
+import {
+	acceptedType,
+	fileNameOf,
+	fileTooLarge,
+	isImage,
+	MAX_FILE_BYTES,
+	THUMBNAIL_SIDE,
+} from '@pet-journal/core/media/rules'
+import { MAX_TITLE_LENGTH, type MediaItem, type MediaType } from '@pet-journal/core/media/schema'
+import { device } from '../device'
+import type { Account } from '../session'
+import { contentTypeOf } from './content-type'
+import { redraw } from './redraw'
+import { bytesOnDevice, dataUriOf } from './stored'
+import type { ChosenFile, PickedFile } from './types'
+
+/** A 24-megapixel photo keeps its size. */
+const CONVERTED_SIDE = 5712
+const PRINTED_SIDE = 1600
+
+/** A JPEG would turn what is transparent black. */
+const formatFor = (mime: MediaType): 'jpeg' | 'png' => (mime === 'image/png' ? 'png' : 'jpeg')
+
+const titleOf = (name: ChosenFile['name']): string | null =>
+	[...(name ?? '').replace(/[\0\p{Cs}]/gu, '').trim()].slice(0, MAX_TITLE_LENGTH).join('') || null
+
+function cannotConvert(): never {
+	const message = 'This device cannot read that HEIC photo. Choose a JPEG, PNG or WebP.'
+	throw new Refusal('unsupported_type', message)
+}
+
+export async function prepare(chosen: ChosenFile, kind: MediaItem['kind']): Promise<PickedFile> {
+	if (chosen.size > MAX_FILE_BYTES) throw fileTooLarge()
+	let bytes = await chosen.read()
+	let title = titleOf(chosen.name)
+	if (contentTypeOf(bytes) === 'image/heic') {
+		bytes = await redraw(chosen.uri, CONVERTED_SIDE, 'jpeg').catch(cannotConvert)
+		title &&= title.replace(/\.hei[cf]$/i, '.jpg')
+	}
+	if (bytes.length > MAX_FILE_BYTES) throw fileTooLarge()
+	const mime = acceptedType(kind, contentTypeOf(bytes))
+	// An image too large for this device to draw gets its thumbnail from the server.
+	const thumbnail = isImage({ mime })
+		? await redraw(chosen.uri, THUMBNAIL_SIDE, formatFor(mime)).catch(() => undefined)
+		: undefined
+	return { title, mime, bytes, thumbnail }
+}
+
+/**
+ * An image as a data URI for a page, or undefined unless it is on this device. It is drawn anew,
+ * since the copy that this device uploaded still says where it was taken.
+ */
+export async function imageForPrint(
+	account: Account,
+	item: MediaItem,
+): Promise<string | undefined> {
+	const bytes = isImage(item) && (await bytesOnDevice(account, { key: item.id }, 'original'))
+	if (!bytes) return undefined
+	const copy = device.plainCopy({ bytes, name: fileNameOf(item), type: item.mime })
+	return redraw(copy.uri, PRINTED_SIDE, formatFor(item.mime))
+		.then(dataUriOf, () => undefined)
+		.finally(copy.remove)
+}

@@ -1,0 +1,76 @@
+// An item's bytes on this device: queued for upload, or fetched once and kept, encrypted.
+import type { MediaHome, MediaItem, MediaPart } from '@pet-journal/core/media/schema'
+import { fromByteArray } from 'base64-js'
+import pLimit from 'p-limit'
+import { z } from 'zod'
+import type { RecordRef } from '../journal/kinds'
+import { recordFile } from '../journal/record-files'
+import type { Account } from '../session'
+import { mediaFile, TRANSFER_TIMEOUT_MS } from '../writes/media'
+import { contentTypeOf } from './content-type'
+import type { PickedFile } from './types'
+
+export interface FileRef {
+	/** An item's `storageKey`, or a `photoKey`. */
+	key: string
+	/** For an item that is not a pet's: the record that shows it. The device keeps it as long. */
+	under?: RecordRef
+}
+
+/** Resolves once the file is safe on the device. A write that names `id` waits for its upload. */
+export function queueUpload(
+	{ journal }: Account,
+	place: MediaHome & Pick<MediaItem, 'id' | 'kind'>,
+	{ title, mime, bytes, thumbnail }: PickedFile,
+): Promise<void> {
+	return journal.write(
+		'addMedia',
+		{ ...place, title, mime, sizeBytes: bytes.length },
+		{
+			[mediaFile(place.id, 'original')]: bytes,
+			...(thumbnail && { [mediaFile(place.id, 'thumbnail')]: thumbnail }),
+		},
+	)
+}
+
+const keptAs = ({ key, under }: FileRef, part: MediaPart): string =>
+	under ? recordFile(...under, `${key}-${part}`) : mediaFile(key, part)
+
+/** Never asks the network. */
+export async function bytesOnDevice(
+	{ vault }: Account,
+	file: FileRef,
+	part: MediaPart,
+): Promise<Uint8Array | undefined> {
+	const kept = await vault.files.read(keptAs(file, part))
+	return kept ?? (file.under && vault.files.read(mediaFile(file.key, part)))
+}
+
+/** A Wi-Fi sign-in page must not be kept as somebody's photo. */
+const fileReply = z
+	.custom<ArrayBuffer>()
+	.transform((buffer) => new Uint8Array(buffer))
+	.refine(contentTypeOf)
+
+/** A browser has six connections to a server, and a screen of photos must leave the sync some. */
+const fewAtOnce = pLimit(3)
+
+/** From this device if it has been here before, and otherwise from the server. */
+export async function readBytes(
+	account: Account,
+	file: FileRef,
+	part: MediaPart,
+): Promise<Uint8Array> {
+	const kept = await bytesOnDevice(account, file, part)
+	if (kept) return kept
+	const request = { url: `/media/${file.key}`, responseType: 'arraybuffer' } as const
+	const bytes = await (part === 'original'
+		? account.api({ ...request, timeout: TRANSFER_TIMEOUT_MS }, fileReply)
+		: fewAtOnce(() => account.api({ ...request, url: `${request.url}/thumbnail` }, fileReply)))
+	// A full device only costs fetching it again.
+	await account.vault.files.write({ [keptAs(file, part)]: bytes }).catch(() => undefined)
+	return bytes
+}
+
+export const dataUriOf = (image: Uint8Array): string =>
+	`data:${contentTypeOf(image)};base64,${fromByteArray(image)}`

@@ -1,0 +1,35 @@
+// The thumbnails last shown, in memory, so that a list or a pet's photo draws at once.
+import type { Account } from '../session'
+import { dataUriOf, type FileRef, readBytes } from './stored'
+
+const MOST_HELD = 150
+
+interface Held {
+	loading: Promise<string>
+	uri?: string
+}
+
+const byAccount = new WeakMap<Account, Map<string, Held>>()
+
+export const heldThumbnail = (account: Account, key: string): string | undefined =>
+	byAccount.get(account)?.get(key)?.uri
+
+/** As a data URI, so that no decrypted copy reaches the disk. */
+export function loadThumbnail(account: Account, file: FileRef): Promise<string> {
+	const all = byAccount.get(account) ?? new Map<string, Held>()
+	byAccount.set(account, all)
+	const held: Held = all.get(file.key) ?? {
+		loading: readBytes(account, file, 'thumbnail').then(
+			(bytes) => (held.uri = dataUriOf(bytes)),
+			(error: unknown) => {
+				all.delete(file.key)
+				throw error
+			},
+		),
+	}
+	// A map keeps its order, so the first key is the one unused for longest.
+	all.delete(file.key)
+	all.set(file.key, held)
+	if (all.size > MOST_HELD) all.delete(all.keys().next().value!)
+	return held.loading
+}

@@ -1,0 +1,79 @@
+// Uploading and deleting a photo or document, and choosing a pet's own photo.
+import { Refusal } from '@pet-journal/core/errors'
+import { requireWritable } from '@pet-journal/core/health/records'
+import { createMediaItem, EXTENSIONS } from '@pet-journal/core/media/rules'
+import type { MediaItem, MediaPart, NewMedia } from '@pet-journal/core/media/schema'
+import { patchPet } from '@pet-journal/core/pets/rules'
+import { checkLimit, type Usage } from '@pet-journal/core/plans/limits'
+import { recordFile } from '../journal/record-files'
+import type { Reader } from '../journal/tables'
+import { myTier } from '../plans'
+import { mustGet, type Write } from './define'
+
+/** Time for 20 MB at 35 KB a second. */
+export const TRANSFER_TIMEOUT_MS = 600_000
+
+export const mediaFile = (id: string, part: MediaPart): string => recordFile('media', id, part)
+
+/** Of the user's own pets. One that is read-only but not archived is sold, and does not count. */
+export const mediaUsage = (records: Reader, moment: Parameters<typeof myTier>[1]): Usage => ({
+	tier: myTier(records, moment),
+	used: records
+		.list('pets')
+		.filter((pet) => pet.role === 'owner' && (pet.archived || !pet.readOnly))
+		.reduce((sum, pet) => sum + records.list('media', pet.id).length, 0),
+})
+
+/** `queueUpload` stores its bytes with it. */
+export const addMedia: Write<NewMedia & Pick<MediaItem, 'id' | 'mime' | 'sizeBytes'>> = {
+	apply(records, input, context) {
+		if (records.get('media', input.id)) return
+		if (input.petId) {
+			const pet = mustGet(records, 'pets', input.petId)
+			requireWritable(pet)
+			// Only the server knows another owner's plan.
+			if (pet.role === 'owner') checkLimit('media', mediaUsage(records, context))
+		}
+		records.put('media', createMediaItem(input, context.userId, context.at))
+	},
+	async request({ sizeBytes, ...fields }, files) {
+		const bytes = await files.read(mediaFile(fields.id, 'original'))
+		if (!bytes) throw new Refusal('invalid', 'This file can no longer be read. Add it again.')
+		return {
+			method: 'POST',
+			url: '/media',
+			data: fields,
+			file: { bytes, name: `upload.${EXTENSIONS[fields.mime]}`, type: fields.mime },
+			// By its size, so that a stalled connection does not hold the lane for long.
+			timeout: Math.min(60_000 + Math.ceil(sizeBytes / 35), TRANSFER_TIMEOUT_MS),
+		}
+	},
+	summary: ({ kind, title }) => ({ title: `Add a ${kind}`, typed: title ? [title] : [] }),
+	upload: true,
+}
+
+export const deleteMedia: Write<{ id: string }> = {
+	apply(records, { id }) {
+		const pet = records.get('pets', records.get('media', id)?.petId ?? '')
+		if (pet?.photoKey === id) records.put('pets', { ...pet, photoKey: null })
+		records.remove('media', id)
+	},
+	request: ({ id }) => ({ method: 'DELETE', url: `/media/${id}` }),
+	summary: ({ id }, records) => ({
+		title: `Delete ${records.get('media', id)?.title ?? 'a photo'}`,
+		typed: [],
+	}),
+	subject: ({ id }) => ['media', id],
+}
+
+/** Apart from `editPet`, so that a change of name does not wait for the upload. */
+export const setPetPhoto: Write<{ id: string; photoKey: string | null }> = {
+	apply: (records, { id, photoKey }) =>
+		records.put('pets', patchPet(mustGet(records, 'pets', id), { photoKey })),
+	request: ({ id, photoKey }) => ({ method: 'PATCH', url: `/pets/${id}`, data: { photoKey } }),
+	summary: ({ id }, records) => ({
+		title: `Change the photo of ${mustGet(records, 'pets', id).name}`,
+		typed: [],
+	}),
+	subject: ({ id }) => ['pets', id],
+}
