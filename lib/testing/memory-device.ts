@@ -2,6 +2,7 @@
 import { gcm } from '@noble/ciphers/aes.js'
 import { managedNonce } from '@noble/ciphers/utils.js'
 import { randomBytes, randomUUID } from 'node:crypto'
+import { plainCopy } from '../device/plain-copies.web'
 
 export function memoryDevice() {
 	const stored = new Map()
@@ -43,10 +44,7 @@ export function memoryDevice() {
 				erase: async () => whole.remove(await whole.names()),
 			}
 		},
-		plainCopy: ({ bytes, name, type }) => ({
-			formPart: new File([bytes], name, { type }),
-			remove() {},
-		}),
+		plainCopy,
 		newKey: async () => randomBytes(32).toString('hex'),
 		async cipherFor(key) {
 			const cipher = () => managedNonce(gcm)(Uint8Array.from(Buffer.from(key, 'hex')))
