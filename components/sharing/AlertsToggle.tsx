@@ -17,7 +17,7 @@ export function AlertsToggle({ petName, value, onChange }: Props): ReactNode {
 	return (
 		<Toggle
 			label={`Alert me for ${petName}`}
-			detail="When one of you marks a dose as given, it closes for everyone."
+			detail="Once a dose is marked as given, its reminder closes for everyone."
 			value={value}
 			onChange={change}
 		/>

@@ -33,7 +33,7 @@ function GivenShares({ pet }: { pet: Pet }): ReactNode {
 			{shares.length === 0 ? (
 				<Card>
 					<Text tone="quiet">
-						Only you can see {pet.name}. Invite family, a sitter or your vet.
+						Only you can see this journal. Invite family, a sitter or your vet.
 					</Text>
 				</Card>
 			) : (

@@ -48,10 +48,13 @@ export function queueInviteMail({ tx, vault }: Caller, share: Share, link: strin
 	tx.defer(insertMail, { shareId: share.id, sealed })
 }
 
+type Taken = { shareId: string; sealed: Buffer; wanted: boolean }
+
 // Taking a mail sets its next try, from a minute to an hour on, which also covers a crash.
+// `due_at` is rounded to the millisecond, perhaps upwards.
 const takeMail = statement(
 	'invite-mails.take',
-	sql<{ shareId: string; sealed: Buffer; wanted: boolean }>`update invite_mails
+	sql<Taken>`update invite_mails
 		set tries = tries + 1, due_at = now() + make_interval(mins => least(tries * tries + 1, 60))
 		where share_id = (
 			select share_id from invite_mails where due_at <= clock_timestamp() + interval '1 ms'
@@ -74,29 +77,26 @@ const markUndeliverable = statement(
 		.where(eq(shares.id, param('shareId'))),
 )
 
-/** Resolves to whether there may be more to send. */
-async function sendNext(services: Services): Promise<boolean> {
+async function deliver(services: Services, row: Taken): Promise<void> {
 	const { driver, vault, mailer } = services
-	const [row] = await runAlone(driver, takeMail)
-	if (!row) return false
 	const mail = vault.open<Mail>(`invite_mails:${row.shareId}`, row.sealed)
 	try {
 		const send = (): Promise<void> => mailer.send(mail)
 		if (row.wanted) await throttled(services, MAILS_TO_ONE_ADDRESS, { account: mail.to }, send)
 	} catch (error) {
-		if (error instanceof SlowDown) return true
+		if (error instanceof SlowDown) return
 		if (!(error instanceof Refusal && error.code === 'invalid')) throw error
 		await runAlone(driver, markUndeliverable, row)
 	}
 	await runAlone(driver, deleteMail, row)
-	return true
 }
 
-/** Sends what is due. It stops at the first failure, which it logs, and never rejects. */
+/** Sends what is due. A mail that fails holds up no other, and this never rejects. */
 export async function sendInviteMails(services: Services, log: FastifyBaseLogger): Promise<void> {
-	try {
-		while (await sendNext(services));
-	} catch (failure) {
-		log.warn({ failure }, 'invite mail is delayed')
+	const report = (failure: unknown): void => log.warn({ failure }, 'invite mail is delayed')
+	for (;;) {
+		const [row] = (await runAlone(services.driver, takeMail).catch(report)) ?? []
+		if (!row) return
+		await deliver(services, row).catch(report)
 	}
 }
