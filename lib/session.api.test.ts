@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { TestApi } from '@pet-journal/server/testing/harness'
+import { DATABASES, TestApi } from '@pet-journal/server/testing/harness'
 import { beforeAll, describe, expect, test } from 'vitest'
 import { anyReply } from './api'
 import { DeviceFull } from './vault'
 import { openPhone } from './testing/phone'
 
-const api = new TestApi('embedded')
+const api = new TestApi(DATABASES[0])
 let address
 beforeAll(async () => {
 	address = await (await api.start()).listen()

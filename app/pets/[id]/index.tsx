@@ -11,7 +11,7 @@ import { WithPet } from '@/components/pets/WithPet'
 import { describePet } from '@/components/pets/words'
 import { PetSharing } from '@/components/sharing/PetSharing'
 import { PetTrips } from '@/components/trips/PetTrips'
-import { Button, Screen } from '@/components/ui'
+import { Button, Row, RowGroup, Screen } from '@/components/ui'
 import { useSync } from '@/hooks/useSync'
 
 export default function PetDetail(): ReactNode {
@@ -43,6 +43,14 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 			<PetTrips pet={pet} />
 			<PetSharing pet={pet} />
 			<PetFacts pet={pet} />
+			<RowGroup>
+				<Row
+					emoji="📄"
+					title="Export PDF"
+					detail="For a vet or a kennel"
+					onPress={() => router.push(`/pets/${pet.id}/export`)}
+				/>
+			</RowGroup>
 			<OwnerActions pet={pet} />
 		</Screen>
 	)

@@ -1,0 +1,76 @@
+import { execFileSync } from 'node:child_process'
+import { writeFileSync } from 'node:fs'
+import { addDays } from '@pet-journal/core/dates'
+import { expect, test } from './testing'
+import { expectAccessible, photograph } from './testing/looks'
+import { nextPrinted, renderPdf } from './testing/printing'
+import { seedMany } from './testing/rest'
+
+/** Opens the export form offline, for a pet with these entries. */
+async function openExport(newPerson, entries) {
+	const { page, goOffline } = await newPerson({
+		async seed(api) {
+			const luna = {
+				name: 'Luna',
+				species: 'dog',
+				birthDate: '2020-03-01',
+				chipNo: '985112003456789',
+			}
+			const pet = await api.post('/pets', luna)
+			await seedMany(entries.length, (index) => api.post(`/pets/${pet.id}/entries`, entries[index]))
+		},
+	})
+	await page.getByRole('button', { name: /Luna/ }).click()
+	await goOffline()
+	await page.getByRole('button', { name: /^Export PDF/ }).click()
+	return page
+}
+
+/** The text of each page. The PDF is left among the test's results, to look at. */
+async function exportedPages(page) {
+	const printed = nextPrinted(page)
+	await page.getByRole('button', { name: 'Create PDF' }).click()
+	const file = test.info().outputPath('journal.pdf')
+	writeFileSync(file, await renderPdf(page, await printed))
+	return execFileSync('pdftotext', ['-layout', file, '-']).toString().split('\f').slice(0, -1)
+}
+
+test('PDF export', async ({ newPerson }) => {
+	const page = await openExport(newPerson, [
+		{
+			type: 'vaccine',
+			title: 'Rabies',
+			date: '2024-11-02',
+			nextDue: '2025-11-02',
+			batch: 'RB-204',
+		},
+		{ type: 'vetVisit', title: 'Sore paw', date: '2025-05-20', clinic: 'Åby Vets', weightKg: 12.4 },
+		{ type: 'note', title: '<b>Мурка</b> & ポチ 🐾', date: '2025-04-02' },
+	])
+	await expectAccessible(page)
+	await photograph(page, 'export-pdf')
+	const [summary, records] = await exportedPages(page)
+	expect(summary).toMatch(/Luna[^]*985 112 003 456 789[^]*12\.4 kg[^]*Rabies.*2 Nov 2025\s+Overdue/)
+	expect(records).toMatch(/2 Nov 2024\s+Rabies\s+RB-204/)
+	expect(records).toMatch(/20 May 2025\s+Sore paw\s+12\.4 kg\s+Åby Vets/)
+	expect(records).toMatch(/<b>Мурка<\/b> &\s+ポチ\s*🐾/u)
+})
+
+test('a long table repeats its header and splits no row', async ({ newPerson }) => {
+	const notes = Array.from({ length: 60 }, (_, index) => ({
+		type: 'note',
+		title: `Start ${index}.`,
+		date: addDays('2025-01-01', index),
+		notes: `${'Ate well.\n'.repeat(index % 5)}End ${index}.`,
+	}))
+	const page = await openExport(newPerson, notes)
+	await page.getByLabel('First day', { exact: true }).fill('2025-01-11')
+	const [, ...pages] = await exportedPages(page)
+	const numbers = (text, word) => text.match(new RegExp(`(?<=${word} )\\d+`, 'g'))
+	expect(pages.length).toBeGreaterThan(2)
+	for (const text of pages) {
+		expect(text).toMatch(/Date\s+Entry/)
+		expect(numbers(text, 'End')).toEqual(numbers(text, 'Start'))
+	}
+	expect(numbers(pages.join(), 'Start')).toHaveLength(50)
+})
