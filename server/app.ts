@@ -21,6 +21,7 @@ import { JsonText } from './http/json-text'
 import { publicRoute } from './http/route'
 import { serveWebApp } from './http/web-app'
 import { keepFilesSwept } from './media/sweeper'
+import { keepErasing } from './privacy/erase'
 import type { Services } from './services'
 import { RETRY_MAIL_EVERY_MS, sendInviteMails } from './shares/mail'
 
@@ -101,6 +102,7 @@ export async function createApp({
 	})
 
 	keepFilesSwept(http, services)
+	keepErasing(http, services)
 
 	http.setValidatorCompiler(validatorCompiler)
 	// Replies are typed by their schema, and checked against it in tests rather than on every request.

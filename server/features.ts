@@ -15,6 +15,7 @@ import { identityRoutes } from './identities/routes'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { planRoutes } from './plans/routes'
+import { privacyRoutes } from './privacy/routes'
 import { syncedReminders } from './reminders/queries'
 import { reminderRoutes } from './reminders/routes'
 import { appLinkRoutes } from './shares/app-links'
@@ -55,5 +56,6 @@ export const ROUTES: Route[] = [
 	...mediaRoutes,
 	...identityRoutes,
 	...breederRoutes,
+	...privacyRoutes(SYNCED_KINDS),
 	// Add routes above this line.
 ]

@@ -49,6 +49,9 @@ export async function loadUser({
 	return toUser(vault, row!)
 }
 
+export const lockIdentity = (tx: Tx, subjectHash: Buffer): void =>
+	tx.lock(`identity:${subjectHash.toString('hex')}`)
+
 /** Gives the user's id, and holds other sign-ins with this identity until the transaction ends. */
 export async function findUser(
 	tx: Tx,
@@ -56,7 +59,7 @@ export async function findUser(
 	{ provider, subject }: Identity,
 ): Promise<string | undefined> {
 	const subjectHash = vault.hash(provider, subject)
-	tx.lock(`identity:${subjectHash.toString('hex')}`)
+	lockIdentity(tx, subjectHash)
 	const [known] = await tx.query(
 		build
 			.select()

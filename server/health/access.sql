@@ -27,9 +27,13 @@ set search_path from current as $$
 declare
 	author uuid := case when tg_op = 'UPDATE' and new.deletion_requested_at is null then new.id end;
 	shown text := case when author is not null then nullif(new.name, '') end;
+	-- Their own journals, however long, are about to be erased.
+	going uuid[] := array(select id from pets where owner_id = old.id and author is null);
 begin
-	update entries set created_by = author, created_by_name = shown where created_by = old.id;
-	update reminders set done_by = author, done_by_name = shown where done_by = old.id;
+	update entries set created_by = author, created_by_name = shown
+	where created_by = old.id and pet_id <> all(going);
+	update reminders set done_by = author, done_by_name = shown
+	where done_by = old.id and pet_id <> all(going);
 	if author is null then
 		update reminders set created_by = null where created_by = old.id and created_by <> user_id;
 	end if;

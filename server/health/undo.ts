@@ -41,6 +41,27 @@ export function keepDeleted({ tx, vault }: Caller, { entry, reminders }: Deleted
 	tx.defer(insertKept, { ...entry, sealed: vault.seal(`deleted_entries:${entry.id}`, nameless) })
 }
 
+const selectInSharedPets = privilegedStatement(
+	'deleted-entries.in-shared-pets',
+	sql<{ id: string; sealed: Buffer }>`select id, sealed from deleted_entries
+		where pet_id in (select pet_id from shares where invitee_id = caller_id()) for update`,
+)
+const reseal = privilegedStatement(
+	'deleted-entries.reseal',
+	build.update(deletedEntries).set(params('sealed')).where(byId),
+)
+
+/** Takes the caller's id out of what is kept for other owners. Call it while their shares exist. */
+export async function forgetAuthorOfDeleted({ tx, vault, userId }: Caller): Promise<void> {
+	for (const { id, sealed } of await tx.run(selectInSharedPets)) {
+		const place = `deleted_entries:${id}`
+		const kept: unknown = JSON.parse(vault.openBytes(place, sealed).toString(), (key, value) =>
+			key.endsWith('By') && value === userId ? null : value,
+		)
+		tx.defer(reseal, { id, sealed: vault.seal(place, kept) })
+	}
+}
+
 /** With its authors as they are now: one may have changed their name or left since. */
 export async function takeDeleted(
 	{ tx, vault }: Caller,

@@ -34,8 +34,15 @@ const insertWrite = statement(
 	'applied-writes.insert',
 	build
 		.insert(appliedWrites)
-		.values(params('userId', 'key', 'requestHash', 'recordId', 'sealedReply')),
+		.values(params('userId', 'key', 'requestHash', 'recordId', 'sealedReply', 'mentions')),
 )
+
+/** These are the fields by which a record names someone whose account it outlives. */
+function othersIn(reply: unknown, userId: string): string[] | null {
+	const { createdBy, doneBy, memberIds } = (reply ?? {}) as Record<string, string | string[] | null>
+	const others = [createdBy, doneBy, memberIds].flat().filter((id): id is string => !!id && id !== userId)
+	return others.length > 0 ? others : null
+}
 
 export function rememberWrite(
 	{ tx, vault, userId }: Caller,
@@ -48,6 +55,7 @@ export function rememberWrite(
 		requestHash: vault.hash('write', request),
 		recordId: (reply as { id?: string } | undefined)?.id,
 		sealedReply: vault.seal(`applied_writes:${userId}:${key}`, { reply }),
+		mentions: othersIn(reply, userId),
 	})
 }
 
@@ -63,14 +71,14 @@ export async function recallWrite(
 			.from(appliedWrites)
 			.where(and(eq(appliedWrites.userId, userId), eq(appliedWrites.key, key))),
 	)
-	if (!write?.requestHash.equals(vault.hash('write', request))) {
+	if (!write?.sealedReply) throw noAccess()
+	if (!write.requestHash.equals(vault.hash('write', request))) {
 		throw new Refusal(
 			'conflict',
 			'This Idempotency-Key was already used for a different request.',
 			'Idempotency-Key',
 		)
 	}
-	if (!write.sealedReply) throw noAccess()
 	if (table && write.recordId) {
 		const visible = await tx.query(
 			sql`select 1 from ${table} where ${table.id} = ${write.recordId}`,

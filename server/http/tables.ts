@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../accounts/tables'
 import { bytes, moment } from '../db/columns'
@@ -14,12 +15,16 @@ export const appliedWrites = pgTable(
 		/** The record in the reply, if any. Deleting it erases the reply. */
 		recordId: uuid(),
 		sealedReply: bytes(),
+		/** The other people in the reply. Deleting one's account erases it too. */
+		mentions: uuid().array(),
 	},
-	(table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.recordId)],
+	(table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.recordId), index().using('gin', table.mentions).where(sql`mentions is not null`)],
 )
 
 export const throttles = pgTable('throttles', {
 	keyHash: bytes().primaryKey(),
+	/** Of the account or address, so that a deletion finds its counts. Null for a network's. */
+	accountHash: bytes(),
 	count: integer().notNull(),
 	resetsAt: moment().notNull(),
 })

@@ -2,9 +2,11 @@
 import { normalizeIP } from '@fastify/rate-limit'
 import { Refusal } from '@pet-journal/core/errors'
 import { eq, sql } from 'drizzle-orm'
-import { build, param, statement } from '../db/statement'
+import type { Vault } from '../crypto/vault'
+import { build, param, params, privilegedStatement, statement } from '../db/statement'
 import { runAlone } from '../db/transaction'
 import type { Services } from '../services'
+import type { Caller } from './caller'
 import { throttles } from './tables'
 
 export type Throttle = {
@@ -35,7 +37,7 @@ const countAttempt = statement(
 	build
 		.insert(throttles)
 		.values({
-			keyHash: param('keyHash'),
+			...params('keyHash', 'accountHash'),
 			count: 1,
 			resetsAt: sql`now() + make_interval(secs => ${param('windowS')})`,
 		})
@@ -60,6 +62,17 @@ const forgiveAttempt = statement(
 		.where(eq(throttles.keyHash, param('keyHash'))),
 )
 
+const hashAccount = (vault: Vault, account: string): Buffer => vault.hash('throttled', account)
+
+const deleteCounts = privilegedStatement(
+	'throttles.forget',
+	build.delete(throttles).where(eq(throttles.accountHash, param('accountHash'))),
+)
+
+/** Deletes every count that was kept for a user id or an address. */
+export const forgetAttempts = ({ tx, vault }: Caller, account: string): void =>
+	tx.defer(deleteCounts, { accountHash: hashAccount(vault, account) })
+
 /** An attempt is counted before it runs, so simultaneous ones cannot pass the limit together. */
 export async function throttled<Result>(
 	{ driver, vault, standIn }: Services,
@@ -70,8 +83,8 @@ export async function throttled<Result>(
 	const limits = [
 		...(standIn || !perIp || !who.ip
 			? []
-			: [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), most: perIp }]),
-		{ keyHash: vault.hash(`${name} by account`, who.account), most: perAccount },
+			: [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), accountHash: null, most: perIp }]),
+		{ keyHash: vault.hash(`${name} by account`, who.account), accountHash: hashAccount(vault, who.account), most: perAccount },
 	]
 	const counted: Buffer[] = []
 	const forgive = async (): Promise<void> => {
@@ -80,8 +93,8 @@ export async function throttled<Result>(
 			await runAlone(driver, forgiveAttempt, { keyHash }).catch(() => {})
 	}
 	try {
-		for (const { keyHash, most } of limits) {
-			const [row] = await runAlone(driver, countAttempt, { keyHash, windowS })
+		for (const { keyHash, accountHash, most } of limits) {
+			const [row] = await runAlone(driver, countAttempt, { keyHash, accountHash, windowS })
 			counted.push(keyHash)
 			if (row!.count > most) throw new SlowDown(row!.waitS)
 		}

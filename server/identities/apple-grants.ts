@@ -94,8 +94,8 @@ export function keepGrant(
 }
 
 /**
- * Call it outside a transaction, before the user's row is erased. It throws if Apple does not
- * confirm, and is safe to call again. Without Apple's settings there is nothing that it can do.
+ * Call it outside a transaction. It throws if Apple does not confirm, and is safe to call again.
+ * Without Apple's settings there is nothing that it can do.
  */
 export async function revokeAppleGrants(
 	{ driver, vault, providers }: Pick<Services, 'driver' | 'vault' | 'providers'>,

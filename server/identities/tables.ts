@@ -1,14 +1,11 @@
 import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../accounts/tables'
 import { bytes } from '../db/columns'
 
-/** Apart from `identities`, which a deletion clears before its job has revoked these. */
+/** No foreign key: a deleted user's grants wait here until Apple confirms their revocation. */
 export const appleGrants = pgTable(
 	'apple_grants',
 	{
-		userId: uuid()
-			.notNull()
-			.references(() => users.id, { onDelete: 'cascade' }),
+		userId: uuid().notNull(),
 		subjectHash: bytes().notNull(),
 		clientId: text().notNull(),
 		/** The refresh token. */

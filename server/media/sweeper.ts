@@ -1,7 +1,7 @@
 // Deletes the bytes that no item needs. Any number of servers may do it at once.
 import { sql } from 'drizzle-orm'
 import type { FastifyInstance } from 'fastify'
-import pLimit from 'p-limit'
+import { keepRunning } from '../background'
 import { param, statement } from '../db/statement'
 import { runAlone } from '../db/transaction'
 import type { Services } from '../services'
@@ -38,20 +38,10 @@ export async function sweepFiles({ driver, files }: Services): Promise<void> {
 
 /** Sweeps after every DELETE, and at intervals for whatever else let go of a file. */
 export function keepFilesSwept(http: FastifyInstance, services: Services): void {
-	const inTurn = pLimit(1)
-	let closing = false
-	const sweep = (): void => {
-		if (closing || inTurn.pendingCount > 0) return
-		inTurn(sweepFiles, services).catch((failure) => http.log.warn({ failure }, 'sweep failed'))
-	}
-	const timer = setInterval(sweep, SWEEP_EVERY_MS).unref()
-	http.addHook('onRoute', (route) => {
-		if (route.method === 'DELETE')
-			route.onResponse = [route.onResponse ?? [], async () => sweep()].flat()
-	})
-	http.addHook('preClose', () => {
-		closing = true
-		clearInterval(timer)
-		return inTurn(() => {})
+	keepRunning(http, {
+		name: 'sweep',
+		everyMs: SWEEP_EVERY_MS,
+		follows: ({ method }) => method === 'DELETE',
+		run: () => sweepFiles(services),
 	})
 }

@@ -16,7 +16,7 @@ import { changedSince, syncedKind } from '../sync/kind'
 import { myShares } from './tables'
 
 export type ShareRow = typeof myShares.$inferSelect
-type ShareText = Pick<Share, 'inviteeEmail' | 'acceptedEmail'>
+export type ShareText = Pick<Share, 'inviteeEmail' | 'acceptedEmail'>
 
 export function toShare({ vault }: Caller, row: ShareRow): Share {
 	const text = vault.open<ShareText>(`shares:${row.id}`, row.sealed)
@@ -41,7 +41,7 @@ export function toShare({ vault }: Caller, row: ShareRow): Share {
 	}
 }
 
-export const sealShare = ({ vault }: Caller, { id, inviteeEmail, acceptedEmail }: Share): Buffer =>
+export const sealShare = ({ vault }: Caller, { id, inviteeEmail, acceptedEmail }: ShareText & { id: string }): Buffer =>
 	vault.seal(`shares:${id}`, { inviteeEmail, acceptedEmail } satisfies ShareText)
 
 /** Makes answers to one invite, and changes to one share, take turns. */

@@ -8,7 +8,8 @@ end $$;
 create function erase_replies() returns trigger language plpgsql security definer
 set search_path from current as $$
 begin
-	update applied_writes set sealed_reply = null where record_id = old.id and sealed_reply is not null;
+	update applied_writes set sealed_reply = null, request_hash = ''
+	where record_id = old.id and sealed_reply is not null;
 	return null;
 end $$;
 

@@ -87,6 +87,9 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'POST /auth/renew': [PUBLIC, ({ actor }) => ({ body: { deviceKey: actor.deviceKey } })],
 	'POST /auth/sign-out': [SIGNED_IN],
 	'GET /me': [SIGNED_IN],
+	// The zip is compressed, so privacy/export.test.ts is what looks inside it.
+	'GET /me/export': [SIGNED_IN],
+	'DELETE /me': [SIGNED_IN, sending({ confirm: 'DELETE' })],
 	'PATCH /me': [SIGNED_IN, sending({ name: 'Ann' })],
 	// An invite names its pet.
 	'GET /changes': [SIGNED_IN, made('entry'), WITH_INVITED],

@@ -184,11 +184,13 @@ CREATE TABLE "applied_writes" (
 	"request_hash" "bytea" NOT NULL,
 	"record_id" uuid,
 	"sealed_reply" "bytea",
+	"mentions" uuid[],
 	CONSTRAINT "applied_writes_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 
 CREATE TABLE "throttles" (
 	"key_hash" "bytea" PRIMARY KEY NOT NULL,
+	"account_hash" "bytea",
 	"count" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
@@ -228,6 +230,13 @@ CREATE TABLE "entitlements" (
 	"product" text NOT NULL,
 	"source" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+
+CREATE TABLE "erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"requested_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT '-infinity' NOT NULL
 );
 
 CREATE TABLE "reminders" (
@@ -326,8 +335,6 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_pet_id_pets_id_fk" FOREIGN KEY ("p
 
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
-ALTER TABLE "apple_grants" ADD CONSTRAINT "apple_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
-
 ALTER TABLE "media" ADD CONSTRAINT "media_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "media" ADD CONSTRAINT "media_profile_id_breeder_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."breeder_profiles"("id") ON DELETE cascade ON UPDATE no action;
@@ -389,6 +396,8 @@ CREATE INDEX "entries_series_hash_date_index" ON "entries" USING btree ("series_
 CREATE INDEX "entries_created_by_index" ON "entries" USING btree ("created_by");
 
 CREATE INDEX "applied_writes_record_id_index" ON "applied_writes" USING btree ("record_id");
+
+CREATE INDEX "applied_writes_mentions_index" ON "applied_writes" USING gin ("mentions") WHERE mentions is not null;
 
 CREATE INDEX "loose_files_due_at_index" ON "loose_files" USING btree ("due_at");
 
@@ -481,7 +490,8 @@ end $$;
 create function erase_replies() returns trigger language plpgsql security definer
 set search_path from current as $$
 begin
-	update applied_writes set sealed_reply = null where record_id = old.id and sealed_reply is not null;
+	update applied_writes set sealed_reply = null, request_hash = ''
+	where record_id = old.id and sealed_reply is not null;
 	return null;
 end $$;
 
@@ -819,9 +829,13 @@ set search_path from current as $$
 declare
 	author uuid := case when tg_op = 'UPDATE' and new.deletion_requested_at is null then new.id end;
 	shown text := case when author is not null then nullif(new.name, '') end;
+	-- Their own journals, however long, are about to be erased.
+	going uuid[] := array(select id from pets where owner_id = old.id and author is null);
 begin
-	update entries set created_by = author, created_by_name = shown where created_by = old.id;
-	update reminders set done_by = author, done_by_name = shown where done_by = old.id;
+	update entries set created_by = author, created_by_name = shown
+	where created_by = old.id and pet_id <> all(going);
+	update reminders set done_by = author, done_by_name = shown
+	where done_by = old.id and pet_id <> all(going);
 	if author is null then
 		update reminders set created_by = null where created_by = old.id and created_by <> user_id;
 	end if;
@@ -971,6 +985,10 @@ begin
 end $$;
 create trigger copy_plus_until after insert or update or delete on entitlements
 	for each row execute function copy_plus_until();
+
+-- privacy/access.sql
+-- Only the server itself reads and writes these.
+alter table erasures enable row level security;
 
 -- reminders/access.sql
 alter table reminders enable row level security;

@@ -1,0 +1,84 @@
+// The part of a deletion that happens in its request: afterwards nobody can reach the account, and
+// it reaches nobody. Triggers on `deletion_requested_at` clear its name from others' journals and
+// end its reservations and conversations. erase.ts does the rest.
+import { eq, sql, type SQLWrapper } from 'drizzle-orm'
+import { identities } from '../accounts/tables'
+import { loadUser, lockIdentity } from '../accounts/users'
+import { build, param, privilegedStatement, type Statement } from '../db/statement'
+import { forgetAuthorOfDeleted } from '../health/undo'
+import type { Caller } from '../http/caller'
+import { forgetAttempts } from '../http/throttle'
+import { sealShare, type ShareText } from '../shares/queries'
+import { CALLER_ID } from '../sync/kind'
+
+const step = (name: string, query: SQLWrapper): Statement =>
+	privilegedStatement(`detach.${name}`, query)
+
+const deleteCode = step('code', sql`delete from email_codes where email_hash = ${param('emailHash')}`)
+
+// In the order in which a sign-in locks them.
+const selectWaysIn = privilegedStatement(
+	'detach.ways-in',
+	build
+		.select({ subjectHash: identities.subjectHash })
+		.from(identities)
+		.where(eq(identities.userId, CALLER_ID))
+		.orderBy(sql`provider = 'email'`, identities.subjectHash),
+)
+
+const STEPS = [
+	step('sessions', sql`delete from sessions where user_id = caller_id()`),
+	step('identities', sql`delete from identities where user_id = caller_id()`),
+	step(
+		'shares',
+		sql`delete from shares
+			where pet_id = any(array(select id from pets where owner_id = caller_id()))
+				or invitee_id = caller_id()
+				or invitee_email_hash = ${param('emailHash')} and invitee_id is null`,
+	),
+	step('memberships', sql`delete from group_members where user_id = caller_id()`),
+	step('page', sql`delete from breeder_profiles where id = caller_id()`),
+	step('user', sql`update users set deletion_requested_at = now() where id = caller_id()`),
+	step('erasure', sql`insert into erasures (user_id) values (caller_id()) on conflict do nothing`),
+]
+
+const selectPassedOn = privilegedStatement(
+	'detach.passed-on',
+	sql<{ id: string; sealed: Buffer }>`
+		select id, sealed from shares where invitee_email_hash = ${param('emailHash')} for update`,
+)
+const readdress = step(
+	'readdress',
+	sql`with replies as (
+			update applied_writes set sealed_reply = null, request_hash = '' where record_id = ${param('id')})
+		update shares set sealed = ${param('sealed')}, invitee_email_hash = ${param('emailHash')}
+		where id = ${param('id')}`,
+)
+
+/** Someone who accepted with a link sent to this address keeps the share, under their own address. */
+async function readdressPassedOn(caller: Caller, emailHash: Buffer | null): Promise<void> {
+	const { tx, vault } = caller
+	for (const { id, sealed } of await tx.run(selectPassedOn, { emailHash })) {
+		const { acceptedEmail } = vault.open<ShareText>(`shares:${id}`, sealed)
+		const inviteeEmail = acceptedEmail ?? ''
+		tx.defer(readdress, {
+			id,
+			sealed: sealShare(caller, { id, inviteeEmail, acceptedEmail }),
+			emailHash: vault.hash('email', inviteeEmail),
+		})
+	}
+}
+
+export async function detachAccount(caller: Caller): Promise<void> {
+	const { tx, vault, userId } = caller
+	const [{ email }, waysIn] = await Promise.all([loadUser(caller), tx.run(selectWaysIn)])
+	const emailHash = email ? vault.hash('email', email) : null
+	tx.defer(deleteCode, { emailHash })
+	// A sign-in that is under way ends first and loses its session, or waits and makes a new account.
+	for (const { subjectHash } of waysIn) lockIdentity(tx, subjectHash)
+	await forgetAuthorOfDeleted(caller)
+	for (const each of STEPS) tx.defer(each, { emailHash })
+	await readdressPassedOn(caller, emailHash)
+	forgetAttempts(caller, userId)
+	forgetAttempts(caller, email)
+}

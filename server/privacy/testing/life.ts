@@ -1,0 +1,123 @@
+// A user who has used every feature, and the people around her.
+import { randomUUID } from 'node:crypto'
+import { addDays } from '@pet-journal/core/dates'
+import { PROFILE, uploadPhoto } from '../../breeders/testing/kennel'
+import type { startKeyServer } from '../../identities/testing/key-server'
+import { pdfOf, upload } from '../../media/testing/uploads'
+import { ok, type TestApi, type TestUser } from '../../testing/harness'
+import { PAST_WEEK, walk } from '../../trips/testing/walks'
+
+export type Issuer = Awaited<ReturnType<typeof startKeyServer>>
+
+/** Sends each write with an Idempotency-Key, as the app does, so that its reply is stored. */
+export async function person(api: TestApi, name: string, plus = true): Promise<TestUser> {
+	const user = await api.signIn({ name, plus, email: `${randomUUID()}@gmail.com` })
+	const keyed = (method) => (url, body?, headers?) =>
+		user.send(method, url, body, { 'idempotency-key': randomUUID(), ...headers })
+	return { ...user, post: keyed('POST'), put: keyed('PUT'), patch: keyed('PATCH') }
+}
+
+export const pdfSaying = (text: string) => Buffer.concat([pdfOf(), Buffer.from(text)])
+
+export const vaccine = (title: string) => ({
+	type: 'vaccine',
+	title,
+	date: PAST_WEEK,
+	nextDue: addDays(PAST_WEEK, 365),
+})
+
+export async function linkApple(api: TestApi, issuer: Issuer, { email }: TestUser) {
+	const sub = randomUUID()
+	const identityToken = await issuer.token('apple', { sub, email, email_verified: true })
+	const authorizationCode = issuer.codeFor(sub)
+	await ok(api.signedOut.post('/auth/apple', { identityToken, authorizationCode }))
+	return { sub, identityToken, grant: `refresh-${authorizationCode}` }
+}
+
+/** All that is hers alone holds `mark`. */
+export async function liveFully(api: TestApi) {
+	const mark = `Qx${randomUUID().slice(0, 8)}`
+	const ann = await person(api, `Ann ${mark}`)
+	const [bo, cy, buyer] = [
+		await person(api, 'Bo'),
+		await person(api, 'Cy'),
+		await person(api, 'Di', false),
+	]
+	const addPet = (owner, name, fields = {}) =>
+		ok(owner.post('/pets', { name, species: 'dog', ...fields }))
+	const invite = (owner, pet, inviteeEmail) =>
+		ok(owner.post(`/pets/${pet.id}/shares`, { inviteeEmail, role: 'editor' }))
+	const share = async (owner, pet, invitee) =>
+		ok(invitee.post(`/shares/${(await invite(owner, pet, invitee.email)).id}/accept`, {}))
+	const tokenOf = async ({ id }) => {
+		const mail = () => api.mails.find(({ text }) => text.includes(id))
+		while (!mail()) await new Promise((later) => setTimeout(later, 10))
+		return /token=([\w-]+)/.exec(mail().text)[1]
+	}
+	const addEntry = (user, pet, title) => ok(user.post(`/pets/${pet.id}/entries`, vaccine(title)))
+	const addPdf = (user, pet, title) =>
+		ok(upload(user, { petId: pet.id, title, file: pdfSaying(title) }))
+	const addTrip = (user, pet, hour, lng) => {
+		const body = walk(`${PAST_WEEK}T${hour}:00Z`, 300, { petIds: [pet.id] })
+		return ok(user.post('/trips', { ...body, path: body.path.map((fix) => ({ ...fix, lng })) }))
+	}
+
+	// Her own pet, which Bo helps with.
+	const luna = await addPet(ann, `Luna ${mark}`)
+	await share(ann, luna, bo)
+	await addEntry(ann, luna, `Rabies ${mark}`)
+	await addEntry(bo, luna, `Wormer ${mark}`)
+	await ok(ann.delete(`/entries/${(await addEntry(ann, luna, `Typo ${mark}`)).id}`))
+	await ok(ann.post('/reminders', { petId: luna.id, title: `Claws ${mark}`, dueDate: PAST_WEEK }))
+	await addPdf(ann, luna, `Passport ${mark}`)
+	const portrait = await ok(uploadPhoto(ann, { petId: luna.id }))
+	await ok(ann.patch(`/pets/${luna.id}`, { photoKey: portrait.id }))
+	const homes = { ann: 11.2233445, bo: 55.6677889 }
+	const annsTrip = await addTrip(ann, luna, 10, homes.ann)
+	const bosTrip = await addTrip(bo, luna, 10, homes.bo)
+	const sent = await invite(ann, luna, `vet-${mark}@example.com`)
+	const sentLink = { id: sent.id, token: await tokenOf(sent) }
+
+	// Bo's pet, which she helps with.
+	const rex = await addPet(bo, 'Rex')
+	await share(bo, rex, ann)
+	await addEntry(bo, rex, 'Written by Bo')
+	await addPdf(bo, rex, 'Scanned by Bo')
+	const written = await addEntry(ann, rex, 'Written for Bo')
+	await ok(bo.patch(`/entries/${written.id}`, { clinic: 'Town vet' }))
+	const given = await addPdf(ann, rex, 'Scanned for Bo')
+	const undoable = await addEntry(ann, rex, 'Deleted by Bo')
+	await ok(bo.delete(`/entries/${undoable.id}`))
+	const ticked = await ok(bo.post('/reminders', { petId: rex.id, title: 'Bath', dueDate: PAST_WEEK }))
+	await ok(ann.patch(`/reminders/${ticked.id}`, { status: 'done' }))
+	await ok(bo.patch(`/reminders/${ticked.id}`, { title: 'Long bath' }))
+	await addTrip(ann, rex, 12, homes.ann)
+	await addTrip(bo, rex, 12, homes.bo)
+
+	// Invites to her: one still open, and one whose link she passed on to Bo.
+	const [tom, kit] = [await addPet(cy, 'Tom'), await addPet(cy, 'Kit')]
+	const received = await invite(cy, tom, ann.email)
+	const passedOn = await invite(cy, kit, ann.email)
+	await ok(bo.post(`/shares/${passedOn.id}/accept`, { token: await tokenOf(passedOn) }))
+
+	const group = await ok(ann.post('/groups', { name: 'Park' }))
+	for (const member of [bo, cy]) await ok(member.post('/groups/join', { code: group.code }))
+	await ok(ann.post('/groups', { name: `Alone ${mark}` }))
+
+	// Her kennel. A sold puppy takes its parents' names along, so those are not hers alone.
+	const dam = await addPet(ann, 'Dam', { sex: 'female' })
+	const sire = await ok(ann.post('/ancestors', { name: 'Sire', sex: 'male' }))
+	await ok(ann.post('/ancestors', { name: `Old ${mark}`, sex: 'male' }))
+	const pair = { damId: dam.id, sireId: sire.id }
+	await ok(ann.post('/matings', { ...pair, date: '2024-01-01', notes: mark }))
+	const litter = await ok(ann.post('/litters', { ...pair, birthDate: '2024-03-04', count: 2 }))
+	const { slug } = await ok(ann.put('/breeder-profile', { ...PROFILE, kennelName: mark }))
+	await ok(uploadPhoto(ann, { profileId: ann.id }))
+	//SALE
+	await ok(api.signedOut.post('/auth/email/request', { email: ann.email }))
+
+	return {
+		...{ ann, bo, cy, buyer, mark, homes, luna, rex, kit, annsTrip, bosTrip, group, slug },
+		...{ sentLink, received, passedOn, written, given, undoable, ticked, litter },
+	}
+}
