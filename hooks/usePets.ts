@@ -5,13 +5,16 @@ import { useRecords } from './useRecords'
 
 const alphabet = new Intl.Collator()
 
-/** Every pet in the journal by name, with the archived ones last. */
+/** Every pet in the journal by name, with the archived ones and then the sold ones last. */
 export function usePets(): Pet[] {
 	const pets = useRecords('pets')
 	return useMemo(
 		() =>
 			[...pets].sort(
-				(a, b) => Number(a.archived) - Number(b.archived) || alphabet.compare(a.name, b.name),
+				(a, b) =>
+					Number(a.sold) - Number(b.sold) ||
+					Number(a.archived) - Number(b.archived) ||
+					alphabet.compare(a.name, b.name),
 			),
 		[pets],
 	)

@@ -12,12 +12,16 @@ import type { Route } from './http/route'
 import { syncedMedia } from './media/queries'
 import { mediaRoutes } from './media/routes'
 import { identityRoutes } from './identities/routes'
+import { syncedConversations, syncedMessages } from './messages/queries'
+import { messageRoutes } from './messages/routes'
 import { syncedPets } from './pets/queries'
 import { petRoutes } from './pets/routes'
 import { planRoutes } from './plans/routes'
 import { privacyRoutes } from './privacy/routes'
 import { syncedReminders } from './reminders/queries'
 import { reminderRoutes } from './reminders/routes'
+import { syncedReservations } from './reservations/queries'
+import { reservationRoutes } from './reservations/routes'
 import { appLinkRoutes } from './shares/app-links'
 import { syncedShares } from './shares/queries'
 import { shareRoutes } from './shares/routes'
@@ -39,6 +43,9 @@ const SYNCED_KINDS = [
 	ancestorRecords.synced,
 	matingRecords.synced,
 	litterRecords.synced,
+	syncedConversations,
+	syncedMessages,
+	syncedReservations,
 	// Add kinds above this line.
 ]
 
@@ -57,5 +64,7 @@ export const ROUTES: Route[] = [
 	...identityRoutes,
 	...breederRoutes,
 	...privacyRoutes(SYNCED_KINDS),
+	...messageRoutes,
+	...reservationRoutes,
 	// Add routes above this line.
 ]

@@ -1,14 +1,40 @@
 import type { ReactNode } from 'react'
-import { EmptyState, Screen } from '@/components/ui'
+import { ConversationCard } from '@/components/messages/ConversationCard'
+import { ReservationsRow } from '@/components/reservations/ReservationsRow'
+import { EmptyState, ListScreen, Loading, RowGroup } from '@/components/ui'
+import { useConversations } from '@/hooks/useMessages'
+import { useJournalReady, useRecords } from '@/hooks/useRecords'
+import { useSync } from '@/hooks/useSync'
+import { useToday } from '@/hooks/useToday'
 
 export default function MessagesTab(): ReactNode {
+	const today = useToday()
+	const hasReservations = useRecords('reservations').length > 0
 	return (
-		<Screen title="Messages" subtitle="Between breeders and buyers">
-			<EmptyState
-				emoji="💬"
-				title="No messages yet"
-				message="When you write to a breeder, or a buyer writes to you, the conversation appears here."
-			/>
-		</Screen>
+		<ListScreen
+			title="Messages"
+			subtitle="Between breeders and buyers"
+			onRefresh={useSync().refresh}
+			data={useConversations()}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => <ConversationCard conversation={item} today={today} />}
+			empty={
+				useJournalReady() ? (
+					<EmptyState
+						emoji="💬"
+						title="No messages yet"
+						message="When you write to a breeder, or a buyer writes to you, the conversation appears here."
+					/>
+				) : (
+					<Loading label="Fetching your messages" />
+				)
+			}
+		>
+			{hasReservations && (
+				<RowGroup>
+					<ReservationsRow />
+				</RowGroup>
+			)}
+		</ListScreen>
 	)
 }

@@ -14,6 +14,7 @@ export default function PetsTab(): ReactNode {
 	const today = useToday()
 	const ready = useJournalReady()
 	const firstArchived = pets.find((pet) => pet.archived)
+	const firstSold = pets.find((pet) => pet.sold)
 	const hasRoom = useRoomForPet()
 	const addPet = (): void => {
 		if (hasRoom()) router.push('/pets/new')
@@ -36,6 +37,7 @@ export default function PetsTab(): ReactNode {
 			renderItem={({ item }) => (
 				<Column>
 					{item === firstArchived && <Section title="Archived" />}
+					{item === firstSold && <Section title="Sold" />}
 					<PetCard pet={item} today={today} />
 				</Column>
 			)}

@@ -1,5 +1,6 @@
 import { daysBetween } from '@pet-journal/core/dates'
 import type { CalendarDate } from '@pet-journal/core/fields'
+import { isInCare } from '@pet-journal/core/pets/rules'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -19,15 +20,13 @@ interface Props {
 
 export function PetCard({ pet, today }: Props): ReactNode {
 	const styles = useStyles()
+	const inCare = isInCare(pet)
 	return (
 		<Card onPress={() => router.push(`/pets/${pet.id}`)}>
 			<Inline gap="lg">
-				<PetAvatar pet={pet} size={pet.archived ? 48 : 64} />
+				<PetAvatar pet={pet} size={inCare ? 64 : 48} />
 				<View style={styles.words}>
-					<Text
-						variant={pet.archived || pet.name.length > 10 ? 'card' : 'section'}
-						numberOfLines={2}
-					>
+					<Text variant={!inCare || pet.name.length > 10 ? 'card' : 'section'} numberOfLines={2}>
 						{pet.name}
 					</Text>
 					<Text variant="small" tone="quiet" numberOfLines={2}>
@@ -41,7 +40,7 @@ export function PetCard({ pet, today }: Props): ReactNode {
 				</View>
 				<Icon name="next" size={16} />
 			</Inline>
-			{!pet.archived && <NextDue pet={pet} today={today} />}
+			{inCare && <NextDue pet={pet} today={today} />}
 		</Card>
 	)
 }

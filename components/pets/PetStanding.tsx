@@ -12,6 +12,10 @@ function useArchive({ id }: Pet): (archived: boolean) => Promise<boolean> {
 
 export function ReadOnlyNotice({ pet }: { pet: Pet }): ReactNode {
 	const archive = useArchive(pet)
+	if (pet.sold) {
+		const message = 'This record is read-only, and raises no alerts. The buyer has their own.'
+		return <Banner tone="neutral" emoji="🏡" title="Sold" message={message} />
+	}
 	if (pet.archived) {
 		return (
 			<Banner
@@ -56,7 +60,7 @@ export function OwnerActions({ pet }: { pet: Pet }): ReactNode {
 
 	return (
 		<RowGroup>
-			{!pet.archived && (
+			{!pet.readOnly && (
 				<Row
 					emoji="📦"
 					title="Archive"

@@ -26,7 +26,7 @@ export function AlertSchedule({ pet, reminder }: { pet: Pet; reminder: Reminder 
 			<Text variant="small" tone="quiet" center>
 				{raisesAlerts(pet)
 					? 'Its alerts have passed.'
-					: `You get no alerts for ${pet.name}${pet.archived ? ', who is archived' : ''}.`}
+					: `You get no alerts for ${pet.name}${pet.sold ? ', who is sold' : pet.archived ? ', who is archived' : ''}.`}
 			</Text>
 		)
 	}

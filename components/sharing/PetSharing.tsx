@@ -1,6 +1,6 @@
 // The Sharing section of Pet detail: who has access for the owner, and their own share for others.
 import type { Pet } from '@pet-journal/core/pets/schema'
-import { isInCare } from '@pet-journal/core/reminders/alerts'
+import { isInCare } from '@pet-journal/core/pets/rules'
 import { type ReactNode, useState } from 'react'
 import { useEnsureName } from '@/components/account/NamePrompt'
 import { AlertsOffBanner } from '@/components/reminders/AlertsOffBanner'

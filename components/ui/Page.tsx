@@ -1,6 +1,7 @@
 // The ground of a screen, and the parts of it that move with the keyboard.
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { usePalette } from '@/hooks/usePalette'
 
 export {
@@ -16,4 +17,24 @@ export interface PageProps {
 
 export function Page({ children }: PageProps): ReactNode {
 	return <View style={{ flex: 1, backgroundColor: usePalette().page }}>{children}</View>
+}
+
+export interface BesideKeyboardProps {
+	/** How much of its foot the keyboard may cover: the room left for the home indicator. */
+	inset: number
+	children: ReactNode
+}
+
+/** Fills the rest of the page, and shrinks to end where the keyboard begins. */
+export function BesideKeyboard({ inset, children }: BesideKeyboardProps): ReactNode {
+	return (
+		<KeyboardAvoidingView
+			automaticOffset
+			behavior="padding"
+			keyboardVerticalOffset={-inset}
+			style={{ flex: 1 }}
+		>
+			{children}
+		</KeyboardAvoidingView>
+	)
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '@/hooks/usePalette'
-import type { PageProps } from './Page'
+import type { BesideKeyboardProps, PageProps } from './Page'
 
 // A browser makes room for its keyboard by itself.
 export { ScrollView as PageScroll, View as AboveKeyboard } from 'react-native'
@@ -20,3 +20,7 @@ export function Page({ title, children }: PageProps): ReactNode {
 		</View>
 	)
 }
+
+export const BesideKeyboard = ({ children }: BesideKeyboardProps): ReactNode => (
+	<View style={{ flex: 1 }}>{children}</View>
+)

@@ -31,6 +31,7 @@ const homeSchema = z.object({
 	petId: id.optional(),
 	/** A breeder profile's id, which is its breeder's. */
 	profileId: id.optional(),
+	conversationId: id.optional(),
 })
 export type MediaHome = z.infer<typeof homeSchema>
 

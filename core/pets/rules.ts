@@ -17,15 +17,22 @@ export function createPet(input: NewPet & { id: string }, ownerId: string, creat
 		damId: null,
 		litterId: null,
 		archived: false,
+		sold: false,
 		createdAt,
 		role: 'owner',
 		readOnly: false,
 	}
 }
 
+/** False once a pet is archived or sold. It then raises no alerts. */
+export const isInCare = (pet: Pick<Pet, 'archived' | 'sold'>): boolean => !pet.archived && !pet.sold
+
 export function patchPet(pet: Pet, patch: PetPatch): Pet {
 	if (pet.role !== 'owner') {
 		throw new Refusal('not_allowed', `Only the owner can change ${pet.name}’s details.`)
+	}
+	if (pet.sold) {
+		throw new Refusal('not_allowed', `${pet.name} is sold, so this record cannot be changed.`)
 	}
 	const patched = { ...pet, ...patch }
 	const changesDetails = Object.keys(patch).some((field) => field !== 'archived')

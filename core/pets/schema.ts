@@ -20,6 +20,8 @@ export const petSchema = z.object({
 	damId: id.nullable(),
 	litterId: id.nullable(),
 	archived: z.boolean(),
+	/** The breeder's record of an animal that has gone to its buyer. It never changes again. */
+	sold: z.boolean(),
 	createdAt: instant,
 	/** The caller's standing with this pet. */
 	role: z.enum(['owner', 'editor', 'viewer']),

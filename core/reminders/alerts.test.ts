@@ -114,7 +114,8 @@ inEveryZone(() => {
 
 it.each<[string, Partial<AlertingPet>, number]>([
 	['archived', { archived: true, readOnly: true }, 0],
-	['sold', { readOnly: true }, 0],
+	['sold', { sold: true, readOnly: true }, 0],
+	['sold, to a viewer with alerts on', { role: 'viewer', sold: true, alerts: true }, 0],
 	['deleted', { id: 'another' }, 0],
 	['shared', { role: 'editor' }, 0],
 	['shared, with alerts on', { role: 'viewer', readOnly: true, alerts: true }, 2],

@@ -2,6 +2,7 @@
 // the device's own clock, so the list changes with the zone.
 import { addDays, localDateOf, localMoment } from '../dates'
 import type { CalendarDate } from '../fields'
+import { isInCare } from '../pets/rules'
 import type { Pet } from '../pets/schema'
 import { nextCopyIdOf } from './ids'
 import { hasPassed } from '../shares/rules'
@@ -28,7 +29,7 @@ export interface ReminderAlert extends Alert {
 
 export type AlertingPet = Pick<
 	Pet,
-	'id' | 'name' | 'role' | 'readOnly' | 'archived' | 'alerts' | 'sharedUntil'
+	'id' | 'name' | 'role' | 'archived' | 'sold' | 'alerts' | 'sharedUntil'
 >
 
 export interface AlertSources {
@@ -49,10 +50,6 @@ export function subjectOf(alertId: string): AlertSubject {
 	const [userId = '', , reminderId, date] = alertId.split('_')
 	return { userId, reminderId, date }
 }
-
-/** False once a pet is archived or sold. A viewer's copy is read-only without being either. */
-export const isInCare = (pet: AlertingPet): boolean =>
-	!pet.archived && (pet.role === 'viewer' || !pet.readOnly)
 
 export const raisesAlerts = (pet: AlertingPet): boolean =>
 	isInCare(pet) && (pet.role === 'owner' || pet.alerts === true)

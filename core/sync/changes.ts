@@ -11,8 +11,10 @@ import { id } from '../fields'
 import { groupSchema } from '../groups/schema'
 import { entrySchema } from '../health/schema'
 import { mediaItemSchema } from '../media/schema'
+import { conversationSchema, messageSchema } from '../messages/schema'
 import { petSchema } from '../pets/schema'
 import { reminderSchema } from '../reminders/schema'
+import { reservationSchema } from '../reservations/schema'
 import { shareSchema } from '../shares/schema'
 import { tripSchema } from '../trips/schema'
 
@@ -30,6 +32,9 @@ const changedSchema = z.object({
 	litters: z.array(litterSchema),
 	media: z.array(mediaItemSchema),
 	shares: z.array(shareSchema),
+	conversations: z.array(conversationSchema),
+	messages: z.array(messageSchema),
+	reservations: z.array(reservationSchema),
 })
 
 type Changed = z.infer<typeof changedSchema>

@@ -37,6 +37,12 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 	matings: { atLaunch: never },
 	litters: { atLaunch: never },
 	media: { parent: { kind: 'pets', idOf: (item) => item.petId ?? 'none' }, atLaunch: never },
+	conversations: { atLaunch: (conversation) => conversation.unread > 0 },
+	messages: {
+		parent: { kind: 'conversations', idOf: (message) => message.conversationId },
+		atLaunch: never,
+	},
+	reservations: { atLaunch: never },
 	shares: {
 		// An invite stands alone, so it outlasts an earlier share of the same pet.
 		parent: {

@@ -3,6 +3,7 @@ import type { Write } from './define'
 import { addEntry, deleteEntry, editEntry, markGiven, restoreEntry } from './entries'
 import { deleteGroup, editGroup, removeMember } from './groups'
 import { addMedia, deleteMedia, setPetPhoto } from './media'
+import { readMessages, reportConversation, sendMessage, setBlocked } from './messages'
 import { addPet, deletePet, editPet } from './pets'
 import { editProfile } from './profile'
 import {
@@ -13,6 +14,7 @@ import {
 	tickReminder,
 	untickReminder,
 } from './reminders'
+import { editReservation, sellPet } from './reservations'
 import { addShare, editShare, endShare } from './shares'
 import { addTrip, deleteTrip, trimTrip } from './trips'
 
@@ -24,6 +26,12 @@ const WRITES = {
 	addMedia,
 	deleteMedia,
 	editProfile,
+	sendMessage,
+	readMessages,
+	setBlocked,
+	reportConversation,
+	editReservation,
+	sellPet,
 	addTrip,
 	trimTrip,
 	deleteTrip,

@@ -15,12 +15,12 @@ export const TRANSFER_TIMEOUT_MS = 600_000
 
 export const mediaFile = (id: string, part: MediaPart): string => recordFile('media', id, part)
 
-/** Of the user's own pets. One that is read-only but not archived is sold, and does not count. */
+/** Of the user's own pets. A sold one does not count. */
 export const mediaUsage = (records: Reader, moment: Parameters<typeof myTier>[1]): Usage => ({
 	tier: myTier(records, moment),
 	used: records
 		.list('pets')
-		.filter((pet) => pet.role === 'owner' && (pet.archived || !pet.readOnly))
+		.filter((pet) => pet.role === 'owner' && !pet.sold)
 		.reduce((sum, pet) => sum + records.list('media', pet.id).length, 0),
 })
 

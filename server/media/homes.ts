@@ -3,6 +3,7 @@ import { Refusal } from '@pet-journal/core/errors'
 import type { MediaHome, NewMedia } from '@pet-journal/core/media/schema'
 import { admitProfilePhoto } from '../breeders/profile'
 import type { Caller } from '../http/caller'
+import { admitMessagePhoto } from '../messages/photos'
 import { requirePet } from '../pets/access'
 import { holdLimit } from '../plans/limits'
 import { countOwnersMedia } from './queries'
@@ -17,6 +18,7 @@ const HOMES: Record<keyof MediaHome, Admit> = {
 		await holdLimit(caller, 'media', ownerId, countOwnersMedia)
 	},
 	profileId: admitProfilePhoto,
+	conversationId: admitMessagePhoto,
 }
 
 const FIELDS = Object.keys(HOMES) as (keyof MediaHome)[]

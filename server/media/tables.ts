@@ -4,6 +4,7 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 import { users } from '../accounts/tables'
 import { breederProfiles } from '../breeders/tables'
 import { bytes, changeStamp, moment } from '../db/columns'
+import { conversations } from '../messages/tables'
 import { pets } from '../pets/tables'
 
 export const media = pgTable(
@@ -13,6 +14,7 @@ export const media = pgTable(
 		// One column for each home in homes.ts. Exactly one is set.
 		petId: uuid().references(() => pets.id, { onDelete: 'cascade' }),
 		profileId: uuid().references(() => breederProfiles.id, { onDelete: 'cascade' }),
+		conversationId: uuid().references(() => conversations.id, { onDelete: 'cascade' }),
 		kind: text({ enum: MEDIA_KINDS }).notNull(),
 		mime: text({ enum: MEDIA_TYPES }).notNull(),
 		sizeBytes: integer().notNull(),
@@ -28,6 +30,7 @@ export const media = pgTable(
 		index().on(table.petId, table.createdAt, table.id),
 		index().on(table.petId, table.changedIn),
 		index().on(table.profileId),
+		index().on(table.conversationId),
 		index().on(table.fileId),
 		index().on(table.createdBy),
 	],

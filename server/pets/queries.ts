@@ -21,6 +21,7 @@ export const toPet = ({ vault }: Caller, row: PetRow): Pet => ({
 	damId: row.damId,
 	litterId: row.litterId,
 	archived: row.archived,
+	sold: row.sold,
 	createdAt: row.createdAt,
 	role: row.role,
 	readOnly: row.readOnly,

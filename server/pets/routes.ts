@@ -105,7 +105,6 @@ export const petRoutes = [
 			lockPet(caller, params.id)
 			const [found] = await tx.run(selectPet, params)
 			const row = checkAccess(found, 'own')
-			if (row.sold) checkAccess(row, 'write')
 			checkBirthDate(body, now)
 			const before = toPet(caller, row)
 			const pet = patchPet(before, body)

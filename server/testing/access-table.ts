@@ -3,10 +3,11 @@
 import { addDays } from '@pet-journal/core/dates'
 import { sql, type SQL } from 'drizzle-orm'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
-import { BREEDING, breeding, kennelPhoto, PROFILE } from '../breeders/testing/kennel'
+import { type BREEDING, breeding, kennelPhoto, PROFILE } from '../breeders/testing/kennel'
 import { encodedForm } from '../media/testing/uploads'
+import { offered, reserved } from '../reservations/testing/sales'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
-import { type Scene, type Standing, STANDINGS } from './access-scene'
+import { type Scene, SECRET, type Standing, STANDINGS } from './access-scene'
 import { ok } from './harness'
 
 /** `ok` is any success. A refusal is written as `403 no_access`. */
@@ -56,6 +57,15 @@ const sending = (body: unknown) => () => ({ body })
 const groupCode = async ({ group }: Scene) => ({ body: { code: (await group()).code } })
 const purchase = async ({ owner }: Scene) => ok(owner.post('/entitlements', TEST_PURCHASE))
 const photoKey = async ({ photo }: Scene) => ({ key: (await photo()).storageKey })
+const OWNER_ALONE: Standing[] = ['owner']
+const reservation = (body?: unknown) => async (scene: Scene) => ({
+	id: (await reserved(scene, SECRET)).id,
+	body,
+})
+const conversation = (body?: unknown) => async (scene: Scene) => ({
+	id: (await reserved(scene, SECRET)).conversationId,
+	body,
+})
 const NOTE = { type: 'note', title: 'Ate well', date: PAST_WEEK }
 
 /** Only the owner has Plus. */
@@ -206,6 +216,27 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'GET /media/:key/thumbnail': [READERS, photoKey],
 	'DELETE /media/:key': [OWNER, photoKey],
 
+	'GET /conversations': [SIGNED_IN, conversation(), OWNER_ALONE],
+	'POST /conversations': [
+		{ ...SIGNED_IN, owner: NOT_ALLOWED },
+		async (scene) => ({ body: { slug: (await offered(scene)).slug } }),
+	],
+	'GET /conversations/:id': [PRIVATE, conversation(), OWNER_ALONE],
+	'PATCH /conversations/:id': [PRIVATE, conversation({ blocked: true }), OWNER_ALONE],
+	'GET /conversations/:id/messages': [PRIVATE, conversation(), OWNER_ALONE],
+	'POST /conversations/:id/messages': [PRIVATE, conversation({ text: 'Hello' })],
+	'DELETE /conversations/:id/unread': [PRIVATE, conversation()],
+	'POST /conversations/:id/report': [PRIVATE, conversation({})],
+
+	'GET /reservations': [SIGNED_IN, reservation(), OWNER_ALONE],
+	'POST /reservations': [
+		{ ...SIGNED_IN, owner: NOT_ALLOWED },
+		async (scene) => ({ body: { petId: (await offered(scene)).petId } }),
+	],
+	'GET /reservations/:id': [PRIVATE, reservation(), OWNER_ALONE],
+	'PATCH /reservations/:id': [PRIVATE, reservation({ deposit: 'Paid' }), OWNER_ALONE],
+	'POST /reservations/:id/transfer': [PRIVATE, reservation({}), OWNER_ALONE],
+
 	// Add routes above this line.
 }
 
@@ -292,6 +323,20 @@ export const TABLE_ACCESS: Record<string, TableRow> = {
 		select: 'GET /media/:key',
 		insert: ['POST /media', ({ actor }) => ({ created_by: actor.id })],
 		delete: 'DELETE /media/:key',
+	},
+	conversations: {
+		row: async (scene) => sql`id = ${(await reserved(scene, SECRET)).conversationId}`,
+		select: 'GET /conversations/:id',
+	},
+	messages: {
+		row: async (scene) => sql`conversation_id = ${(await reserved(scene, SECRET)).conversationId}`,
+		select: 'GET /conversations/:id/messages',
+		insert: ['POST /conversations/:id/messages', ({ actor }) => ({ sender_id: actor.id })],
+		update: ['DELETE /conversations/:id/unread', 'read_at'],
+	},
+	reservations: {
+		row: async (scene) => sql`id = ${(await reserved(scene, SECRET)).id}`,
+		select: 'GET /reservations/:id',
 	},
 	// Add tables above this line.
 }

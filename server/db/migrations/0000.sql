@@ -214,6 +214,7 @@ CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"pet_id" uuid,
 	"profile_id" uuid,
+	"conversation_id" uuid,
 	"kind" text NOT NULL,
 	"mime" text NOT NULL,
 	"size_bytes" integer NOT NULL,
@@ -222,6 +223,37 @@ CREATE TABLE "media" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"breeder_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"reservation_id" uuid,
+	"breeder_blocks" boolean DEFAULT false NOT NULL,
+	"buyer_blocks" boolean DEFAULT false NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"photo_key" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "reports" (
+	"conversation_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_conversation_id_reporter_id_pk" PRIMARY KEY("conversation_id","reporter_id")
 );
 
 CREATE TABLE "entitlements" (
@@ -259,6 +291,20 @@ CREATE TABLE "reminders" (
 	"done_at" timestamp (3) with time zone,
 	"done_by" uuid,
 	"done_by_name" text,
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"breeder_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"pet_id" uuid NOT NULL,
+	"buyer_pet_id" uuid,
+	"conversation_id" uuid,
+	"status" text NOT NULL,
+	"species" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 
@@ -339,13 +385,29 @@ ALTER TABLE "media" ADD CONSTRAINT "media_pet_id_pets_id_fk" FOREIGN KEY ("pet_i
 
 ALTER TABLE "media" ADD CONSTRAINT "media_profile_id_breeder_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."breeder_profiles"("id") ON DELETE cascade ON UPDATE no action;
 
+ALTER TABLE "media" ADD CONSTRAINT "media_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;
+
 ALTER TABLE "media" ADD CONSTRAINT "media_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;
+
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_breeder_id_users_id_fk" FOREIGN KEY ("breeder_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_pet_id_pets_id_fk" FOREIGN KEY ("pet_id") REFERENCES "public"."pets"("id") ON DELETE cascade ON UPDATE no action;
 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_source_entry_id_entries_id_fk" FOREIGN KEY ("source_entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_breeder_id_users_id_fk" FOREIGN KEY ("breeder_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;
 
 ALTER TABLE "invite_mails" ADD CONSTRAINT "invite_mails_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;
 
@@ -409,9 +471,25 @@ CREATE INDEX "media_pet_id_changed_in_index" ON "media" USING btree ("pet_id","c
 
 CREATE INDEX "media_profile_id_index" ON "media" USING btree ("profile_id");
 
+CREATE INDEX "media_conversation_id_index" ON "media" USING btree ("conversation_id");
+
 CREATE INDEX "media_file_id_index" ON "media" USING btree ("file_id");
 
 CREATE INDEX "media_created_by_index" ON "media" USING btree ("created_by");
+
+CREATE INDEX "conversations_breeder_id_index" ON "conversations" USING btree ("breeder_id");
+
+CREATE INDEX "conversations_buyer_id_index" ON "conversations" USING btree ("buyer_id");
+
+CREATE UNIQUE INDEX "conversations_one_per_pair" ON "conversations" USING btree (least(breeder_id, buyer_id),greatest(breeder_id, buyer_id));
+
+CREATE INDEX "messages_conversation_id_sent_at_index" ON "messages" USING btree ("conversation_id","sent_at");
+
+CREATE INDEX "messages_conversation_id_changed_in_index" ON "messages" USING btree ("conversation_id","changed_in");
+
+CREATE INDEX "messages_conversation_id_sender_id_index" ON "messages" USING btree ("conversation_id","sender_id") WHERE read_at is null;
+
+CREATE INDEX "messages_photo_key_index" ON "messages" USING btree ("photo_key") WHERE photo_key is not null;
 
 CREATE INDEX "entitlements_user_id_expires_at_index" ON "entitlements" USING btree ("user_id","expires_at");
 
@@ -428,6 +506,16 @@ CREATE INDEX "reminders_closed_by_entry_id_index" ON "reminders" USING btree ("c
 CREATE INDEX "reminders_created_by_index" ON "reminders" USING btree ("created_by") WHERE created_by <> user_id;
 
 CREATE INDEX "reminders_done_by_index" ON "reminders" USING btree ("done_by") WHERE done_by is not null;
+
+CREATE INDEX "reservations_breeder_id_changed_in_index" ON "reservations" USING btree ("breeder_id","changed_in");
+
+CREATE INDEX "reservations_buyer_id_changed_in_index" ON "reservations" USING btree ("buyer_id","changed_in");
+
+CREATE INDEX "reservations_pet_id_index" ON "reservations" USING btree ("pet_id");
+
+CREATE INDEX "reservations_conversation_id_index" ON "reservations" USING btree ("conversation_id");
+
+CREATE UNIQUE INDEX "reservations_one_accepted" ON "reservations" USING btree ("pet_id") WHERE status in ('accepted', 'sold');
 
 CREATE INDEX "invite_mails_due_at_index" ON "invite_mails" USING btree ("due_at");
 
@@ -965,6 +1053,84 @@ begin
 end $$;
 create trigger release_file after delete on media for each row execute function release_file();
 
+-- messages/access.sql
+-- The restricted role opens no conversation and lifts no block: the server does, once it has checked.
+alter table conversations enable row level security;
+grant select on conversations to pet_journal_user;
+create policy member on conversations for select using (breeder_id = caller_id() or buyer_id = caller_id());
+call track_changes('conversations');
+call track_deletes('conversations', 'conversations', 'id', 'breeder_id');
+call track_deletes('conversations', 'conversations', 'id', 'buyer_id');
+
+-- No policy lets one member read the other's user row. The buyer's name is all that this gives.
+create view my_conversations as
+	select c.id, c.breeder_id, c.buyer_id, c.sealed, c.reservation_id, c.last_at, c.changed_in,
+		(select nullif(name, '') from users where id = c.buyer_id) as buyer_name,
+		(select count(*) from messages where conversation_id = c.id and read_at is null
+			and sender_id = case caller_id() when c.buyer_id then c.breeder_id else c.buyer_id end) as unread,
+		case caller_id() when c.buyer_id then c.buyer_blocks else c.breeder_blocks end as blocked,
+		case caller_id() when c.buyer_id then c.breeder_blocks else c.buyer_blocks end as blocked_by_other
+	from conversations c
+	where c.breeder_id = caller_id() or c.buyer_id = caller_id();
+grant select on my_conversations to pet_journal_user;
+
+-- These policies read conversations through its own, so they find only the caller's.
+alter table messages enable row level security;
+grant select, insert, update (read_at) on messages to pet_journal_user;
+create policy member on messages for select using (conversation_id in (select id from conversations));
+create policy sender on messages for insert with check (sender_id = caller_id() and exists (
+	select from conversations where id = conversation_id and not (breeder_blocks or buyer_blocks)));
+create policy reader on messages for update
+	using (sender_id <> caller_id() and conversation_id in (select id from conversations));
+call track_changes('messages');
+
+create policy readable_in_conversation on media for select
+	using (conversation_id in (select id from conversations));
+create policy addable_to_conversation on media for insert with check (created_by = caller_id() and exists (
+	select from conversations where id = conversation_id and not (breeder_blocks or buyer_blocks)));
+create policy removable_from_conversation on media for delete
+	using (created_by = caller_id() and conversation_id in (select id from conversations));
+
+-- Only the server itself reads and writes these.
+alter table reports enable row level security;
+
+-- A conversation changes with each of its messages, so a refresh looks only in those that changed.
+create function follow_messages() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update conversations set last_at = greatest(last_at, latest)
+	from (select conversation_id, max(sent_at) as latest from written group by conversation_id) changed
+	where id = changed.conversation_id;
+	return null;
+end $$;
+create trigger messages_sent after insert on messages referencing new table as written
+	for each statement execute function follow_messages();
+create trigger messages_changed after update on messages referencing new table as written
+	for each statement execute function follow_messages();
+
+create function forget_message_photo() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update messages set photo_key = null where photo_key = old.id;
+	return null;
+end $$;
+create trigger message_photo_deleted after delete on media for each row
+	when (old.conversation_id is not null) execute function forget_message_photo();
+
+create function follow_correspondent() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	if new.deletion_requested_at is null then
+		update conversations set changed_in = pg_current_xact_id() where buyer_id = new.id;
+	else
+		delete from conversations where breeder_id = new.id or buyer_id = new.id;
+	end if;
+	return null;
+end $$;
+create trigger correspondent_changed after update of name, deletion_requested_at on users for each row
+	when (old.name <> new.name or old.deletion_requested_at is distinct from new.deletion_requested_at)
+	execute function follow_correspondent();
+
 -- plans/access.sql
 -- No grant to insert or update: only the server itself gives Plus.
 alter table entitlements enable row level security;
@@ -1040,6 +1206,48 @@ create trigger series_of_source before insert on reminders for each row
 	when (new.source_entry_id is not null) execute function copy_series_hash();
 create trigger series_changed after update of series_hash on entries for each row
 	when (old.series_hash is distinct from new.series_hash) execute function copy_series_hash();
+
+-- reservations/access.sql
+-- The restricted role writes no reservation: the server does, once the rules have passed it.
+alter table reservations enable row level security;
+grant select on reservations to pet_journal_user;
+create policy party on reservations for select using (breeder_id = caller_id() or buyer_id = caller_id());
+call track_changes('reservations');
+call track_deletes('reservations', 'reservations', 'id', 'breeder_id');
+call track_deletes('reservations', 'reservations', 'id', 'buyer_id');
+
+-- Only the server reads this. An open reservation follows the animal's name, as litters are often named late.
+create view my_reservations as
+	select r.*,
+		(select nullif(name, '') from users where id = r.buyer_id and deletion_requested_at is null) as buyer_name,
+		(select sealed from pets where id = r.pet_id and r.status in ('requested', 'accepted')) as pet_sealed
+	from reservations r
+	where r.breeder_id = caller_id() or r.buyer_id = caller_id();
+grant select on my_reservations to pet_journal_user;
+
+create function follow_reserved_pet() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update reservations set status = case tg_op when 'DELETE' then 'cancelled' else status end
+	where pet_id = old.id and status in ('requested', 'accepted');
+	return null;
+end $$;
+create trigger reserved_pet_changed after update of sealed or delete on pets
+	for each row execute function follow_reserved_pet();
+
+create function follow_party() returns trigger language plpgsql security definer
+set search_path from current as $$
+begin
+	update reservations set changed_in = pg_current_xact_id() where buyer_id = new.id;
+	if new.deletion_requested_at is not null then
+		update reservations set status = 'cancelled'
+		where (breeder_id = new.id or buyer_id = new.id) and status in ('requested', 'accepted');
+	end if;
+	return null;
+end $$;
+create trigger party_changed after update of name, deletion_requested_at on users for each row
+	when (old.name <> new.name or old.deletion_requested_at is distinct from new.deletion_requested_at)
+	execute function follow_party();
 
 -- shares/access.sql
 -- The owner invites, and sets the terms. What an invitee does is written by the server once it has

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Missing } from '@/components/messages/Missing'
+import { Thread } from '@/components/messages/Thread'
+import { useRecord } from '@/hooks/useRecords'
+
+export default function ConversationRoute(): ReactNode {
+	const { id } = useLocalSearchParams<{ id: string }>()
+	const conversation = useRecord('conversations', id)
+	if (!conversation) return <Missing what="Conversation" />
+	return <Thread key={id} conversation={conversation} title={conversation.title} open={() => id} />
+}

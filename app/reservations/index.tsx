@@ -1,0 +1,56 @@
+import { isOpen } from '@pet-journal/core/reservations/rules'
+import type { Reservation } from '@pet-journal/core/reservations/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { SPECIES_WORDS } from '@/components/pets/words'
+import { StatusPill } from '@/components/reservations/StatusPill'
+import { Card, Column, EmptyState, ListScreen, Loading, Row, Section } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { useJournalReady, useRecords } from '@/hooks/useRecords'
+import { useSync } from '@/hooks/useSync'
+
+const openFirst = (a: Reservation, b: Reservation): number =>
+	Number(isOpen(b)) - Number(isOpen(a)) || (a.createdAt < b.createdAt ? 1 : -1)
+
+export default function Reservations(): ReactNode {
+	const { userId } = useAccount()
+	const all = [...useRecords('reservations')].sort(openFirst)
+	const selling = all.filter(({ breederId }) => breederId === userId)
+	const buying = all.filter(({ buyerId }) => buyerId === userId)
+	return (
+		<ListScreen
+			title="Reservations"
+			subtitle="From the first request to the sale"
+			back="/messages"
+			onRefresh={useSync().refresh}
+			data={[...selling, ...buying]}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => (
+				<Column>
+					{item === selling[0] && <Section title="From buyers" />}
+					{item === buying[0] && <Section title="Made by you" />}
+					<Card style={{ paddingVertical: 0 }}>
+						<Row
+							emoji={SPECIES_WORDS[item.species].emoji}
+							title={item.petName}
+							detail={item.buyerId === userId ? item.kennelName : item.buyerName}
+							trailing={<StatusPill status={item.status} />}
+							onPress={() => router.push(`/reservations/${item.id}`)}
+						/>
+					</Card>
+				</Column>
+			)}
+			empty={
+				useJournalReady() ? (
+					<EmptyState
+						emoji="🏷️"
+						title="No reservations yet"
+						message="Buyers reserve an animal from a breeder’s public page, and the request appears here."
+					/>
+				) : (
+					<Loading label="Fetching your reservations" />
+				)
+			}
+		/>
+	)
+}

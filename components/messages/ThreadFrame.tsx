@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { goBack, IconButton, Inline, Text } from '@/components/ui'
+import { BesideKeyboard, Page } from '@/components/ui/Page'
+import { makeStyles } from '@/hooks/usePalette'
+import { centredColumn, space } from '@/styles'
+
+interface Props {
+	title: string
+	action?: ReactNode
+	/** Pinned under the title. */
+	notice?: ReactNode
+	children: ReactNode
+	footer: ReactNode
+}
+
+/** A thread's screen. The title shares a line with Back, to leave room above the keyboard. */
+export function ThreadFrame({ title, action, notice, children, footer }: Props): ReactNode {
+	const styles = useStyles()
+	const { bottom } = useSafeAreaInsets()
+	return (
+		<Page title={title}>
+			<View style={styles.top}>
+				<Inline style={styles.bar}>
+					<IconButton icon="back" label="Back" onPress={() => goBack('/messages')} />
+					<Text variant="card" heading={1} numberOfLines={1} style={styles.fill}>
+						{title}
+					</Text>
+					{action}
+				</Inline>
+				{notice}
+			</View>
+			<BesideKeyboard inset={bottom}>
+				<View style={styles.fill}>{children}</View>
+				<View style={[styles.bottom, { paddingBottom: bottom }]}>
+					<View style={styles.footer}>{footer}</View>
+				</View>
+			</BesideKeyboard>
+		</Page>
+	)
+}
+
+const useStyles = makeStyles((palette) => ({
+	fill: { flex: 1 },
+	top: { borderBottomWidth: 1, borderBottomColor: palette.tint },
+	bar: { ...centredColumn, paddingVertical: space.md, paddingHorizontal: space.xl },
+	bottom: { borderTopWidth: 1, borderTopColor: palette.tint },
+	footer: { ...centredColumn, padding: space.md },
+}))

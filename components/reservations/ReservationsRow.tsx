@@ -1,0 +1,28 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Row } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { useRecords } from '@/hooks/useRecords'
+import { isOpen } from '@pet-journal/core/reservations/rules'
+import { countOf } from '@/lib/format'
+
+/** The way to the list, from the breeder's dashboard and from Messages. */
+export function ReservationsRow(): ReactNode {
+	const { userId } = useAccount()
+	const open = useRecords('reservations').filter(isOpen)
+	const asked = open.filter(
+		({ status, breederId }) => status === 'requested' && breederId === userId,
+	)
+	return (
+		<Row
+			emoji="🏷️"
+			title="Reservations"
+			detail={
+				asked.length > 0
+					? `${countOf(asked.length, 'request')} to answer`
+					: `${open.length || 'None'} open`
+			}
+			onPress={() => router.push('/reservations')}
+		/>
+	)
+}

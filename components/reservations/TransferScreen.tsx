@@ -1,0 +1,121 @@
+import { newestFirst } from '@pet-journal/core/health/timeline'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import type { Reservation } from '@pet-journal/core/reservations/schema'
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
+import { describeFile } from '@/components/media/words'
+import {
+	attempt,
+	Banner,
+	Button,
+	Card,
+	confirm,
+	goBack,
+	ListScreen,
+	Section,
+	Toggle,
+} from '@/components/ui'
+import { usePreferences } from '@/contexts/PreferencesContext'
+import { usePetMedia } from '@/hooks/useMedia'
+import { useRecords } from '@/hooks/useRecords'
+import { useWrite } from '@/hooks/useWrite'
+import { countOf, formatDate } from '@/lib/format'
+import { ENTRY_WORDS, entryHeading } from '@/lib/health-words'
+import { space } from '@/styles'
+
+type Item = { id: string; label: string; detail: string }
+type Group = { id: string; items: Item[] }
+
+/** What can go with the pet. Its own photo always does, so that is not listed. */
+function useChoices(pet: Pet): Group[] {
+	const documents = usePetMedia(pet.id, 'document')
+	const photos = usePetMedia(pet.id, 'photo')
+	const entries = useRecords('entries', pet.id)
+	const { weightUnit } = usePreferences()
+	return useMemo(() => {
+		const files = (items: typeof photos): Item[] =>
+			items
+				.filter(({ id }) => id !== pet.photoKey)
+				.map((item) => ({ id: item.id, label: item.title, detail: describeFile(item) }))
+		const health = newestFirst(entries).map((entry) => ({
+			id: entry.id,
+			label: entryHeading(entry, weightUnit),
+			detail: `${ENTRY_WORDS[entry.type].one} · ${formatDate(entry.date)}`,
+		}))
+		return [
+			{ id: 'Documents', items: files(documents) },
+			{ id: 'Health entries', items: health },
+			{ id: 'Photos', items: files(photos) },
+		]
+	}, [documents, photos, entries, pet.photoKey, weightUnit])
+}
+
+interface Props {
+	reservation: Reservation
+	pet: Pet
+}
+
+/** Nothing is chosen at first: a record cannot be taken back from the buyer. */
+export function TransferScreen({ reservation: { id, buyerName }, pet }: Props): ReactNode {
+	const write = useWrite()
+	const groups = useChoices(pet)
+	const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set())
+	const back = `/reservations/${id}` as const
+
+	function choose(items: Item[], wanted: boolean): void {
+		const next = new Set(chosen)
+		for (const item of items) next[wanted ? 'add' : 'delete'](item.id)
+		setChosen(next)
+	}
+
+	async function transfer(): Promise<void> {
+		const [documents = [], entryIds = [], photos = []] = groups.map(({ items }) =>
+			items.map((item) => item.id).filter((itemId) => chosen.has(itemId)),
+		)
+		const mediaIds = [...documents, ...photos]
+		const records = `${countOf(mediaIds.length, 'file')} and ${countOf(entryIds.length, 'health entry', 'health entries')}`
+		const sure = await confirm({
+			title: `Transfer ${pet.name} to ${buyerName}?`,
+			message: `${records} go with ${pet.name}, and your record becomes read-only. This cannot be undone.`,
+			confirmLabel: 'Transfer',
+		})
+		if (sure && (await attempt(() => write('sellPet', { id, mediaIds, entryIds })))) goBack(back)
+	}
+
+	function renderItem({ item }: { item: Group | Item }): ReactElement {
+		if ('items' in item) {
+			const all = item.items.every((each) => chosen.has(each.id))
+			const label = all ? 'Choose none' : 'Choose all'
+			const onPress = (): void => choose(item.items, !all)
+			return (
+				<Section title={item.id} action={{ label, spokenLabel: `${label}: ${item.id}`, onPress }} />
+			)
+		}
+		return (
+			<Card style={{ paddingVertical: space.xs }}>
+				<Toggle
+					label={item.label}
+					detail={item.detail}
+					value={chosen.has(item.id)}
+					onChange={(wanted) => choose([item], wanted)}
+				/>
+			</Card>
+		)
+	}
+
+	return (
+		<ListScreen<Group | Item>
+			title={`Transfer ${pet.name}`}
+			subtitle={`Choose what ${buyerName} receives`}
+			back={back}
+			data={groups.flatMap((group) => (group.items.length > 0 ? [group, ...group.items] : []))}
+			keyExtractor={(item) => item.id}
+			renderItem={renderItem}
+			footer={<Button label="Mark sold and transfer" onPress={transfer} />}
+		>
+			<Banner
+				emoji="🏡"
+				message={`${pet.name}’s details, photo and pedigree always go. A health entry brings its reminder.`}
+			/>
+		</ListScreen>
+	)
+}

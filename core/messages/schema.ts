@@ -1,0 +1,60 @@
+// Conversations between a breeder and a buyer, and their messages.
+import { z } from 'zod'
+import { id, instant, optionalText } from '../fields'
+
+export const conversationSchema = z.object({
+	id,
+	/** The breeder, then the buyer. */
+	memberIds: z.array(id),
+	/** The other member as the caller knows them: a kennel's name or a buyer's. Never an email. */
+	title: z.string(),
+	/** Of the breeder's public page. */
+	slug: z.string(),
+	/** The latest reservation between the two. */
+	reservationId: id.nullable(),
+	lastAt: instant,
+	/** How many of the other member's messages the caller has not read. */
+	unread: z.int(),
+	/** The caller has blocked the other member. */
+	blocked: z.boolean(),
+	/** The other member has blocked the caller. */
+	blockedByOther: z.boolean(),
+})
+export type Conversation = z.infer<typeof conversationSchema>
+
+export const newConversationSchema = z
+	.object({ id, slug: z.string().max(200).toLowerCase(), breederId: id, reservationId: id })
+	.partial()
+	.refine(
+		({ slug, breederId, reservationId }) => slug ?? breederId ?? reservationId,
+		'Send the slug or breederId of a published breeder, or a reservationId.',
+	)
+
+export const conversationPatchSchema = z.object({
+	blocked: z.boolean('Blocked must be true or false.').optional(),
+})
+
+export const messageSchema = z.object({
+	id,
+	conversationId: id,
+	senderId: id,
+	/** Empty for a photo alone. */
+	text: z.string(),
+	photoKey: id.nullable(),
+	/** No two messages of a conversation have the same. */
+	sentAt: instant,
+	readAt: instant.nullable(),
+})
+export type Message = z.infer<typeof messageSchema>
+
+export const newMessageSchema = z
+	.object({ id, text: optionalText('A message', 2000), photoKey: id.nullable() })
+	.partial()
+	.refine(({ text, photoKey }) => text || photoKey, {
+		path: ['text'],
+		error: 'Write a message or choose a photo.',
+	})
+export type NewMessage = z.infer<typeof newMessageSchema>
+
+export const reportSchema = z.object({ reason: optionalText('The reason', 1000).optional() })
+export type Report = z.infer<typeof reportSchema>

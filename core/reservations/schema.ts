@@ -1,0 +1,49 @@
+// A buyer's reservation of a breeder's animal, and what goes with the animal when it is sold.
+import { z } from 'zod'
+import { id, instant, optionalText } from '../fields'
+import { SPECIES } from '../pets/schema'
+
+export const RESERVATION_STATUSES = [
+	'requested',
+	'accepted',
+	'declined',
+	'sold',
+	'cancelled',
+] as const
+export type ReservationStatus = (typeof RESERVATION_STATUSES)[number]
+
+export const reservationSchema = z.object({
+	id,
+	breederId: id,
+	buyerId: id,
+	/** The breeder's record of the animal. */
+	petId: id,
+	status: z.enum(RESERVATION_STATUSES),
+	/** The breeder's note, which the buyer can read. */
+	deposit: z.string().nullable(),
+	createdAt: instant,
+	petName: z.string(),
+	species: z.enum(SPECIES),
+	kennelName: z.string(),
+	buyerName: z.string(),
+	conversationId: id.nullable(),
+	/** The buyer's own pet, once it is sold. */
+	buyerPetId: id.nullable(),
+})
+export type Reservation = z.infer<typeof reservationSchema>
+
+export const newReservationSchema = z.object({ id: id.optional(), petId: id })
+
+export const reservationPatchSchema = z
+	.object({
+		status: z.enum(RESERVATION_STATUSES, 'Status must be accepted, declined or cancelled.'),
+		deposit: optionalText('The deposit note', 500),
+	})
+	.partial()
+export type ReservationPatch = z.infer<typeof reservationPatchSchema>
+
+const chosen = (what: string): z.ZodDefault<z.ZodArray<typeof id>> =>
+	z.array(id).max(10_000, `At most 10,000 ${what} can go with an animal.`).default([])
+
+export const transferSchema = z.object({ mediaIds: chosen('files'), entryIds: chosen('entries') })
+export type Transfer = z.infer<typeof transferSchema>

@@ -1,0 +1,80 @@
+// Writing, reading, blocking and reporting in a conversation. Opening one needs the server's answer.
+import { createMessage, isUnreadBy } from '@pet-journal/core/messages/rules'
+import type { NewMessage, Report } from '@pet-journal/core/messages/schema'
+import type { RecordRef } from '../journal/kinds'
+import type { Reader } from '../journal/tables'
+import { mustGet, typedValues, type Write } from './define'
+
+interface In {
+	conversationId: string
+}
+
+const urlOf = ({ conversationId }: In): string => `/conversations/${conversationId}`
+const subject = ({ conversationId }: In): RecordRef => ['conversations', conversationId]
+const titleOf = ({ conversationId }: In, records: Reader): string =>
+	mustGet(records, 'conversations', conversationId).title
+
+export type Outgoing = In & NewMessage & { id: string }
+
+export const sendMessage: Write<Outgoing> = {
+	apply(records, input, { userId, at }) {
+		if (records.get('messages', input.id)) return
+		const conversation = mustGet(records, 'conversations', input.conversationId)
+		const message = createMessage(conversation, input, userId, at)
+		records.put('messages', message)
+		records.put('conversations', { ...conversation, lastAt: message.sentAt })
+	},
+	request: ({ conversationId, ...data }) => ({
+		method: 'POST',
+		url: `${urlOf({ conversationId })}/messages`,
+		data,
+	}),
+	summary: (input, records) => ({
+		title: `Message to ${titleOf(input, records)}`,
+		typed: typedValues({ text: input.text }),
+	}),
+	subject,
+}
+
+/** `upTo` is the newest that was on screen, so one that arrives meanwhile stays unread. */
+export const readMessages: Write<In & { upTo: string }> = {
+	apply(records, { conversationId, upTo }, { userId, at }) {
+		const conversation = mustGet(records, 'conversations', conversationId)
+		const unread = records.list('messages', conversationId).filter((m) => isUnreadBy(userId, m))
+		const seen = unread.filter(({ sentAt }) => sentAt <= upTo)
+		for (const message of seen) records.put('messages', { ...message, readAt: at })
+		records.put('conversations', { ...conversation, unread: unread.length - seen.length })
+	},
+	request: (args) => ({
+		method: 'DELETE',
+		url: `${urlOf(args)}/unread`,
+		params: { upTo: args.upTo },
+	}),
+	summary: (args, records) => ({ title: `Read ${titleOf(args, records)}`, typed: [] }),
+	subject,
+}
+
+export const setBlocked: Write<In & { blocked: boolean }> = {
+	apply: (records, { conversationId, blocked }) =>
+		records.put('conversations', { ...mustGet(records, 'conversations', conversationId), blocked }),
+	request: (args) => ({ method: 'PATCH', url: urlOf(args), data: { blocked: args.blocked } }),
+	summary: (args, records) => ({
+		title: `${args.blocked ? 'Block' : 'Unblock'} ${titleOf(args, records)}`,
+		typed: [],
+	}),
+	subject,
+}
+
+export const reportConversation: Write<In & Report> = {
+	apply: () => undefined,
+	request: (args) => ({
+		method: 'POST',
+		url: `${urlOf(args)}/report`,
+		data: { reason: args.reason },
+	}),
+	summary: (args, records) => ({
+		title: `Report ${titleOf(args, records)}`,
+		typed: typedValues(args),
+	}),
+	subject,
+}

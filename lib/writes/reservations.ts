@@ -1,0 +1,43 @@
+// Answering a reservation, and selling its animal. Making one needs the server's answer.
+import { checkBreederTools } from '@pet-journal/core/plans/limits'
+import { declining, patchReservation, requireSellable } from '@pet-journal/core/reservations/rules'
+import type { Reservation, ReservationPatch, Transfer } from '@pet-journal/core/reservations/schema'
+import type { Reader } from '../journal/tables'
+import { myTier } from '../plans'
+import { mustGet, typedValues, type Write } from './define'
+
+const othersOf = (records: Reader, { id, petId }: Reservation): Reservation[] =>
+	records.list('reservations').filter((other) => other.petId === petId && other.id !== id)
+
+export const editReservation: Write<{ id: string; patch: ReservationPatch }> = {
+	apply(records, { id, patch }, context) {
+		const before = mustGet(records, 'reservations', id)
+		const others = othersOf(records, before)
+		const { patched, declined, accepts } = patchReservation(before, others, patch, context.userId)
+		if (accepts) checkBreederTools(myTier(records, context))
+		for (const changed of [patched, ...declined]) records.put('reservations', changed)
+	},
+	request: ({ id, patch }) => ({ method: 'PATCH', url: `/reservations/${id}`, data: patch }),
+	summary: ({ id, patch }, records) => ({
+		title: `${patch.status ? `Mark as ${patch.status}` : 'Change'} the reservation of ${mustGet(records, 'reservations', id).petName}`,
+		typed: typedValues({ deposit: patch.deposit }),
+	}),
+	subject: ({ id }) => ['reservations', id],
+}
+
+export const sellPet: Write<{ id: string } & Transfer> = {
+	apply(records, { id }, { userId }) {
+		const reservation = mustGet(records, 'reservations', id)
+		requireSellable(reservation, userId)
+		const pet = mustGet(records, 'pets', reservation.petId)
+		records.put('pets', { ...pet, sold: true, archived: false, readOnly: true })
+		records.put('reservations', { ...reservation, status: 'sold' })
+		for (const other of declining(othersOf(records, reservation)))
+			records.put('reservations', other)
+	},
+	request: ({ id, ...data }) => ({ method: 'POST', url: `/reservations/${id}/transfer`, data }),
+	summary({ id }, records) {
+		const { petName, buyerName } = mustGet(records, 'reservations', id)
+		return { title: `Transfer ${petName} to ${buyerName}`, typed: [] }
+	},
+}

@@ -1,0 +1,44 @@
+// Photos whose home is a conversation. They count towards no plan's limit, so they have their own.
+import { Refusal } from '@pet-journal/core/errors'
+import type { NewMedia } from '@pet-journal/core/media/schema'
+import { requireUnblocked } from '@pet-journal/core/messages/rules'
+import { and, count, eq } from 'drizzle-orm'
+import { build, param, statement } from '../db/statement'
+import type { Caller } from '../http/caller'
+import { selectMedia } from '../media/queries'
+import { media } from '../media/tables'
+import { CALLER_ID } from '../sync/kind'
+import { holdConversation } from './queries'
+
+const MAX_PHOTOS_PER_SENDER = 500
+
+const countPhotos = statement(
+	'messages.count-photos',
+	build
+		.select({ sent: count() })
+		.from(media)
+		.where(and(eq(media.conversationId, param('id')), eq(media.createdBy, CALLER_ID))),
+)
+
+export async function admitMessagePhoto(caller: Caller, id: string, item: NewMedia): Promise<void> {
+	const [conversation, [photos]] = await Promise.all([
+		holdConversation(caller, id),
+		caller.tx.run(countPhotos, { id }),
+	])
+	requireUnblocked(conversation)
+	if (item.kind !== 'photo') throw new Refusal('invalid', 'A message takes only photos.', 'kind')
+	if (photos!.sent >= MAX_PHOTOS_PER_SENDER) {
+		const message = `You can send at most ${MAX_PHOTOS_PER_SENDER} photos in one conversation.`
+		throw new Refusal('too_large', message)
+	}
+}
+
+export async function requireMessagePhoto(
+	{ tx, userId }: Caller,
+	conversationId: string,
+	key: string,
+): Promise<void> {
+	const [photo] = await tx.run(selectMedia, { id: key })
+	if (photo?.conversationId !== conversationId || photo.createdBy !== userId)
+		throw new Refusal('invalid', 'Upload the photo to this conversation first.', 'photoKey')
+}

@@ -1,0 +1,93 @@
+// What users have reported, for the server's operator.
+import type { Message, Report } from '@pet-journal/core/messages/schema'
+import { and, desc, eq, lte, sql } from 'drizzle-orm'
+import { users } from '../accounts/tables'
+import { build, params, privilegedStatement } from '../db/statement'
+import { transact } from '../db/transaction'
+import type { Caller } from '../http/caller'
+import type { Services } from '../services'
+import { toMessage } from './queries'
+import { conversations, messages, reports } from './tables'
+
+const MESSAGES_SHOWN = 20
+
+const placeOf = (conversationId: string, reporterId: string): string =>
+	`reports:${conversationId}:${reporterId}`
+
+const upsertReport = privilegedStatement(
+	'reports.upsert',
+	build
+		.insert(reports)
+		.values(params('conversationId', 'reporterId', 'sealed', 'createdAt'))
+		.onConflictDoUpdate({
+			target: [reports.conversationId, reports.reporterId],
+			set: { sealed: sql`excluded.sealed`, createdAt: sql`excluded.created_at` },
+		}),
+)
+
+/** It replaces the caller's earlier report of this conversation. */
+export function fileReport(
+	{ tx, vault, userId }: Caller,
+	conversationId: string,
+	createdAt: string,
+	{ reason = null }: Report,
+): void {
+	const sealed = vault.seal(placeOf(conversationId, userId), { reason })
+	tx.defer(upsertReport, { conversationId, reporterId: userId, sealed, createdAt })
+}
+
+export interface ListedReport {
+	createdAt: string
+	reporterId: string
+	reportedId: string
+	reportedName: string
+	reason: string | null
+	/** The last ones before the report, oldest first. Nothing written since is shown. */
+	messages: Message[]
+}
+
+/** Newest first. The text in it is as users typed it, control characters included. */
+export function listReports(services: Pick<Services, 'driver' | 'vault'>): Promise<ListedReport[]> {
+	const { breederId, buyerId } = conversations
+	const reported = sql`case ${reports.reporterId} when ${buyerId} then ${breederId} else ${buyerId} end`
+	return transact(services.driver, async (tx) => {
+		const rows = await tx.query(
+			build
+				.select({
+					conversationId: reports.conversationId,
+					sealed: reports.sealed,
+					createdAt: reports.createdAt,
+					reporterId: reports.reporterId,
+					reportedId: users.id,
+					reportedName: users.name,
+				})
+				.from(reports)
+				.innerJoin(conversations, eq(conversations.id, reports.conversationId))
+				.innerJoin(users, eq(users.id, reported))
+				.orderBy(desc(reports.createdAt)),
+		)
+		return Promise.all(
+			rows.map(async ({ conversationId, sealed, ...report }) => {
+				const latest = await tx.query(
+					build
+						.select()
+						.from(messages)
+						.where(
+							and(
+								eq(messages.conversationId, conversationId),
+								lte(messages.sentAt, report.createdAt),
+							),
+						)
+						.orderBy(desc(messages.sentAt))
+						.limit(MESSAGES_SHOWN),
+				)
+				const place = placeOf(conversationId, report.reporterId)
+				return {
+					...report,
+					...services.vault.open<Pick<ListedReport, 'reason'>>(place, sealed),
+					messages: latest.reverse().map((row) => toMessage(services, row)),
+				}
+			}),
+		)
+	})
+}

@@ -1,0 +1,173 @@
+// Conversations between a breeder and a buyer.
+import { randomUUID } from 'node:crypto'
+import { id, instant } from '@pet-journal/core/fields'
+import { createMessage } from '@pet-journal/core/messages/rules'
+import {
+	conversationPatchSchema,
+	conversationSchema,
+	messageSchema,
+	newConversationSchema,
+	newMessageSchema,
+	reportSchema,
+} from '@pet-journal/core/messages/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { loadReservation } from '../reservations/queries'
+import { findKennel } from './kennels'
+import { openConversation } from './opening'
+import { requireMessagePhoto } from './photos'
+import {
+	holdConversation,
+	insertMessage,
+	loadConversation,
+	markRead,
+	selectConversations,
+	selectMessage,
+	selectMessages,
+	toConversation,
+	toMessage,
+	updateBlock,
+} from './queries'
+import { fileReport } from './reports'
+import { conversations, messages } from './tables'
+
+const conversationKey = z.tuple([instant, id])
+const messageKey = z.tuple([instant])
+
+export const messageRoutes = [
+	route({
+		method: 'GET',
+		url: '/conversations',
+		summary: 'The caller’s conversations, latest first',
+		query: pageQuery,
+		reply: pageSchema(conversationSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const [lastAt, id] = readAfter(after, conversationKey) ?? ['infinity', NIL]
+			const rows = await caller.tx.run(selectConversations, { lastAt, id, limit: limit + 1 })
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.lastAt, row.id],
+				(row) => toConversation(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/conversations',
+		summary: 'Open or find the conversation with a published breeder, or about a reservation',
+		body: newConversationSchema,
+		reply: conversationSchema,
+		status: 201,
+		table: conversations,
+		throttle: { name: 'conversation', perAccount: 100, windowS: 3600 },
+		async handle(caller) {
+			const { body } = caller
+			if (!body.reservationId)
+				return openConversation(caller, await findKennel(caller, body), body.id)
+			const { conversationId } = await loadReservation(caller, body.reservationId)
+			if (!conversationId) throw noAccess()
+			return loadConversation(caller, conversationId)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/conversations/:id',
+		summary: 'One conversation',
+		params: idParams,
+		reply: conversationSchema,
+		handle: (caller) => loadConversation(caller, caller.params.id),
+	}),
+	route({
+		method: 'PATCH',
+		url: '/conversations/:id',
+		summary: 'Block or unblock the other member',
+		params: idParams,
+		body: conversationPatchSchema,
+		reply: conversationSchema,
+		table: conversations,
+		async handle(caller) {
+			const conversation = { ...(await holdConversation(caller, caller.params.id)), ...caller.body }
+			caller.tx.defer(updateBlock, conversation)
+			return conversation
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/conversations/:id/messages',
+		summary: 'A conversation’s messages, oldest first',
+		params: idParams,
+		query: pageQuery,
+		reply: pageSchema(messageSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const conversationId = caller.params.id
+			const [sentAt] = readAfter(after, messageKey) ?? ['-infinity']
+			const [, rows] = await Promise.all([
+				loadConversation(caller, conversationId),
+				caller.tx.run(selectMessages, { conversationId, sentAt, limit: limit + 1 }),
+			])
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.sentAt],
+				(row) => toMessage(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/conversations/:id/messages',
+		summary: 'Send text, a photo or both',
+		params: idParams,
+		body: newMessageSchema,
+		reply: messageSchema,
+		status: 201,
+		table: messages,
+		throttle: { name: 'message', perAccount: 300, windowS: 300 },
+		async handle(caller) {
+			const { tx, vault, params, body, userId, now } = caller
+			const id = body.id ?? randomUUID()
+			const [conversation, [earlier]] = await Promise.all([
+				holdConversation(caller, params.id),
+				tx.run(selectMessage, { id }),
+			])
+			if (earlier) {
+				if (earlier.senderId !== userId || earlier.conversationId !== params.id) throw noAccess()
+				return toMessage(caller, earlier)
+			}
+			const message = createMessage(conversation, { ...body, id }, userId, now.toISOString())
+			if (message.photoKey) await requireMessagePhoto(caller, params.id, message.photoKey)
+			const sealed = vault.seal(`messages:${id}`, { text: message.text })
+			tx.defer(insertMessage, { ...message, sealed })
+			return message
+		},
+	}),
+	route({
+		method: 'DELETE',
+		url: '/conversations/:id/unread',
+		summary: 'Mark the other member’s messages as read: all, or those sent up to an instant',
+		params: idParams,
+		query: z.object({ upTo: instant.optional() }),
+		async handle(caller) {
+			const { id, lastAt } = await holdConversation(caller, caller.params.id)
+			caller.tx.defer(markRead, { conversationId: id, upTo: caller.query.upTo ?? lastAt })
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/conversations/:id/report',
+		summary: 'Report the other member to the server’s operator',
+		params: idParams,
+		body: reportSchema,
+		async handle(caller) {
+			const { id, lastAt } = await loadConversation(caller, caller.params.id)
+			const at = new Date(Math.max(caller.now.getTime(), Date.parse(lastAt)))
+			fileReport(caller, id, at.toISOString(), caller.body)
+		},
+	}),
+]

@@ -1,0 +1,144 @@
+// Reservations, from a buyer's request to the sale.
+import { randomUUID } from 'node:crypto'
+import { id, instant } from '@pet-journal/core/fields'
+import { requireUnblocked } from '@pet-journal/core/messages/rules'
+import { declining, patchReservation, requireSellable } from '@pet-journal/core/reservations/rules'
+import {
+	newReservationSchema,
+	type Reservation,
+	reservationPatchSchema,
+	reservationSchema,
+	transferSchema,
+} from '@pet-journal/core/reservations/schema'
+import { NIL } from 'uuid'
+import { z } from 'zod'
+import { noAccess } from '../http/errors'
+import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { idParams, route } from '../http/route'
+import { findOffspring } from '../messages/kennels'
+import { linkReservation, openConversation } from '../messages/opening'
+import { lockPet } from '../pets/access'
+import { requirePlus } from '../plans/limits'
+import {
+	holdReservation,
+	insertReservation,
+	loadReservation,
+	openReservations,
+	saveReservations,
+	selectReservation,
+	selectReservations,
+	toReservation,
+	toReservationValues,
+} from './queries'
+import { reservations } from './tables'
+import { transferPet } from './transfer'
+
+const sortKey = z.tuple([instant, id])
+
+export const reservationRoutes = [
+	route({
+		method: 'GET',
+		url: '/reservations',
+		summary: 'The caller’s reservations as breeder and as buyer, newest first',
+		query: pageQuery,
+		reply: pageSchema(reservationSchema),
+		async handle(caller) {
+			const { after, limit } = caller.query
+			const [createdAt, id] = readAfter(after, sortKey) ?? ['infinity', NIL]
+			const rows = await caller.tx.run(selectReservations, { createdAt, id, limit: limit + 1 })
+			return toPage(
+				rows,
+				limit,
+				(row) => [row.createdAt, row.id],
+				(row) => toReservation(caller, row),
+			)
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/reservations',
+		summary:
+			'Ask to reserve an animal on a public page. An open request for it is returned as it is',
+		body: newReservationSchema,
+		reply: reservationSchema,
+		status: 201,
+		table: reservations,
+		throttle: { name: 'reservation', perAccount: 100, windowS: 3600 },
+		async handle(caller) {
+			const { tx, body, userId, now } = caller
+			const { id = randomUUID(), petId } = body
+			lockPet(caller, petId)
+			const [[repeated], open] = await Promise.all([
+				tx.run(selectReservation, { id }),
+				openReservations(caller, petId),
+			])
+			if (repeated && repeated.buyerId !== userId) throw noAccess()
+			if (repeated) return toReservation(caller, repeated)
+			const standing = open.find(({ buyerId }) => buyerId === userId)
+			if (standing) return standing
+
+			const offspring = await findOffspring(caller, petId)
+			const conversation = await openConversation(caller, offspring)
+			requireUnblocked(conversation)
+			const values = toReservationValues(caller, {
+				...offspring,
+				id,
+				petId,
+				buyerId: userId,
+				status: 'requested',
+				deposit: null,
+				createdAt: now.toISOString(),
+				conversationId: conversation.id,
+				buyerPetId: null,
+			})
+			tx.defer(insertReservation, values)
+			tx.defer(linkReservation, values)
+			return loadReservation(caller, id)
+		},
+	}),
+	route({
+		method: 'GET',
+		url: '/reservations/:id',
+		summary: 'One reservation',
+		params: idParams,
+		reply: reservationSchema,
+		handle: (caller) => loadReservation(caller, caller.params.id),
+	}),
+	route({
+		method: 'PATCH',
+		url: '/reservations/:id',
+		summary: 'Accept, decline or cancel a reservation, or change its deposit note',
+		params: idParams,
+		body: reservationPatchSchema,
+		reply: reservationSchema,
+		table: reservations,
+		async handle(caller) {
+			const { params, body, userId } = caller
+			const { reservation, others } = await holdReservation(caller, params.id)
+			const { patched, declined, accepts } = patchReservation(reservation, others, body, userId)
+			// Only this needs Plus, so that what was promised can be finished after it lapses.
+			if (accepts) await requirePlus(caller)
+			saveReservations(caller, [patched, ...declined])
+			return patched
+		},
+	}),
+	route({
+		method: 'POST',
+		url: '/reservations/:id/transfer',
+		summary:
+			'Mark an accepted reservation sold, and give the buyer the pet with the chosen records',
+		params: idParams,
+		body: transferSchema,
+		bodyLimit: 1024 * 1024,
+		reply: reservationSchema,
+		table: reservations,
+		async handle(caller) {
+			const { reservation, others } = await holdReservation(caller, caller.params.id)
+			requireSellable(reservation, caller.userId)
+			const buyerPetId = await transferPet(caller, reservation, caller.body)
+			const sold: Reservation = { ...reservation, status: 'sold', buyerPetId }
+			saveReservations(caller, [sold, ...declining(others)])
+			return sold
+		},
+	}),
+]
