@@ -126,9 +126,9 @@ describeApi('pets', (api) => {
 		)
 		expect(await other.query(sql`update pets set archived = true returning id`)).toEqual([])
 		expect(await other.query(sql`delete from pets returning id`)).toEqual([])
-		await expect(
-			other.query(sql`update shares set role = 'editor', status = 'active'`),
-		).rejects.toThrow()
+		expect(
+			await other.query(sql`update shares set role = 'editor', status = 'active' returning id`),
+		).toEqual([])
 		expect(await ok(ann.get(url))).toEqual(pet)
 	})
 })
