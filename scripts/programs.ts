@@ -2,6 +2,7 @@
 import { execFileSync, spawnSync } from 'node:child_process'
 import { existsSync, readdirSync } from 'node:fs'
 import path from 'node:path'
+import { ROOT } from './processes'
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql'
 
@@ -32,6 +33,7 @@ function hasFont(pattern: string): boolean {
 /** By Debian package name: whether what it provides is here. */
 const IS_PRESENT = {
 	chromium: findChromium,
+	git: () => onPath('git'),
 	postgresql: hasPostgres,
 	'poppler-utils': () => onPath('pdftotext'),
 	'fonts-noto-color-emoji': () => hasFont(':color=true:charset=1f43e'),
@@ -52,4 +54,18 @@ export function requirePackages(packages: SystemPackage[]): void {
 	}
 	const names = findMissing().join(' ')
 	if (names) throw new Error(`Install these first (Debian's names): sudo apt-get install ${names}`)
+}
+
+/** Gives the path of `weed`. Debian has no SeaweedFS, so a missing one comes from conda-forge. */
+export function requireSeaweedFs(): string {
+	const folder = path.join(ROOT, '.cache/seaweedfs')
+	const weed = onPath('weed') ?? path.join(folder, 'bin/weed')
+	if (existsSync(weed)) return weed
+	if (!onPath('micromamba')) {
+		throw new Error('Install SeaweedFS (`weed` on PATH), or micromamba for the tests to fetch it.')
+	}
+	console.log('Installing SeaweedFS…')
+	const channel = ['--override-channels', '-c', 'conda-forge']
+	execFileSync('micromamba', ['create', '-qy', '-p', folder, ...channel, 'seaweedfs'])
+	return weed
 }
