@@ -22,3 +22,6 @@ export type Services = {
 	/** The stand-in takes code 000000 for any address and has no per-IP limits. */
 	standIn: boolean
 }
+
+/** What the operator's commands work with. */
+export type Storage = Pick<Services, 'driver' | 'vault' | 'files'>

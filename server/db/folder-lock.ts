@@ -10,6 +10,8 @@ import { StartupError } from '../startup-error'
 
 const LOCK_NAME = /^lock-[0-9a-f]{8}$/
 
+export class FolderInUse extends StartupError {}
+
 async function isHeld(path: string): Promise<boolean> {
 	const probe = connect(path)
 	try {
@@ -40,7 +42,7 @@ export async function lockFolder(folder: string): Promise<() => void> {
 		for (const name of readdirSync(folder)) {
 			if (name === mine || !LOCK_NAME.test(name)) continue
 			if (await isHeld(join(shortcut, name))) {
-				throw new StartupError(
+				throw new FolderInUse(
 					`Another Pet Journal server is using ${folder}. Stop it, or set DATA_DIR to another folder.`,
 				)
 			}

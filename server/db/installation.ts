@@ -8,19 +8,25 @@ import { runAlone } from './transaction'
 
 const selectInstallation = compile(build.select().from(installation))
 
-/** Gives the epoch. */
-export async function checkInstallation(driver: Driver, vault: Vault): Promise<string> {
-	const keyCheck = vault.hash('key-check', '')
-	await runAlone(
-		driver,
-		compile(build.insert(installation).values({ keyCheck, home: '' }).onConflictDoNothing()),
-	)
+const keyCheckOf = (vault: Vault): Buffer => vault.hash('key-check', '')
+
+export async function checkKey(driver: Driver, vault: Vault): Promise<void> {
 	const [found] = await runAlone(driver, selectInstallation)
-	if (!found!.keyCheck.equals(keyCheck)) {
+	if (!found?.keyCheck.equals(keyCheckOf(vault))) {
 		throw new StartupError(
 			'This database was encrypted with another key. Set DATA_KEY to the original, or put its data-key file back in DATA_DIR.',
 		)
 	}
+}
+
+/** Gives the epoch. */
+export async function checkInstallation(driver: Driver, vault: Vault): Promise<string> {
+	const keyCheck = keyCheckOf(vault)
+	await runAlone(
+		driver,
+		compile(build.insert(installation).values({ keyCheck, home: '' }).onConflictDoNothing()),
+	)
+	await checkKey(driver, vault)
 	const connection = await driver.connect()
 	try {
 		// After a restore this rewrites every synced row, which takes as long as it takes.

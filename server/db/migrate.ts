@@ -4,13 +4,13 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
 import { StartupError } from '../startup-error'
-import type { Driver } from './driver'
-import { compile } from './statement'
-import { callOf } from './transaction'
+import type { Connection, Driver } from './driver'
+import { queryOn } from './transaction'
 
 export const MIGRATIONS_DIR = join(import.meta.dirname, 'migrations')
 
-type Migration = { name: string; checksum: string; text: string }
+export type AppliedMigration = { name: string; checksum: string }
+type Migration = AppliedMigration & { text: string }
 
 export const readMigrations = (folder = MIGRATIONS_DIR): Migration[] =>
 	readdirSync(folder)
@@ -21,30 +21,53 @@ export const readMigrations = (folder = MIGRATIONS_DIR): Migration[] =>
 			return { name, text, checksum: createHash('sha256').update(text).digest('hex') }
 		})
 
+/** Opens the transaction in which a schema may change. */
+export const BEGIN_MIGRATING = `
+	begin;
+	set local statement_timeout = 0;
+	select pg_advisory_xact_lock(hashtextextended('migrations', 0));
+	create table if not exists migrations (name text primary key, checksum text not null)`
+
+export const listApplied = (connection: Connection): Promise<AppliedMigration[]> =>
+	queryOn(connection, sql<AppliedMigration>`select * from migrations order by name`)
+
+/** The first applied migration that this release does not have in the same place. */
+export const findUnknown = (
+	applied: AppliedMigration[],
+	migrations: Migration[],
+): AppliedMigration | undefined =>
+	applied.find(({ checksum }, index) => checksum !== migrations[index]?.checksum)
+
+/** Refuses a database that this release cannot bring up to date. */
+export async function listPending(
+	connection: Connection,
+	migrations = readMigrations(),
+): Promise<Migration[]> {
+	const applied = await listApplied(connection)
+	const unknown = findUnknown(applied, migrations)
+	if (unknown) {
+		throw new StartupError(
+			`This database was made by another version of Pet Journal: its migration ${unknown.name} is not the one here. Run that version, or start with an empty database.`,
+		)
+	}
+	return migrations.slice(applied.length)
+}
+
+export async function applyMigrations(
+	connection: Connection,
+	migrations: Migration[],
+): Promise<void> {
+	for (const { name, checksum, text } of migrations) {
+		await connection.script(text)
+		await queryOn(connection, sql`insert into migrations values (${name}, ${checksum})`)
+	}
+}
+
 export async function migrate(driver: Driver, migrations = readMigrations()): Promise<void> {
 	const connection = await driver.connect()
 	try {
-		await connection.script(`
-			begin;
-			set local statement_timeout = 0;
-			select pg_advisory_xact_lock(hashtextextended('migrations', 0));
-			create table if not exists migrations (name text primary key, checksum text not null)`)
-		const [rows] = await connection.send([
-			callOf(compile(sql`select * from migrations order by name`)),
-		])
-		const applied = rows as Omit<Migration, 'text'>[]
-		const unknown = applied.find(({ checksum }, index) => checksum !== migrations[index]?.checksum)
-		if (unknown) {
-			throw new StartupError(
-				`This database was made by another version of Pet Journal: its migration ${unknown.name} is not the one here. Run that version, or start with an empty database.`,
-			)
-		}
-		for (const { name, checksum, text } of migrations.slice(applied.length)) {
-			await connection.script(text)
-			await connection.send([
-				callOf(compile(sql`insert into migrations values (${name}, ${checksum})`)),
-			])
-		}
+		await connection.script(BEGIN_MIGRATING)
+		await applyMigrations(connection, await listPending(connection, migrations))
 		await connection.script('commit')
 	} catch (error) {
 		await connection.script('rollback').catch(() => {})

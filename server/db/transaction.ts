@@ -168,3 +168,11 @@ export async function runAlone<Row>(
 		connection.release()
 	}
 }
+
+/** A one-off query, for work that holds a connection and manages its own transaction. */
+export async function queryOn<Query extends SQLWrapper>(
+	connection: Connection,
+	query: Query,
+): Promise<RowOf<Query>[]> {
+	return (await connection.send([callOf(compile(query))]))[0] as RowOf<Query>[]
+}

@@ -10,12 +10,17 @@ import { storedNames } from './stored'
 const SWEEP_EVERY_MS = 30_000
 const BATCH = 100
 
+/** The key of an advisory lock. No sweep begins while a backup holds it. */
+export const HOLD_SWEEPS_LOCK = `hashtextextended('hold sweeps', 0)`
+
 // A row stays until its bytes are gone, and falls due again if this server dies meanwhile.
 const takeDue = statement(
 	'loose-files.take',
 	sql<{ id: string; fileId: string; needed: boolean }>`
 		with due as (
-			select id from loose_files where due_at <= now() limit ${param('limit')} for update skip locked)
+			select id from loose_files
+			where due_at <= now() and (select pg_try_advisory_xact_lock_shared(${sql.raw(HOLD_SWEEPS_LOCK)}))
+			limit ${param('limit')} for update skip locked)
 		update loose_files set uploading = false, due_at = now() + interval '1 min'
 		where id in (select id from due)
 		returning id, file_id, exists (select from media where file_id = loose_files.file_id) as needed`,

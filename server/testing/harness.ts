@@ -94,7 +94,7 @@ export async function createPostgresDatabase(): Promise<string> {
 	return Object.assign(new URL(inject('postgresUrl')), { username: 'journal', pathname: name }).href
 }
 
-const openTestDatabase = async (kind: DatabaseKind) =>
+export const openTestDatabase = async (kind: DatabaseKind) =>
 	kind === 'embedded'
 		? openInMemory(new Blob([readFileSync(inject('embeddedImage'))]))
 		: openPostgres(await createPostgresDatabase())
