@@ -1,10 +1,10 @@
 // The app's native and web configuration. Settings come from the environment:
 //   APP_VARIANT          development, preview or production (the default); they install side by side
-//   API_URL              the backend's address; if https, its links open the app
+//   API_URL              the backend's address: https, unless the variant is development
 //   GOOGLE_MAPS_API_KEY  optional; without it Android draws a trip's path with no map behind it
 //   WEB_BASE_PATH        set by the web build alone, to /app: the API has the server's root
 import type { ExpoConfig } from 'expo/config'
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins'
+import { type ConfigPlugin, withGradleProperties, withInfoPlist } from 'expo/config-plugins'
 
 const VARIANTS: Record<string, { name: string; id: string }> = {
 	development: { name: 'Pet Journal Dev', id: 'app.petjournal.dev' },
@@ -20,6 +20,10 @@ const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined
 // Phones verify a link's host over https alone. The server lists the same paths for iOS.
 const LINKED_PATHS = ['/app/invite/', '/app/join/', '/app/breeders/']
 const apiUrl = process.env.API_URL
+// Codes, health records and routes travel to this address.
+if (apiUrl && variant !== VARIANTS.development && !/^https:\/\/[^/]/.test(apiUrl)) {
+	throw new Error('API_URL must start with https://, unless APP_VARIANT is development.')
+}
 const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined
 
 // This file runs in Node, which cannot import the TypeScript in styles/.
@@ -36,6 +40,15 @@ const withRoomForTheCache: ConfigPlugin = (base) =>
 		gradle.modResults.push({ type: 'property', key, value: '256' })
 		return gradle
 	})
+
+// The web build and the tools read this file with no address, so only a native build asks for one.
+const withAnAddress: ConfigPlugin = (base) => {
+	const check = <Config>(native: Config): Config => {
+		if (apiUrl || variant === VARIANTS.development) return native
+		throw new Error('Set API_URL to the https:// address of your server.')
+	}
+	return withInfoPlist(withGradleProperties(base, check), check)
+}
 
 const config: ExpoConfig = {
 	name: variant.name,
@@ -124,4 +137,4 @@ const config: ExpoConfig = {
 	experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
 }
 
-export default withRoomForTheCache(config)
+export default withAnAddress(withRoomForTheCache(config))

@@ -10,23 +10,19 @@ import { ROOT } from './processes'
 
 const copy = mkdtempSync(path.join(tmpdir(), 'pet-journal-prebuild-'))
 const read = (file) => readFileSync(path.join(copy, file), 'utf8')
+const expo = (args, settings) =>
+	execFileSync(process.execPath, ['node_modules/expo/bin/cli', ...args], {
+		cwd: copy,
+		env: { ...process.env, ...EXPO_ENV, APP_VARIANT: 'production', CI: '1', ...settings },
+		stdio: 'pipe',
+	})
 
 beforeAll(() => {
 	for (const name of ['app.config.ts', 'assets', 'package.json']) {
 		cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true })
 	}
 	symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'))
-	execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
-		cwd: copy,
-		env: {
-			...process.env,
-			...EXPO_ENV,
-			APP_VARIANT: 'production',
-			API_URL: 'https://pets.example',
-			CI: '1',
-		},
-		stdio: 'pipe',
-	})
+	expo(['prebuild', '--no-install'], { API_URL: 'https://pets.example' })
 }, 180_000)
 
 afterAll(() => rmSync(copy, { recursive: true }))
@@ -68,3 +64,27 @@ test('both phones open the server’s invite, group and breeder links', () => {
 	expect(filter).toContain('android:scheme="https" android:host="pets.example"')
 	expect(filter.match(/(?<=pathPrefix=")[^"]+/g)).toEqual(LINKED_PATHS)
 })
+
+test('only a development build takes an address that is not https, or none', () => {
+	const API_URL = 'http://192.168.1.20:4000'
+	for (const APP_VARIANT of ['', 'preview'])
+		expect(() => expo(['config'], { APP_VARIANT, API_URL })).toThrow('must start with https://')
+	const config = JSON.parse(expo(['config', '--json'], { APP_VARIANT: 'development', API_URL }))
+	expect(config.extra.apiUrl).toBe(API_URL)
+	// This runs what prebuild would, and writes nothing.
+	expect(() => expo(['config', '--type', 'introspect'], { API_URL: '' })).toThrow('Set API_URL')
+}, 180_000)
+
+test('Expo links the native modules, though they are devDependencies', () => {
+	const linked = ['resolve', 'react-native-config']
+		.map((command) =>
+			execFileSync(
+				process.execPath,
+				['node_modules/expo/bin/autolinking', command, '--json', '--platform', 'android'],
+				{ cwd: ROOT },
+			),
+		)
+		.join()
+	for (const name of ['expo-location', 'expo-notifications', 'react-native-maps'])
+		expect(linked).toContain(`"${name}"`)
+}, 180_000)
