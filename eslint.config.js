@@ -142,7 +142,7 @@ module.exports = defineConfig([
 	},
 	{
 		// Programs whose job is to print.
-		files: ['bench/**', 'scripts/**', 'server/{main,stand-in}.ts'],
+		files: ['bench/**', 'scripts/**', 'server/cli/**'],
 		rules: { 'no-console': 'off' },
 	},
 	{

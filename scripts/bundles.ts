@@ -7,7 +7,7 @@ import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { ROOT, run } from './processes'
 
-const DIST = path.join(ROOT, 'dist')
+export const DIST = path.join(ROOT, 'dist')
 const WEB_BUILD = path.join(DIST, 'web')
 const WEB_STAMP = path.join(DIST, 'web.sha256')
 

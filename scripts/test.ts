@@ -19,6 +19,12 @@ interface Step {
 	count?: (report: string) => Tally
 }
 
+function runVitest(projects: string[], label: string, report: string): Promise<void> {
+	const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`]
+	const chosen = projects.map((name) => `--project=${name}`)
+	return run('vitest', ['run', ...chosen, `--maxWorkers=${WORKERS}`, ...reporters], { label })
+}
+
 // The longest comes first, so that the others share the second lane while it runs.
 const STEPS: Step[] = [
 	{
@@ -40,10 +46,7 @@ const STEPS: Step[] = [
 		name: 'unit',
 		speed: 'fast',
 		needs: ['postgresql'],
-		run: (label, report) => {
-			const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`]
-			return run('vitest', ['run', `--maxWorkers=${WORKERS}`, ...reporters], { label })
-		},
+		run: (label, report) => runVitest(['unit', 'api'], label, report),
 		count: countJestReport,
 	},
 	{
@@ -53,6 +56,16 @@ const STEPS: Step[] = [
 			run('jest', ['--ci', `--maxWorkers=${WORKERS}`, '--json', `--outputFile=${report}`], {
 				label,
 			}),
+		count: countJestReport,
+	},
+	{
+		name: 'operating',
+		speed: 'slow',
+		needs: ['postgresql', 'git'],
+		run: async (label, report) => {
+			await buildWeb(label)
+			await runVitest(['operating'], label, report)
+		},
 		count: countJestReport,
 	},
 	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
@@ -104,7 +117,7 @@ runScript(async () => {
 
 	console.log()
 	for (const { name, passed, failed, seconds } of results) {
-		const outcome = `${failed ? '✗' : '✓'} ${name.padEnd(8)} ${passed} of ${passed + failed}`
+		const outcome = `${failed ? '✗' : '✓'} ${name.padEnd(9)} ${passed} of ${passed + failed}`
 		console.log(`${outcome} in ${seconds.toFixed(0)} s`)
 	}
 	const total = (key: keyof Tally): number => results.reduce((sum, result) => sum + result[key], 0)

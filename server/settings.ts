@@ -2,12 +2,13 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto'
 import { join, resolve } from 'node:path'
 import { z } from 'zod'
+import { findUnsafe } from './public-settings'
 import { StartupError } from './startup-error'
 
 const PORT_RULE = 'must be a number from 0 to 65535'
 const RATE_RULE = 'must be a number of requests a minute'
 
-const listOf = (item: RegExp, rule: string): z.ZodType<string[]> =>
+const listOf = (item: Pick<RegExp, 'test'>, rule: string): z.ZodType<string[]> =>
 	z
 		.string()
 		.transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -25,6 +26,16 @@ function readAppleKey(pem: string, context: z.RefinementCtx): KeyObject {
 	context.addIssue('must be the text of the .p8 key file from Apple')
 	return z.NEVER
 }
+
+const S3_RULE = 'must look like https://KEY:SECRET@host/bucket, with any / in the secret as %2F'
+const S3_ADDRESS =
+	/^https?:\/\/(?:[^:/?#%]|%[0-7][\da-f])+:(?:[^/?#%]|%[0-7][\da-f])+@[^/]+\/[\w.-]+\/?(\?region=[\w-]+)?$/i
+
+const PROXY_RULE = 'must list the proxy’s addresses or ranges, like 127.0.0.1,10.0.0.0/8'
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+/** A range wider than any private one would let callers choose their own address. */
+const isProxy = (text: string): boolean =>
+	addressOrRange.safeParse(text).success && !/\/[0-6]$/.test(text)
 
 const environmentSchema = z.object({
 	PORT: z.coerce
@@ -46,11 +57,22 @@ const environmentSchema = z.object({
 		.string()
 		.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
 		.optional(),
+	S3_URL: z
+		.string()
+		.refine((url) => S3_ADDRESS.test(url) && URL.canParse(url), S3_RULE)
+		.optional(),
 	SMTP_URL: z
 		.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
 		.optional(),
 	MAIL_FROM: z.string().optional(),
-	PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// address' }).optional(),
+	PUBLIC_URL: z
+		.url({ protocol: /^https$/, error: 'must be an https:// address', abort: true })
+		.regex(
+			/^https:\/\/[^/?#@]+\/?$/i,
+			'must have nothing but a host, like https://pets.example.com',
+		)
+		.transform((url) => new URL(url).origin)
+		.optional(),
 	DATA_KEY: z
 		.string()
 		.trim()
@@ -70,7 +92,7 @@ const environmentSchema = z.object({
 		/\.apps\.googleusercontent\.com$/,
 		'must list ids that end in .apps.googleusercontent.com',
 	),
-	TRUST_PROXY: z.string().optional(),
+	TRUST_PROXY: listOf({ test: isProxy }, PROXY_RULE),
 })
 
 export type Settings = z.infer<typeof environmentSchema>
@@ -86,8 +108,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
 		const missing = names.filter((name) => !data[name])
 		if (missing.length > 0) throw new StartupError(`${what} also needs ${missing.join(', ')}.`)
 	}
-	if (data.PUBLIC_URL)
+	if (data.PUBLIC_URL) {
 		need('A public server (PUBLIC_URL)', ['DATABASE_URL', 'SMTP_URL', 'DATA_KEY'])
+		const unsafe = findUnsafe(given)
+		if (unsafe.length > 0) throw new StartupError(`On a public server, ${unsafe.join('; ')}.`)
+	}
 	if (data.APPLE_CLIENT_IDS.length > 0) {
 		need('Apple sign-in (APPLE_CLIENT_IDS)', ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'])
 	}

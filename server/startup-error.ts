@@ -1,2 +1,2 @@
-/** A reason not to start, worded for the operator. It is printed without a stack. */
+/** A reason why the server or a command cannot go on, worded for the operator. It is printed without a stack. */
 export class StartupError extends Error {}

@@ -4,8 +4,10 @@ import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } 
 import { join } from 'node:path'
 import { syncToDisk } from '../db/sync-to-disk'
 
+export const dataKeyPath = (dataDir: string): string => join(dataDir, 'data-key')
+
 export function loadDataKey(dataDir: string): string {
-	const path = join(dataDir, 'data-key')
+	const path = dataKeyPath(dataDir)
 	if (!existsSync(path)) {
 		mkdirSync(dataDir, { recursive: true, mode: 0o700 })
 		const draft = `${path}.${process.pid}`

@@ -1,0 +1,44 @@
+// `pet-journal backup` and `pet-journal restore`.
+import { existsSync } from 'node:fs'
+import { open } from 'node:fs/promises'
+import { readArchive } from '../backup/archive'
+import { backUp } from '../backup/back-up'
+import { restore } from '../backup/restore'
+import { dataKeyPath } from '../crypto/data-key'
+import { readSettings } from '../settings'
+import { StartupError } from '../startup-error'
+import { openFiles, openVault, withData, withDatabase } from './storage'
+
+export async function backUpTo(path: string): Promise<void> {
+	const settings = readSettings(process.env)
+	if (existsSync(path)) throw new StartupError(`${path} exists already. Name a new file.`)
+	const { rows, files, missing } = await withData(
+		settings,
+		async (data) => backUp({ ...data, files: await openFiles(settings) }, path),
+		{ olderWillDo: true },
+	)
+	console.log(`Wrote ${path} (rows: ${rows}, photos and documents: ${files}).`)
+	const key = settings.DATA_KEY ? 'DATA_KEY' : dataKeyPath(settings.DATA_DIR)
+	console.log(
+		`A restore needs the key, which is not in the archive. Keep a copy of ${key} elsewhere.`,
+	)
+	if (missing > 0) {
+		throw new StartupError(
+			`The file store lacks ${missing} of the photos and documents, so the archive does too. Check DATA_DIR and S3_URL.`,
+		)
+	}
+}
+
+export async function restoreFrom(path: string): Promise<void> {
+	const settings = readSettings(process.env)
+	const file = await open(path)
+	try {
+		// Before anything is opened, so that a wrong file or key leaves nothing behind.
+		const archive = await readArchive(file, openVault(settings))
+		const files = await openFiles(settings)
+		await withDatabase(settings, (driver) => restore({ driver, files }, archive))
+		console.log(`Restored the backup of ${archive.createdAt}. Start the server with the same key.`)
+	} finally {
+		await file.close()
+	}
+}

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto'
+import { readdirSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { describe, expect, onTestFinished, test } from 'vitest'
+import { newKennel, PROFILE } from '../breeders/testing/kennel'
+import { openPostgres } from '../db/postgres'
+import { createPostgresDatabase, DATABASES, ok, outcome, TestApi } from '../testing/harness'
+import { launch, SERVER, temporaryFolder } from '../testing/programs'
+
+const DATA_KEY = randomBytes(32).toString('hex')
+
+async function expectRun(line, settings, status, text, cwd?) {
+	const ended = await launch([...SERVER, ...line.split(' ')], settings, { cwd }).ended()
+	expect(ended).toEqual({ status, output: expect.stringContaining(text) })
+	return ended.output
+}
+
+test('wrong arguments exit 2, a failure exits 1, and neither leaves anything behind', async () => {
+	const cwd = temporaryFolder()
+	writeFileSync(join(cwd, 'notes'), 'Not an archive')
+	await Promise.all(
+		[
+			['bakup', {}, 2, 'no command "bakup"'],
+			['--port=1', {}, 2, 'no option "port"'],
+			['backup', {}, 2, 'Usage: pet-journal backup FILE'],
+			['grant-plus ann@example.com 2030-02-30', {}, 2, 'YYYY-MM-DD'],
+			['backup new', {}, 1, 'cannot back up. There is no Pet Journal data'],
+			['backup notes', {}, 1, 'notes exists already'],
+			['restore notes', {}, 1, 'Set DATA_KEY'],
+			['restore notes', { DATA_KEY }, 1, 'not a Pet Journal backup'],
+		].map((run) => expectRun(...run, cwd)),
+	)
+	expect(readdirSync(cwd)).toEqual(['notes'])
+}, 180_000)
+
+// The installed command is tried on the embedded database, in scripts/package.slow.test.ts.
+describe.each(DATABASES.filter((kind) => kind === 'postgres'))(
+	'beside a server on %s',
+	(database) => {
+		async function start() {
+			const DATABASE_URL = await createPostgresDatabase()
+			const api = await new TestApi(database).start({
+				driver: openPostgres(DATABASE_URL),
+				dataKey: Buffer.from(DATA_KEY),
+			})
+			onTestFinished(api.stop)
+			return { api, settings: { DATABASE_URL, DATA_KEY } }
+		}
+
+		test('Plus is granted to an account, with the right key', async () => {
+			const { api, settings } = await start()
+			const ann = await api.signIn({ email: 'ann@example.com' })
+			const wrongKey = { ...settings, DATA_KEY: 'k'.repeat(32) }
+			await Promise.all([
+				expectRun('grant-plus Ann@Example.com 2150-01-31', settings, 0, 'through 2150-01-31'),
+				expectRun('grant-plus bob@example.com 2150-01-31', settings, 1, 'Nobody has signed in'),
+				expectRun('grant-plus ann@example.com 2160-01-31', wrongKey, 1, 'another key'),
+			])
+			expect(await ok(ann.get('/me'))).toMatchObject({
+				tier: 'plus',
+				plusUntil: '2150-01-31T23:59:59.999Z',
+			})
+		}, 180_000)
+
+		test('a page stays unpublished until it is reinstated', async () => {
+			const { api, settings } = await start()
+			const { breeder, publish } = await newKennel(api)
+			const { slug } = await publish()
+			await Promise.all([
+				expectRun(`unpublish https://pets.example/app/breeders/${slug}`, settings, 0, slug),
+				expectRun('unpublish nobody', settings, 1, 'has the slug "nobody"'),
+			])
+			expect(await outcome(api.signedOut.get(`/breeders/${slug}`))).toBe('404 not_found')
+			expect(await outcome(breeder.put('/breeder-profile', PROFILE))).toBe('403 not_allowed')
+			await expectRun(`reinstate ${slug}`, settings, 0, 'may be published')
+			await publish()
+		}, 180_000)
+	},
+)

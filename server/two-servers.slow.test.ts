@@ -1,0 +1,193 @@
+// Two public servers that share nothing but PostgreSQL and a bucket.
+import { randomBytes, randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { INVITES_PER_HOUR } from '@pet-journal/core/shares/schema'
+import { SMTPServer } from 'smtp-server'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+import { filesInS3 } from './files/s3'
+import { startSeaweed } from './files/testing/seaweed'
+import { pdfOf } from './media/testing/uploads'
+import { createPostgresDatabase } from './testing/harness'
+import { launch, SERVER, temporaryFolder } from './testing/programs'
+
+const codes = new Map()
+const stops = []
+let seaweed, settings, bucket, a, b
+
+const startServer = () => launch(SERVER, settings, { onEnd: (stop) => stops.push(stop) })
+
+beforeAll(async () => {
+	seaweed = await startSeaweed()
+	stops.push(seaweed.stop)
+	const smtp = new SMTPServer({
+		disabledCommands: ['AUTH', 'STARTTLS'],
+		disableReverseLookup: true,
+		async onData(stream, { envelope }, done) {
+			const text = (await stream.toArray()).join('')
+			codes.set(envelope.rcptTo[0].address, /Enter (\d{6})/.exec(text)?.[1])
+			done()
+		},
+	})
+	// A server that is killed may be in the middle of a mail.
+	smtp.on('error', () => {})
+	stops.push(() => smtp.close())
+	await once(smtp.listen(0, '127.0.0.1'), 'listening')
+	settings = {
+		PUBLIC_URL: 'https://pets.example',
+		DATABASE_URL: await createPostgresDatabase(),
+		S3_URL: await seaweed.addBucket('journal'),
+		SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+		DATA_KEY: randomBytes(32).toString('hex'),
+		DATA_DIR: join(tmpdir(), `pet-journal-unused-${randomUUID()}`),
+	}
+	// Together, so that they race to make the tables.
+	;[a, b] = [startServer(), startServer()]
+	bucket = await filesInS3(settings.S3_URL)
+})
+
+afterAll(async () => {
+	for (const stop of stops.reverse()) await stop()
+})
+
+const newEmail = () => `${randomUUID()}@example.com`
+const statusOf = async (server, ...request) => (await server.send(...request)).status
+
+/** Asks one server for the code, and gives it to the other. */
+async function signIn(email = newEmail()) {
+	await a.call('/auth/email/request', { email })
+	return { email, ...(await b.call('/auth/email/verify', { email, code: codes.get(email) })) }
+}
+
+async function newOwner() {
+	const owner = await signIn()
+	return { ...owner, pet: await a.call('/pets', { name: 'Luna', species: 'dog' }, owner.token) }
+}
+
+async function namesIn(store) {
+	const names = []
+	for await (const name of store.list()) names.push(name)
+	return names
+}
+
+test('a bucket is a file store, and a wrong one is refused at the start', async () => {
+	const url = await seaweed.addBucket('plain')
+	const store = await filesInS3(url, 2)
+	const [names, large] = [['a.1', 'b-2', 'c', 'd', 'e'], randomBytes(21 * 1024 * 1024)]
+	for (const name of names) await store.put(name, name === 'c' ? large : Buffer.from(name))
+	expect((await store.get('c')).equals(large)).toBe(true)
+	expect(await namesIn(store)).toEqual(names)
+	await store.delete('c')
+	await store.delete('c')
+	expect(await store.get('c')).toBeUndefined()
+
+	await expect(filesInS3(url.replace('secret', 'wrong'))).rejects.toThrow('SignatureDoesNotMatch')
+	await expect(filesInS3(`${url}-not`)).rejects.toThrow('NoSuchBucket')
+})
+
+test('a session, its refresh cursor and its end hold on both', async () => {
+	const { email, token, deviceKey } = await signIn()
+	const again = { email, code: codes.get(email) }
+	expect(await statusOf(a, '/auth/email/verify', again)).toBe(401)
+	const renewed = (await a.call('/auth/renew', { deviceKey })).token
+	const reply = await a.send('/changes', undefined, token)
+	expect(reply.headers.get('strict-transport-security')).toContain('max-age=31536000')
+	const { cursor } = await reply.json()
+	const pet = await a.call('/pets', { name: 'Luna', species: 'dog' }, token)
+	expect(await b.call(`/changes?since=${cursor}`, undefined, renewed)).toMatchObject({
+		reset: false,
+		changed: { pets: [pet] },
+	})
+
+	await a.call('POST /auth/sign-out', undefined, token)
+	expect(await statusOf(b, '/me', undefined, renewed)).toBe(401)
+	expect(await statusOf(b, '/auth/renew', { deviceKey })).toBe(401)
+})
+
+test('a file sent to one is read from the other, until its share is revoked or it is deleted', async () => {
+	const [{ token, pet }, vet] = [await newOwner(), await signIn()]
+	const [file, before] = [pdfOf(), await namesIn(bucket)]
+	const { storageKey } = await a.upload(token, file, { petId: pet.id })
+	const [name] = (await namesIn(bucket)).filter((name) => !before.includes(name))
+	expect((await bucket.get(name)).includes('%PDF')).toBe(false)
+	expect(existsSync(settings.DATA_DIR)).toBe(false)
+
+	const invite = { inviteeEmail: vet.email, role: 'viewer' }
+	const share = await a.call(`/pets/${pet.id}/shares`, invite, token)
+	await b.call(`POST /shares/${share.id}/accept`, undefined, vet.token)
+	expect(await b.download(vet.token, storageKey)).toEqual(file)
+	await a.call(`DELETE /shares/${share.id}`, undefined, token)
+	for (const path of [`/pets/${pet.id}`, `/media/${storageKey}`])
+		expect(await statusOf(b, path, undefined, vet.token)).toBe(403)
+
+	await b.call(`DELETE /media/${storageKey}`, undefined, token)
+	await expect.poll(() => bucket.get(name), { timeout: 30_000 }).toBeUndefined()
+})
+
+test('the limits on codes and invites count both together', async () => {
+	const { token, pet } = await newOwner()
+	/** Of `limit + 2` requests at once, each server gets fewer than the limit. */
+	async function expectLimit(limit, path, body) {
+		const servers = Array.from({ length: limit + 2 }, (_, turn) => (turn % 2 ? a : b))
+		const statuses = await Promise.all(servers.map((server) => statusOf(server, path, body, token)))
+		expect(
+			statuses.filter((status) => status === 429),
+			`${path}: ${statuses}`,
+		).toHaveLength(2)
+	}
+	await expectLimit(10, '/auth/email/request', { email: newEmail() })
+	await expectLimit(5, '/auth/email/verify', { email: newEmail(), code: '000000' })
+	await expectLimit(10, '/groups/join', { code: 'ABCDEF' })
+	await expectLimit(INVITES_PER_HOUR, `/pets/${pet.id}/shares`, {
+		inviteeEmail: newEmail(),
+		role: 'viewer',
+	})
+})
+
+test('killing one loses nothing, and nor does moving to a new database and bucket', async () => {
+	const { token, pet } = await newOwner()
+	const entries = `/pets/${pet.id}/entries`
+	const writes = Array.from({ length: 40 }, (_, turn) => {
+		const [id, file] = [randomUUID(), turn % 2 ? pdfOf(100_000) : undefined]
+		const note = { id, type: 'note', title: 'Note', date: '2020-01-01' }
+		const send = (server) =>
+			file ? server.upload(token, file, { id, petId: pet.id }) : server.call(entries, note, token)
+		return { id, file, send }
+	})
+	const waiting = writes.values()
+	let [answered, resent] = [0, 0]
+	// As a phone does, it sends again only what got no answer.
+	async function sendInTurn() {
+		for (const { id, file, send } of waiting) {
+			const reply = await send(a).catch(() => (resent++, send(b)))
+			expect(reply.id).toBe(id)
+			if (file && ++answered === 8) void a.ended('SIGKILL')
+		}
+	}
+	await Promise.all([1, 2, 3, 4].map(sendInTurn))
+	expect(resent).toBeGreaterThan(0)
+
+	async function expectAllOn(server) {
+		const idsAt = async (path) =>
+			(await server.call(path, undefined, token)).items.map(({ id }) => id)
+		const ids = [...(await idsAt(entries)), ...(await idsAt(`/pets/${pet.id}/media`))]
+		expect(ids.sort()).toEqual(writes.map(({ id }) => id).sort())
+		for (const { id, file } of writes.filter(({ file }) => file))
+			expect((await server.download(token, id)).equals(file)).toBe(true)
+	}
+	await expectAllOn(b)
+
+	const archive = join(temporaryFolder(), 'archive')
+	expect(await launch([...SERVER, 'backup', archive], settings).ended()).toMatchObject({
+		status: 0,
+	})
+	const moved = {
+		...settings,
+		DATABASE_URL: await createPostgresDatabase(),
+		S3_URL: await seaweed.addBucket('moved'),
+	}
+	expect(await launch([...SERVER, 'restore', archive], moved).ended()).toMatchObject({ status: 0 })
+	await expectAllOn(launch(SERVER, moved))
+})
