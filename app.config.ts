@@ -2,6 +2,7 @@
 //   APP_VARIANT          development, preview or production (the default); they install side by side
 //   API_URL              the backend's address: https, unless the variant is development
 //   GOOGLE_MAPS_API_KEY  optional; without it Android draws a trip's path with no map behind it
+//   GOOGLE_WEB_CLIENT_ID optional; turns on Google sign-in, on iOS with GOOGLE_IOS_CLIENT_ID
 //   WEB_BASE_PATH        set by the web build alone, to /app: the API has the server's root
 import type { ExpoConfig } from 'expo/config'
 import { type ConfigPlugin, withGradleProperties, withInfoPlist } from 'expo/config-plugins'
@@ -25,6 +26,16 @@ if (apiUrl && variant !== VARIANTS.development && !/^https:\/\/[^/]/.test(apiUrl
 	throw new Error('API_URL must start with https://, unless APP_VARIANT is development.')
 }
 const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined
+
+const google = {
+	webClientId: process.env.GOOGLE_WEB_CLIENT_ID || undefined,
+	iosClientId: process.env.GOOGLE_IOS_CLIENT_ID || undefined,
+}
+// Google's sheet returns to an iOS app by its client id, reversed. Android needs no plugin.
+const iosUrlScheme = google.iosClientId?.split('.').reverse().join('.')
+const googlePlugins: [string, object][] = iosUrlScheme
+	? [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
+	: []
 
 // This file runs in Node, which cannot import the TypeScript in styles/.
 const BRAND = '#059669'
@@ -94,10 +105,12 @@ const config: ExpoConfig = {
 		blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
 	},
 	web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
-	extra: { apiUrl: apiUrl || undefined, hasMapsKey: mapsKey !== undefined },
+	extra: { apiUrl: apiUrl || undefined, hasMapsKey: mapsKey !== undefined, google },
 	plugins: [
 		'expo-router',
 		'expo-localization',
+		'expo-apple-authentication',
+		...googlePlugins,
 		'expo-background-task',
 		'@react-native-community/datetimepicker',
 		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

@@ -19,7 +19,10 @@ const phone = (platform) => ({
 		untransformed.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
 		...babelItself,
 	],
-	setupFiles: ['react-native-gesture-handler/jestSetup'],
+	setupFiles: [
+		'react-native-gesture-handler/jestSetup',
+		'<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+	],
 	setupFilesAfterEnv: ['<rootDir>/testing/phone-setup.ts'],
 })
 

@@ -1,13 +1,50 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Banner, Screen } from '@/components/ui'
+import { Comparison } from '@/components/plans/Comparison'
+import { Offer } from '@/components/plans/Offer'
+import { RestoreButton } from '@/components/plans/RestoreButton'
+import { useBilling } from '@/components/plans/useBilling'
+import { termOf } from '@/components/plans/words'
+import { Banner, Button, Column, goBack, Screen, useSheetsAside } from '@/components/ui'
+import { useTier } from '@/hooks/usePlan'
+import { useMe } from '@/hooks/useRecords'
 import { useSignal } from '@/hooks/useSignal'
+import { useQueue } from '@/hooks/useSync'
 import { limitMet } from '@/lib/plans'
 
 export default function Upgrade(): ReactNode {
+	const billing = useBilling()
+	const tier = useTier()
+	const term = termOf(tier, useMe()?.plusUntil)
 	const reason = useSignal(limitMet)?.message
+	const held = useQueue().refused.some(({ refusal }) => refusal?.code === 'upgrade_required')
+	const plus = tier === 'plus'
+	useSheetsAside()
+
 	return (
-		<Screen title="Upgrade" subtitle="More room with Pet Journal Plus" back="/profile">
-			{reason && <Banner emoji="⭐" message={reason} />}
+		<Screen
+			title={plus ? 'Your plan' : 'Upgrade'}
+			subtitle="Room for every pet with Pet Journal Plus"
+			back="/profile"
+		>
+			{plus && <Banner tone="good" emoji="⭐" title="You have Plus" message={term ?? ''} />}
+			{!plus && reason && <Banner emoji="⭐" message={reason} />}
+			{held && (
+				<Banner
+					tone="caution"
+					message="A change did not fit the free plan. It is kept, so you can try it again."
+					action={{ label: 'Show it', onPress: () => router.replace('/needs-attention') }}
+				/>
+			)}
+			<Comparison />
+			<Column>
+				{plus ? (
+					<Button label="Done" onPress={() => goBack('/profile')} />
+				) : (
+					<Offer billing={billing} />
+				)}
+				<RestoreButton billing={billing} />
+			</Column>
 		</Screen>
 	)
 }

@@ -4,6 +4,7 @@ import { PreferencesCard } from '@/components/account/PreferencesCard'
 import { PrivacyCard } from '@/components/account/PrivacyCard'
 import { SignOutButton } from '@/components/account/SignOutButton'
 import { GroupsRow } from '@/components/groups/StandingCard'
+import { PlanCard } from '@/components/plans/PlanCard'
 import { SyncRow } from '@/components/sync/SyncRow'
 import { Row, RowGroup, Screen, Section } from '@/components/ui'
 import { useMe } from '@/hooks/useRecords'
@@ -25,6 +26,9 @@ export default function ProfileTab(): ReactNode {
 				<GroupsRow />
 				<SyncRow />
 			</RowGroup>
+			<Section title="Plan">
+				<PlanCard />
+			</Section>
 			<Section title="Preferences">
 				<PreferencesCard />
 			</Section>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { Platform } from 'react-native'
 import { Banner, Button, FormError, TextField, Toggle, useSchemaForm } from '@/components/ui'
 import { useSession } from '@/contexts/AccountContext'
+import { ProviderSignIn } from './ProviderSignIn'
 import { SlowNotice } from './SlowNotice'
 import { Welcome } from './Welcome'
 
@@ -61,6 +62,7 @@ export function EmailStep(
 				busy={formState.isSubmitting}
 				onPress={send}
 			/>
+			<ProviderSignIn />
 		</Welcome>
 	)
 }

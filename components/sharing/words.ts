@@ -18,7 +18,7 @@ export const describeTerms = ({ role, expiresAt }: Pick<Share, 'role' | 'expires
 		.join(' · ')
 
 export const inviteeOf = (share: Share): string =>
-	share.inviteeName ?? share.acceptedEmail ?? share.inviteeEmail
+	share.inviteeName ?? (share.acceptedEmail || share.inviteeEmail)
 
 export const describeOffer = ({ ownerName, petName }: Invite): string =>
 	`${ownerName ?? 'Someone'} shared ${petName} with you`
@@ -29,7 +29,7 @@ export function describeStanding(share: Share): string {
 	if (status === 'invited') {
 		return share.undeliverable ? 'The email did not arrive. Check the address.' : 'Not accepted yet'
 	}
-	return acceptedEmail && acceptedEmail !== inviteeEmail
-		? `Accepted by ${acceptedEmail}, with the link sent to ${inviteeEmail}`
+	return acceptedEmail !== null && acceptedEmail !== inviteeEmail
+		? `Accepted by ${acceptedEmail || 'an account with no confirmed email'}, with the link sent to ${inviteeEmail}`
 		: `Accepted by ${inviteeEmail}`
 }

@@ -12,6 +12,7 @@ import { usePalette } from '@/hooks/usePalette'
 import { radius } from '@/styles'
 import { TextInputKind } from './form/Input'
 import { SheetContent, type SheetProps } from './SheetContent'
+import { useSheetShown } from './useSheetsAside'
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
 	<BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
@@ -21,7 +22,8 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
  * A panel that rises over the screen. Its children are drawn at the app's root, so they take what
  * they need of the route as props.
  */
-export function Sheet({ open, ...content }: SheetProps): ReactNode {
+export function Sheet({ open: wanted, ...content }: SheetProps): ReactNode {
+	const open = useSheetShown(wanted)
 	const { onClose } = content
 	const sheet = useRef<BottomSheetModal>(null)
 	const presented = useRef(false)

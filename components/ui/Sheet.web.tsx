@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { Overlay } from './Overlay'
 import { SheetContent, type SheetProps } from './SheetContent'
+import { useSheetShown } from './useSheetsAside'
 
 export function Sheet({ open, ...content }: SheetProps): ReactNode {
-	if (!open) return null
+	if (!useSheetShown(open)) return null
 	return (
 		<Overlay docked label={content.title} onClose={content.onClose}>
 			<SheetContent {...content} />

@@ -19,6 +19,7 @@ export const capabilitiesSchema = z.object({
 	signIn: z.object({ apple: z.boolean(), google: z.boolean() }),
 	plusOnSale: z.boolean(),
 })
+export type Capabilities = z.infer<typeof capabilitiesSchema>
 
 export const notSetUp = (provider: Provider): string =>
 	`Sign-in with ${PROVIDER_NAMES[provider]} is not set up on this server. Use your email instead.`

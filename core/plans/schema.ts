@@ -5,6 +5,8 @@ export const PRODUCTS = ['plus.yearly', 'plus.monthly'] as const
 export type Product = (typeof PRODUCTS)[number]
 
 const STORES = ['apple', 'google'] as const
+export type Store = (typeof STORES)[number]
+
 /** `operator` is Plus that whoever runs the server has given. */
 export const SOURCES = [...STORES, 'operator'] as const
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { Refusal } from '@pet-journal/core/errors'
+import { plusWouldHelp } from '@pet-journal/core/plans/limits'
 import { useRef } from 'react'
 import {
 	type DefaultValues,
@@ -37,6 +38,8 @@ export function useSchemaForm<Typed extends FieldValues, Saved extends FieldValu
 			try {
 				await save(values)
 			} catch (error) {
+				// Upgrade opens and says why. Here the words would outlast a purchase.
+				if (plusWouldHelp(error)) return
 				const field = error instanceof Refusal ? error.field : undefined
 				const place = field && field in form.getValues() ? (field as FieldPath<Typed>) : 'root'
 				form.setError(place, { message: messageOf(error) }, { shouldFocus: true })

@@ -1,0 +1,1 @@
+export { ProviderButton as AppleButton } from './ProviderButton'

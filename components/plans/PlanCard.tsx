@@ -1,0 +1,32 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { attempt, Pill, Row, RowGroup, Toggle } from '@/components/ui'
+import { useTier } from '@/hooks/usePlan'
+import { useMe } from '@/hooks/useRecords'
+import { useWrite } from '@/hooks/useWrite'
+import { termOf } from './words'
+
+/** Profile's plan and breeder mode. */
+export function PlanCard(): ReactNode {
+	const me = useMe()
+	const tier = useTier()
+	const write = useWrite()
+	const plus = tier === 'plus'
+	return (
+		<RowGroup>
+			<Row
+				emoji="⭐"
+				title={plus ? 'Plus plan' : 'Free plan'}
+				detail={termOf(tier, me?.plusUntil) ?? 'More room with Plus'}
+				trailing={!plus && <Pill tone="brand" label="Upgrade" />}
+				onPress={() => router.push('/upgrade')}
+			/>
+			<Toggle
+				label="Breeder mode"
+				detail={plus ? 'Pedigrees, litters and a public page' : 'Breeder tools need Plus'}
+				value={!!me?.breederMode}
+				onChange={(breederMode) => attempt(() => write('editProfile', { breederMode }))}
+			/>
+		</RowGroup>
+	)
+}

@@ -1,0 +1,8 @@
+import type { Tier } from '@pet-journal/core/plans/limits'
+import { formatDate, localDate } from '@/lib/format'
+
+/** When Plus ends or ended. Undefined for someone who never had it. */
+export function termOf(tier: Tier, plusUntil?: string | null): string | undefined {
+	if (!plusUntil) return undefined
+	return `${tier === 'plus' ? 'Until' : 'Plus ended on'} ${formatDate(localDate(plusUntil))}`
+}
