@@ -1,9 +1,8 @@
 import type { Pet } from '@pet-journal/core/pets/schema'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
 import { useMemo } from 'react'
+import { byName } from '@/lib/format'
 import { useRecords } from './useRecords'
-
-const alphabet = new Intl.Collator()
 
 /** Every pet in the journal by name, with the archived ones and then the sold ones last. */
 export function usePets(): Pet[] {
@@ -14,7 +13,7 @@ export function usePets(): Pet[] {
 				(a, b) =>
 					Number(a.sold) - Number(b.sold) ||
 					Number(a.archived) - Number(b.archived) ||
-					alphabet.compare(a.name, b.name),
+					byName(a, b),
 			),
 		[pets],
 	)

@@ -99,3 +99,9 @@ export function formatAge(birthDate: CalendarDate, today: CalendarDate): string 
 	if (months < 24) return countOf(months, 'month')
 	return countOf(Math.floor(months / 12), 'year')
 }
+
+const alphabet = new Intl.Collator(undefined, { numeric: true })
+
+/** Puts Puppy 2 before Puppy 10. */
+export const byName = (a: { name: string }, b: { name: string }): number =>
+	alphabet.compare(a.name, b.name)

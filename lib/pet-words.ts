@@ -20,7 +20,10 @@ export const SEX_WORDS: Record<Pet['sex'], string> = {
 }
 
 /** "Dog · Beagle", and given the date, "Dog · Beagle · 3 years" */
-export function describePet(pet: Pet, today?: CalendarDate): string {
+export function describePet(
+	pet: Pick<Pet, 'species' | 'breed'> & Partial<Pet>,
+	today?: CalendarDate,
+): string {
 	const species = pet.species === 'other' && pet.breed ? null : SPECIES_WORDS[pet.species].label
 	const age =
 		today &&

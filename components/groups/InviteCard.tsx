@@ -1,23 +1,15 @@
 import { type Group, MAX_MEMBERS } from '@pet-journal/core/groups/schema'
-import { setStringAsync } from 'expo-clipboard'
 import type { ReactNode } from 'react'
-import { Platform, Share } from 'react-native'
-import { attempt, Button, Card, Inline, Text, toast } from '@/components/ui'
+import { Share } from 'react-native'
+import { attempt, Button, CAN_SHARE, Card, copyText, Inline, Text } from '@/components/ui'
 import { API_URL } from '@/constants/api-url'
 import { makeStyles } from '@/hooks/usePalette'
 import { radius, space } from '@/styles'
 
 const inviteLink = (code: string): string => `${API_URL}/app/join/${code}`
 
-async function copy(text: string, done: string): Promise<void> {
-	toast((await setStringAsync(text)) ? done : 'That could not be copied.')
-}
-
-/** Most desktop browsers have no share sheet, so the web build copies the link. */
-const CAN_SHARE = Platform.OS !== 'web'
-
 function sendInvite({ name, code }: Group): Promise<unknown> {
-	if (!CAN_SHARE) return copy(inviteLink(code), 'Invite link copied')
+	if (!CAN_SHARE) return copyText(inviteLink(code), 'Invite link copied')
 	const message = `Join “${name}” on Pet Journal with the code ${code}, or open ${inviteLink(code)}`
 	return Share.share({ message })
 }
@@ -43,7 +35,7 @@ export function InviteCard({ group }: { group: Group }): ReactNode {
 					compact
 					label="Copy code"
 					style={styles.button}
-					onPress={() => attempt(() => copy(group.code, 'Code copied'))}
+					onPress={() => attempt(() => copyText(group.code, 'Code copied'))}
 				/>
 				<Button
 					kind="outline"

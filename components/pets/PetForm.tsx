@@ -1,4 +1,4 @@
-import { newPetSchema, type Pet, type PetPatch, SPECIES } from '@pet-journal/core/pets/schema'
+import { newPetSchema, type Pet, SPECIES } from '@pet-journal/core/pets/schema'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import {
@@ -16,6 +16,7 @@ import {
 import { useUpload } from '@/hooks/useMedia'
 import { useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
+import { changedFields } from '@/lib/changed-fields'
 import { localDate } from '@/lib/format'
 import { PetPhotoField, type PhotoChange } from './PetPhotoField'
 import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from './words'
@@ -29,12 +30,6 @@ const formSchema = newPetSchema.extend({
 
 const SPECIES_OPTIONS = SPECIES.map((value) => ({ value, ...SPECIES_WORDS[value] }))
 const SEX_OPTIONS = Object.entries(SEX_WORDS).map(([value, label]) => ({ value, label }))
-
-/** Only what the user changed, so that another device's edit to the other fields survives. */
-const changesTo = (before: Pet, typed: PetPatch): PetPatch =>
-	Object.fromEntries(
-		Object.entries(typed).filter(([field, value]) => value !== before[field as keyof Pet]),
-	)
 
 /** Adds a pet, or edits the one given. */
 export function PetForm({ pet }: { pet?: Pet }): ReactNode {
@@ -62,7 +57,7 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 	const save = (): Promise<void> =>
 		submit(async (typed) => {
 			const id = opened?.id ?? newId()
-			const patch = opened && changesTo(opened, typed)
+			const patch = opened && changedFields(opened, typed)
 			if (!patch) await write('addPet', { ...typed, id })
 			else if (Object.keys(patch).length > 0) await write('editPet', { id, patch })
 			// A new pet is saved by now, and saving the form again would make a second.

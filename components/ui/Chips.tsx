@@ -23,6 +23,8 @@ export interface ChoiceProps<T> {
 
 interface ChipProps {
 	label: string
+	/** What a screen reader says, where the label alone is not enough. */
+	spokenLabel?: string
 	emoji?: string
 	onPress: () => void
 	/** Left out, the chip is a plain button; given, it is a checkbox unless `role` says radio. */
@@ -31,13 +33,14 @@ interface ChipProps {
 	even?: boolean
 }
 
-export function Chip({ label, emoji, onPress, selected, role, even }: ChipProps): ReactNode {
+export function Chip(props: ChipProps): ReactNode {
+	const { label, spokenLabel, emoji, onPress, selected, role, even } = props
 	const styles = useStyles()
 	return (
 		<Tappable
 			role={role ?? (selected === undefined ? 'button' : 'checkbox')}
 			aria-checked={selected}
-			aria-label={label}
+			aria-label={spokenLabel ?? label}
 			onPress={() => onPress()}
 			style={[styles.chip, even && styles.even, selected && styles.selected]}
 		>

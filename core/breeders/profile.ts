@@ -1,5 +1,6 @@
 // Saving a breeder's profile, and the address of its page.
 import { Refusal } from '../errors'
+import { folded } from '../health/timeline'
 import { SPECIES } from '../pets/schema'
 import type { BreederProfile, ProfileInput } from './schema'
 
@@ -8,10 +9,8 @@ const MAX_SLUG_WORDS = 40
 
 /** ASCII, so that it survives any chat app or printed card. `suffix` makes it unique. */
 export function slugOf(kennelName: string, suffix: string): string {
-	const words = kennelName
-		.normalize('NFKD')
-		.toLowerCase()
-		.replace(/[\p{M}'’]/gu, '')
+	const words = folded(kennelName)
+		.replaceAll("'", '')
 		.split(/[^\p{L}\p{N}]+/u)
 		.filter((word) => /^[a-z\d]+$/.test(word))
 	return `${words.join('-').slice(0, MAX_SLUG_WORDS).replace(/-$/, '') || 'breeder'}-${suffix}`
@@ -23,8 +22,8 @@ export function checkNotSuspended(profile: BreederProfile | undefined): void {
 	}
 }
 
-export function checkRoomForPhoto({ photoKeys }: BreederProfile): void {
-	if (photoKeys.length >= MAX_PROFILE_PHOTOS) {
+export function checkRoomForPhoto(photos: number): void {
+	if (photos >= MAX_PROFILE_PHOTOS) {
 		const message = `A page has room for ${MAX_PROFILE_PHOTOS} photos. Remove one first.`
 		throw new Refusal('invalid', message, 'file')
 	}

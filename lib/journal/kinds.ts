@@ -1,9 +1,10 @@
 // The kinds of record that the device keeps, and how each is filed.
+import type { Pedigree } from '@pet-journal/core/breeders/schema'
 import type { SyncedKind, SyncedRecords } from '@pet-journal/core/sync/changes'
 import type { GroupRecords } from '../groups/kept'
 
 /** What the server works out on request, kept so that it can be shown offline. */
-type FetchedRecords = GroupRecords
+type FetchedRecords = GroupRecords & { pedigrees: Pedigree }
 
 export type Records = SyncedRecords & FetchedRecords
 export type Kind = keyof Records
@@ -54,6 +55,7 @@ const SYNCED: { [K in SyncedKind]: Filing<Records[K]> } = {
 }
 
 const FETCHED: { [K in keyof FetchedRecords]: Filing<Records[K]> } = {
+	pedigrees: { parent: { kind: 'pets', idOf: (pedigree) => pedigree.id }, atLaunch: never },
 	boards: { parent: ofGroup, atLaunch: never },
 	groupHistories: { parent: ofGroup, atLaunch: never },
 	boardsSeen: { parent: ofGroup, atLaunch: never },

@@ -1,4 +1,5 @@
 // Every write, by the name under which the queue stores it. Renaming one strands queued work.
+import * as breederWrites from './breeders'
 import type { Write } from './define'
 import { addEntry, deleteEntry, editEntry, markGiven, restoreEntry } from './entries'
 import { deleteGroup, editGroup, removeMember } from './groups'
@@ -52,6 +53,7 @@ const WRITES = {
 	addShare,
 	editShare,
 	endShare,
+	...breederWrites,
 }
 
 export type WriteName = keyof typeof WRITES

@@ -5,6 +5,7 @@ import { createMediaItem, EXTENSIONS } from '@pet-journal/core/media/rules'
 import type { MediaItem, MediaPart, NewMedia } from '@pet-journal/core/media/schema'
 import { patchPet } from '@pet-journal/core/pets/rules'
 import { checkLimit, type Usage } from '@pet-journal/core/plans/limits'
+import { listProfilePhoto, unlistProfilePhoto } from '../breeders/photos'
 import { recordFile } from '../journal/record-files'
 import type { Reader } from '../journal/tables'
 import { myTier } from '../plans'
@@ -34,6 +35,7 @@ export const addMedia: Write<NewMedia & Pick<MediaItem, 'id' | 'mime' | 'sizeByt
 			// Only the server knows another owner's plan.
 			if (pet.role === 'owner') checkLimit('media', mediaUsage(records, context))
 		}
+		if (input.profileId) listProfilePhoto(records, input.id, context)
 		records.put('media', createMediaItem(input, context.userId, context.at))
 	},
 	async request({ sizeBytes, ...fields }, files) {
@@ -54,6 +56,7 @@ export const addMedia: Write<NewMedia & Pick<MediaItem, 'id' | 'mime' | 'sizeByt
 
 export const deleteMedia: Write<{ id: string }> = {
 	apply(records, { id }) {
+		unlistProfilePhoto(records, id)
 		const pet = records.get('pets', records.get('media', id)?.petId ?? '')
 		if (pet?.photoKey === id) records.put('pets', { ...pet, photoKey: null })
 		records.remove('media', id)

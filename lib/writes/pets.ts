@@ -2,6 +2,7 @@
 import { createPet, patchPet } from '@pet-journal/core/pets/rules'
 import type { NewPet, PetPatch } from '@pet-journal/core/pets/schema'
 import { checkLimit } from '@pet-journal/core/plans/limits'
+import { checkFamily, forgetRelative } from '../breeders/family'
 import { petUsage } from '../plans'
 import { mustGet, typedValues, type Write } from './define'
 
@@ -19,6 +20,7 @@ export const editPet: Write<{ id: string; patch: PetPatch }> = {
 	apply(records, { id, patch }, context) {
 		const before = mustGet(records, 'pets', id)
 		const after = patchPet(before, patch)
+		checkFamily(records, before, patch, context)
 		if (before.archived && !after.archived) checkLimit('pets', petUsage(records, context))
 		records.put('pets', after)
 	},
@@ -31,7 +33,10 @@ export const editPet: Write<{ id: string; patch: PetPatch }> = {
 }
 
 export const deletePet: Write<{ id: string }> = {
-	apply: (records, { id }) => records.remove('pets', id),
+	apply(records, { id }) {
+		forgetRelative(records, id)
+		records.remove('pets', id)
+	},
 	request: ({ id }) => ({ method: 'DELETE', url: `/pets/${id}` }),
 	summary: ({ id }, records) => ({
 		title: `Delete ${mustGet(records, 'pets', id).name}`,

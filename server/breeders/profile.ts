@@ -71,7 +71,7 @@ export async function admitProfilePhoto(
 	if (profile?.id !== id) throw noAccess()
 	await requirePlus(caller)
 	if (kind !== 'photo') throw new Refusal('invalid', 'A breeder profile takes only photos.', 'kind')
-	checkRoomForPhoto(profile)
+	checkRoomForPhoto(profile.photoKeys.length)
 }
 
 export const syncedProfiles = syncedKind(

@@ -12,6 +12,7 @@ import { describePet } from '@/components/pets/words'
 import { PetSharing } from '@/components/sharing/PetSharing'
 import { PetTrips } from '@/components/trips/PetTrips'
 import { Button, Row, RowGroup, Screen } from '@/components/ui'
+import { useBreederTools } from '@/hooks/useBreeding'
 import { useSync } from '@/hooks/useSync'
 
 export default function PetDetail(): ReactNode {
@@ -20,6 +21,7 @@ export default function PetDetail(): ReactNode {
 }
 
 function PetJournal({ pet }: { pet: Pet }): ReactNode {
+	const hasPedigree = (useBreederTools() && pet.role === 'owner') || !!(pet.sireId ?? pet.damId)
 	const edit = (): void => router.push(`/pets/${pet.id}/edit`)
 	return (
 		<Screen
@@ -44,6 +46,14 @@ function PetJournal({ pet }: { pet: Pet }): ReactNode {
 			<PetSharing pet={pet} />
 			<PetFacts pet={pet} />
 			<RowGroup>
+				{hasPedigree && (
+					<Row
+						emoji="🌳"
+						title="Pedigree"
+						detail="Three generations"
+						onPress={() => router.push(`/pets/${pet.id}/pedigree`)}
+					/>
+				)}
 				<Row
 					emoji="📄"
 					title="Export PDF"

@@ -12,7 +12,7 @@ import {
 import type { z } from 'zod'
 import { messageOf } from '../Toast'
 
-interface SchemaForm<Typed extends FieldValues, Saved> extends UseFormReturn<
+export interface SchemaForm<Typed extends FieldValues, Saved> extends UseFormReturn<
 	Typed,
 	unknown,
 	Saved

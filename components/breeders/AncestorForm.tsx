@@ -1,0 +1,53 @@
+import {
+	type Ancestor,
+	type NewAncestor,
+	newAncestorSchema,
+	PARENT_SEXES,
+} from '@pet-journal/core/breeders/schema'
+import { type ReactNode, useState } from 'react'
+import type { Control } from 'react-hook-form'
+import { SEX_WORDS } from '@/lib/pet-words'
+import { ChoiceField, RowGroup, TextField, useSchemaForm } from '@/components/ui'
+import { useWrite } from '@/hooks/useWrite'
+import { changedFields } from '@/lib/changed-fields'
+import { BreedingForm } from './BreedingForm'
+import { DeleteRow } from './WithBreedingRecord'
+
+const SEX_OPTIONS = PARENT_SEXES.map((value) => ({ value, label: SEX_WORDS[value] }))
+
+export function AncestorFields({ control }: { control: Control<NewAncestor> }): ReactNode {
+	return (
+		<>
+			<TextField control={control} name="name" label="Name" keypad="name" autoComplete="off" />
+			<TextField
+				control={control}
+				name="regNo"
+				label="Registration number"
+				keypad="code"
+				optional
+			/>
+		</>
+	)
+}
+
+export function AncestorForm({ ancestor }: { ancestor: Ancestor }): ReactNode {
+	const write = useWrite()
+	const [opened] = useState(ancestor)
+	const { id, name, sex, regNo } = opened
+	const form = useSchemaForm(newAncestorSchema, { name, sex, regNo: regNo ?? '' })
+	return (
+		<BreedingForm
+			title="External ancestor"
+			subtitle="In your pedigrees, but not your pet"
+			back="/breeding/pedigrees"
+			form={form}
+			save={(typed) => write('editAncestor', { id, patch: changedFields(opened, typed) })}
+		>
+			<AncestorFields control={form.control} />
+			<ChoiceField control={form.control} name="sex" label="Sex" options={SEX_OPTIONS} segmented />
+			<RowGroup>
+				<DeleteRow kind="ancestors" id={id} />
+			</RowGroup>
+		</BreedingForm>
+	)
+}

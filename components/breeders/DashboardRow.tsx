@@ -1,0 +1,17 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Row } from '@/components/ui'
+import { useBreederProfile } from '@/hooks/useBreeding'
+import { useTier } from '@/hooks/usePlan'
+import { useMe, useRecords } from '@/hooks/useRecords'
+
+/** Without Plus, breeder mode cannot be turned on, so earlier records lead in by themselves. */
+export function useHasDashboard(): boolean {
+	const me = useMe()
+	const kept = [useBreederProfile(), useRecords('litters')[0], useRecords('matings')[0]]
+	return (useTier() === 'free' && kept.some(Boolean)) || !!me?.breederMode
+}
+
+export const DashboardRow = (): ReactNode => (
+	<Row emoji="🏡" title="Breeder dashboard" onPress={() => router.push('/breeding')} />
+)

@@ -1,0 +1,67 @@
+import {
+	type Litter,
+	type Mating,
+	MAX_LITTER,
+	newLitterSchema,
+} from '@pet-journal/core/breeders/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { z } from 'zod'
+import { DateField, TextField, useSchemaForm } from '@/components/ui'
+import { useToday } from '@/hooks/useToday'
+import { newId, useWrite } from '@/hooks/useWrite'
+import { changedFields } from '@/lib/changed-fields'
+import { BreedingForm } from './BreedingForm'
+import { NOT_IN_FUTURE, PairFields } from './PairFields'
+
+const { birthDate, count } = newLitterSchema.shape
+const formSchema = newLitterSchema.extend({
+	birthDate: birthDate.refine(...NOT_IN_FUTURE),
+	count: z
+		.string()
+		.transform((typed) => Number(typed.normalize('NFKC')))
+		.pipe(count),
+})
+
+/** Registers a litter, perhaps of a recorded mating, or corrects the one given. */
+export function LitterForm({ litter, mating }: { litter?: Litter; mating?: Mating }): ReactNode {
+	const write = useWrite()
+	const today = useToday()
+	const [opened] = useState(litter)
+	const [id] = useState(() => litter?.id ?? newId())
+	const form = useSchemaForm(formSchema, {
+		damId: (opened ?? mating)?.damId ?? '',
+		sireId: (opened ?? mating)?.sireId ?? '',
+		matingDate: opened?.matingDate ?? mating?.date ?? null,
+		birthDate: opened?.birthDate ?? today,
+		count: String(opened?.count ?? ''),
+	})
+	const { control } = form
+	return (
+		<BreedingForm
+			title={opened ? 'Edit litter' : 'New litter'}
+			subtitle={opened ? 'A correction reaches its young' : 'Each of the young becomes a pet'}
+			back={opened ? `/breeding/litters/${id}` : '/breeding/litters'}
+			form={form}
+			save={(typed) =>
+				opened
+					? write('editLitter', { id, patch: changedFields(opened, typed) })
+					: write('addLitter', { ...typed, id })
+			}
+			onward={opened ? undefined : () => router.replace(`/breeding/litters/${id}`)}
+		>
+			<PairFields control={control} ownDam />
+			<DateField control={control} name="matingDate" label="Mating date" max={today} optional />
+			<DateField control={control} name="birthDate" label="Birth date" max={today} />
+			{!opened && (
+				<TextField
+					control={control}
+					name="count"
+					label="Count"
+					hint={`How many were born, from 1 to ${MAX_LITTER}.`}
+					keypad="digits"
+				/>
+			)}
+		</BreedingForm>
+	)
+}

@@ -1,0 +1,61 @@
+import { type Mating, newMatingSchema } from '@pet-journal/core/breeders/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { DateField, Row, RowGroup, TextField, useSchemaForm } from '@/components/ui'
+import { useRecords } from '@/hooks/useRecords'
+import { useToday } from '@/hooks/useToday'
+import { newId, useWrite } from '@/hooks/useWrite'
+import { changedFields } from '@/lib/changed-fields'
+import { BreedingForm } from './BreedingForm'
+import { NOT_IN_FUTURE, PairFields } from './PairFields'
+import { DeleteRow } from './WithBreedingRecord'
+
+const formSchema = newMatingSchema.extend({
+	date: newMatingSchema.shape.date.refine(...NOT_IN_FUTURE),
+})
+
+/** Records a mating, or edits the one given. */
+export function MatingForm({ mating }: { mating?: Mating }): ReactNode {
+	const write = useWrite()
+	const today = useToday()
+	const [opened] = useState(mating)
+	const litter = useRecords('litters').find(({ matingId }) => matingId === opened?.id)
+	const form = useSchemaForm(formSchema, {
+		damId: opened?.damId ?? '',
+		sireId: opened?.sireId ?? '',
+		date: opened?.date ?? today,
+		notes: opened?.notes ?? '',
+	})
+	return (
+		<BreedingForm
+			title={opened ? 'Mating' : 'New mating'}
+			back="/breeding/matings"
+			form={form}
+			save={(typed) =>
+				opened
+					? write('editMating', { id: opened.id, patch: changedFields(opened, typed) })
+					: write('addMating', { ...typed, id: newId() })
+			}
+		>
+			<PairFields control={form.control} />
+			<DateField control={form.control} name="date" label="Date" max={today} />
+			<TextField control={form.control} name="notes" label="Notes" multiline optional />
+			{opened && (
+				<RowGroup>
+					<Row
+						emoji="🧺"
+						title={litter ? 'Open the litter' : 'Register the litter'}
+						onPress={() =>
+							router.push(
+								litter
+									? `/breeding/litters/${litter.id}`
+									: `/breeding/litters/new?matingId=${opened.id}`,
+							)
+						}
+					/>
+					<DeleteRow kind="matings" id={opened.id} />
+				</RowGroup>
+			)}
+		</BreedingForm>
+	)
+}

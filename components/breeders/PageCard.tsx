@@ -1,0 +1,96 @@
+import type { BreederProfile } from '@pet-journal/core/breeders/schema'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Share, StyleSheet } from 'react-native'
+import {
+	attempt,
+	Button,
+	CAN_SHARE,
+	Card,
+	copyText,
+	EmptyState,
+	Inline,
+	Pill,
+	Text,
+} from '@/components/ui'
+import { API_URL } from '@/constants/api-url'
+import { useBreederProfile, useBreederTools } from '@/hooks/useBreeding'
+import { useQueue } from '@/hooks/useSync'
+import { pagePath } from '@/lib/breeders/requests'
+
+const STANDINGS = {
+	suspended: ['Taken down', 'danger', 'This server’s operator has taken your page down.'],
+	waiting: ['Not synced', 'caution', 'Your page changes once this device has synced.'],
+	draft: ['Not published', 'neutral', 'Only you can see your profile.'],
+	hidden: ['Hidden', 'caution', 'Your page shows only with Plus, while breeder mode is on.'],
+	open: ['Published', 'good', 'Anyone with the link can see your page.'],
+} as const
+
+function useStanding({ suspended, published }: BreederProfile): keyof typeof STANDINGS {
+	const breeding = useBreederTools()
+	const unsent = useQueue().waiting.some(({ name }) => name === 'saveBreederProfile')
+	if (suspended) return 'suspended'
+	if (unsent) return 'waiting'
+	if (!published) return 'draft'
+	return breeding ? 'open' : 'hidden'
+}
+
+const edit = (): void => router.push('/breeding/profile')
+
+/** The dashboard's word on the public page. */
+export function PageCard(): ReactNode {
+	const profile = useBreederProfile()
+	if (profile) return <SavedPage profile={profile} />
+	return (
+		<EmptyState
+			emoji="🏡"
+			title="Your public page"
+			message="Show buyers your kennel and the young that are available."
+			action={{ label: 'Set up your profile', onPress: edit }}
+		/>
+	)
+}
+
+function SavedPage({ profile }: { profile: BreederProfile }): ReactNode {
+	const standing = useStanding(profile)
+	const [label, tone, message] = STANDINGS[standing]
+	const { slug, kennelName } = profile
+	const link = `${API_URL}/app${pagePath(slug)}`
+	const send = (): Promise<unknown> =>
+		CAN_SHARE ? Share.share({ message: `${kennelName}: ${link}` }) : copyText(link, 'Link copied')
+	const small = { kind: 'outline', compact: true, style: styles.button } as const
+	return (
+		<Card>
+			<Inline wrap gap="sm" style={styles.heading}>
+				<Text variant="card" heading={2}>
+					{kennelName}
+				</Text>
+				<Pill tone={tone} label={label} />
+			</Inline>
+			<Text variant="small" tone="quiet">
+				{message}
+			</Text>
+			{standing === 'open' && slug !== '' && (
+				<>
+					<Text variant="small" selectable>
+						{link}
+					</Text>
+					<Inline wrap gap="sm">
+						<Button {...small} label="View page" onPress={() => router.push(`/breeders/${slug}`)} />
+						<Button
+							{...small}
+							label={CAN_SHARE ? 'Share link' : 'Copy link'}
+							onPress={() => attempt(send)}
+						/>
+					</Inline>
+				</>
+			)}
+			<Button kind="outline" compact label="Edit profile" onPress={edit} />
+		</Card>
+	)
+}
+
+const styles = StyleSheet.create({
+	heading: { justifyContent: 'space-between' },
+	button: { flexGrow: 1, flexBasis: 120 },
+})

@@ -1,0 +1,93 @@
+import { lineageOf, PARENT_ROLES, type ParentField } from '@pet-journal/core/breeders/family'
+import { newAncestorSchema } from '@pet-journal/core/breeders/schema'
+import type { Species } from '@pet-journal/core/pets/schema'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { Button, FormError, Row, SearchBox, Text, useSchemaForm } from '@/components/ui'
+import { useFindRelative, useRelatives } from '@/hooks/useBreeding'
+import { newId, useWrite } from '@/hooks/useWrite'
+import { AncestorFields } from './AncestorForm'
+import { matching } from './search'
+import { isPet, relativeLine } from './words'
+
+const MOST_SHOWN = 8
+
+export interface ParentChoice {
+	field: ParentField
+	/** Leaves out pets of any other. */
+	species?: Species
+	petsOnly?: boolean
+	/** Leaves out this animal and its descendants. */
+	childId?: string
+}
+
+type Props = ParentChoice & { onPick(id: string): unknown }
+
+/** For a sheet: the animals that may be this parent, or a new external ancestor. */
+export function ParentChooser({ field, species, petsOnly, childId, onPick }: Props): ReactNode {
+	const [typed, setTyped] = useState('')
+	const [entering, setEntering] = useState(false)
+	const relatives = useRelatives()
+	const find = useFindRelative()
+	const { sex } = PARENT_ROLES[field]
+	if (entering) return <NewAncestor name={typed} sex={sex} onAdded={onPick} />
+
+	const fitting = relatives.filter(
+		(each) => each.sex === sex && (isPet(each) ? !species || each.species === species : !petsOnly),
+	)
+	const shown = []
+	for (const each of matching(fitting, typed)) {
+		if (!childId || !lineageOf(each.id, find).has(childId)) shown.push(each)
+		if (shown.length > MOST_SHOWN) break
+	}
+	const more = shown.length > MOST_SHOWN
+	return (
+		<>
+			{(more || typed !== '') && (
+				<SearchBox label="Search by name" value={typed} onChange={setTyped} />
+			)}
+			{shown.length > 0 && (
+				<View>
+					{shown.slice(0, MOST_SHOWN).map((each) => (
+						<Row key={each.id} {...relativeLine(each)} onPress={() => onPick(each.id)} />
+					))}
+				</View>
+			)}
+			<Text variant="small" tone="quiet">
+				{more
+					? 'Search to find the others.'
+					: `Only your pets that are recorded as ${sex} are listed.`}
+			</Text>
+			{!petsOnly && (
+				<Button
+					kind="outline"
+					label="Enter an external ancestor"
+					onPress={() => setEntering(true)}
+				/>
+			)}
+		</>
+	)
+}
+
+function NewAncestor(props: {
+	name: string
+	sex: 'male' | 'female'
+	onAdded(id: string): unknown
+}): ReactNode {
+	const { name, sex, onAdded } = props
+	const write = useWrite()
+	const { control, formState, submit } = useSchemaForm(newAncestorSchema, { name, sex, regNo: '' })
+	const add = (): Promise<void> =>
+		submit(async (typed) => {
+			const id = newId()
+			await write('addAncestor', { ...typed, id })
+			await onAdded(id)
+		})
+	return (
+		<>
+			<AncestorFields control={control} />
+			<FormError control={control} />
+			<Button label="Add ancestor" busy={formState.isSubmitting} onPress={add} />
+		</>
+	)
+}

@@ -1,0 +1,97 @@
+import { PARENT_ROLES } from '@pet-journal/core/breeders/family'
+import type { Forebear } from '@pet-journal/core/breeders/schema'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { attempt, Button, EmptyState, Inline, Loading, Screen, Sheet, Text } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { useBreederTools, usePedigree } from '@/hooks/useBreeding'
+import { useSync } from '@/hooks/useSync'
+import { useWrite } from '@/hooks/useWrite'
+import { ParentChooser } from './ParentChooser'
+import { PedigreeTree, type Place } from './PedigreeTree'
+import { PARENT_LABELS } from './words'
+
+export function PedigreeScreen({ pet }: { pet: Pet }): ReactNode {
+	const { records } = useAccount().journal
+	const { pedigree, failed } = usePedigree(pet)
+	const { refresh } = useSync()
+	const editable = useBreederTools() && pet.role === 'owner'
+	// The place outlasts `open`, so that the sheet keeps its words as it closes.
+	const [place, setPlace] = useState<Place>()
+	const [open, setOpen] = useState(false)
+	const mayEdit = ({ id = '' }: Forebear): boolean => editable && !records.get('pets', id)?.readOnly
+	return (
+		<Screen title={pet.name} subtitle="Pedigree" back={`/pets/${pet.id}`} onRefresh={refresh}>
+			{pedigree ? (
+				<PedigreeTree
+					root={pedigree}
+					mayEdit={mayEdit}
+					onPress={(pressed) => {
+						setPlace(pressed)
+						setOpen(true)
+					}}
+				/>
+			) : failed ? (
+				<EmptyState
+					emoji="📡"
+					title="Not on this device yet"
+					message="A shared pet’s pedigree needs a connection the first time."
+					action={{ label: 'Try again', onPress: refresh }}
+				/>
+			) : (
+				<Loading label="Fetching the pedigree" />
+			)}
+			<Sheet
+				open={open}
+				title={place ? `${PARENT_LABELS[place.field]} of ${place.child.name}` : ''}
+				onClose={() => setOpen(false)}
+			>
+				{place && <PlaceEditor place={place} pet={pet} onDone={() => setOpen(false)} />}
+			</Sheet>
+		</Screen>
+	)
+}
+
+function PlaceEditor(props: { place: Place; pet: Pet; onDone(): void }): ReactNode {
+	const { place, pet, onDone } = props
+	const { child, field } = place
+	const write = useWrite()
+	const { role } = PARENT_ROLES[field]
+	const parent = child[role]
+
+	function link(parentId: string | null): Promise<boolean> {
+		onDone()
+		const edit = { id: child.id!, patch: { [field]: parentId } }
+		return attempt(() => write(child.external ? 'editAncestor' : 'setPetParents', edit))
+	}
+
+	function visit({ id, external }: Forebear): void {
+		onDone()
+		router.push(external ? `/breeding/ancestors/${id}` : `/pets/${id}`)
+	}
+
+	const small = { kind: 'outline', compact: true, style: styles.button } as const
+	return (
+		<>
+			{parent && (
+				<>
+					<Text variant="card">{parent.name}</Text>
+					<Inline wrap gap="sm">
+						<Button
+							{...small}
+							label={parent.external ? 'Edit details' : 'Open pet'}
+							onPress={() => visit(parent)}
+						/>
+						<Button {...small} label="Unlink" onPress={() => link(null)} />
+					</Inline>
+					<Text variant="label">Or choose another {role}</Text>
+				</>
+			)}
+			<ParentChooser field={field} species={pet.species} childId={child.id} onPick={link} />
+		</>
+	)
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 120 } })

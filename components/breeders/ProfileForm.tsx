@@ -1,0 +1,73 @@
+import { type BreederProfile, profileInputSchema } from '@pet-journal/core/breeders/schema'
+import { SPECIES } from '@pet-journal/core/pets/schema'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { SPECIES_WORDS } from '@/lib/pet-words'
+import { Card, Chip, Field, Inline, TextField, Toggle, useSchemaForm } from '@/components/ui'
+import { useWrite } from '@/hooks/useWrite'
+import { BreedingForm } from './BreedingForm'
+import { ProfilePhotos, usePhotoDraft } from './ProfilePhotos'
+
+export function ProfileForm({ profile }: { profile?: BreederProfile }): ReactNode {
+	const write = useWrite()
+	const photos = usePhotoDraft(profile?.photoKeys ?? [])
+	const form = useSchemaForm(profileInputSchema, {
+		kennelName: profile?.kennelName ?? '',
+		species: profile?.species ?? [],
+		description: profile?.description ?? '',
+		region: profile?.region ?? '',
+		published: profile?.published ?? false,
+	})
+	const { control } = form
+	const { value: bred = [], onChange: setBred } = useController({ control, name: 'species' }).field
+	const published = useController({ control, name: 'published' }).field
+
+	return (
+		<BreedingForm
+			title="Public profile"
+			subtitle="What buyers see of your kennel"
+			back="/breeding"
+			form={form}
+			unsaved={photos.changed}
+			save={async (typed) => {
+				await write('saveBreederProfile', typed)
+				await photos.save()
+			}}
+		>
+			<TextField control={control} name="kennelName" label="Kennel name" keypad="name" />
+			<Field label="Species" optional>
+				<Inline wrap gap="sm" role="group" aria-label="Species">
+					{SPECIES.map((species) => (
+						<Chip
+							even
+							key={species}
+							{...SPECIES_WORDS[species]}
+							selected={bred.includes(species)}
+							onPress={() =>
+								setBred(SPECIES.filter((each) => bred.includes(each) !== (each === species)))
+							}
+						/>
+					))}
+				</Inline>
+			</Field>
+			<TextField
+				control={control}
+				name="region"
+				label="Region"
+				hint="A town or county. Leave out your street address."
+				keypad="name"
+				optional
+			/>
+			<TextField control={control} name="description" label="Description" multiline optional />
+			<ProfilePhotos draft={photos} />
+			<Card>
+				<Toggle
+					label="Publish page"
+					detail="Anyone with the link sees this profile, and the name, breed, sex, birth date and portrait of your unsold young."
+					value={!!published.value}
+					onChange={published.onChange}
+				/>
+			</Card>
+		</BreedingForm>
+	)
+}

@@ -1,0 +1,67 @@
+import { type Href, router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { attempt, confirm, EmptyState, goBack, Loading, Row, Screen, toast } from '@/components/ui'
+import { useJournalReady, useRecord } from '@/hooks/useRecords'
+import { useWrite } from '@/hooks/useWrite'
+import type { Records } from '@/lib/journal/kinds'
+
+const KINDS = {
+	ancestors: {
+		noun: 'ancestor',
+		list: '/breeding/pedigrees',
+		write: 'deleteAncestor',
+		loss: 'It leaves every pedigree, mating and litter that names it.',
+	},
+	matings: {
+		noun: 'mating',
+		list: '/breeding/matings',
+		write: 'deleteMating',
+		loss: 'Its date and notes are erased. A litter that came of it stays.',
+	},
+	litters: {
+		noun: 'litter',
+		list: '/breeding/litters',
+		write: 'deleteLitter',
+		loss: 'Its young leave your public page, and stay among your pets with their journals.',
+	},
+} as const satisfies Record<string, { list: Href } & Record<string, unknown>>
+type BreedingKind = keyof typeof KINDS
+
+/** For a screen about the record that the route names: draws it, or says that it is gone. */
+export function WithBreedingRecord<K extends BreedingKind>(props: {
+	kind: K
+	children: (record: Records[K]) => ReactNode
+}): ReactNode {
+	const record = useRecord(props.kind, useLocalSearchParams<{ id: string }>().id)
+	const ready = useJournalReady()
+	if (record) return props.children(record)
+	const { noun, list } = KINDS[props.kind]
+	return (
+		<Screen title="Breeding" back={list}>
+			{ready ? (
+				<EmptyState
+					emoji="🔍"
+					title={`This ${noun} is not here`}
+					message="It may have been deleted."
+					action={{ label: 'Go to the list', onPress: () => router.dismissTo(list) }}
+				/>
+			) : (
+				<Loading label="Fetching your journal" />
+			)}
+		</Screen>
+	)
+}
+
+export function DeleteRow({ kind, id }: { kind: BreedingKind; id: string }): ReactNode {
+	const write = useWrite()
+	const { noun, list, loss, write: deletion } = KINDS[kind]
+	async function remove(): Promise<void> {
+		const question = { title: `Delete this ${noun}?`, message: loss, confirmLabel: 'Delete' }
+		if (!(await confirm({ ...question, danger: true }))) return
+		// Deleting first takes away the form, and with it the question about unsaved changes.
+		if (!(await attempt(() => write(deletion, { id })))) return
+		goBack(list)
+		toast(`The ${noun} was deleted.`)
+	}
+	return <Row danger emoji="🗑️" title={`Delete ${noun}`} onPress={remove} />
+}

@@ -1,0 +1,65 @@
+// The user's own animals on this device, in the shape that the pedigree rules take.
+import {
+	checkRelativeEdit,
+	type FindRelative,
+	newLinks,
+	PARENT_FIELDS,
+	type Relative,
+	type RelativePatch,
+} from '@pet-journal/core/breeders/family'
+import type { Kennel } from '@pet-journal/core/breeders/litters'
+import type { Pet } from '@pet-journal/core/pets/schema'
+import { checkBreederTools } from '@pet-journal/core/plans/limits'
+import type { Editor, Reader } from '../journal/tables'
+import { myTier } from '../plans'
+import type { WriteContext } from '../writes/define'
+
+const WITH_PARENTS = ['pets', 'ancestors', 'matings', 'litters'] as const
+
+function ownPet(records: Reader, id: string): Pet | undefined {
+	const pet = records.get('pets', id)
+	return pet?.role === 'owner' ? pet : undefined
+}
+
+export const relativesIn =
+	(records: Reader): FindRelative =>
+	(id) =>
+		ownPet(records, id) ?? records.get('ancestors', id)
+
+/** Refuses without Plus. */
+export function openKennel(records: Reader, context: WriteContext): Kennel {
+	checkBreederTools(myTier(records, context))
+	return { ...context, find: relativesIn(records), findPet: (id) => ownPet(records, id) }
+}
+
+/** For an edit of a pet or an ancestor. Linking a parent needs Plus. */
+export function checkFamily(
+	records: Reader,
+	before: Relative,
+	patch: RelativePatch,
+	context: WriteContext,
+): void {
+	if (newLinks(before, patch).length > 0) checkBreederTools(myTier(records, context))
+	const pairings = patch.sex ? WITH_PARENTS.flatMap((kind) => [...records.list(kind)]) : []
+	checkRelativeEdit(before, patch, { find: relativesIn(records), pairings })
+}
+
+/** Whatever names a pet or an ancestor that is being deleted forgets it. */
+export function forgetRelative(records: Editor, id: string): void {
+	for (const field of PARENT_FIELDS) {
+		for (const kind of WITH_PARENTS) {
+			for (const record of records.list(kind)) {
+				if (record[field] === id) records.put(kind, { ...record, [field]: null })
+			}
+		}
+	}
+	const litter = records.get('litters', records.get('pets', id)?.litterId ?? '')
+	if (!litter) return
+	const others = (ids: string[]): string[] => ids.filter((other) => other !== id)
+	const { offspringIds, keptIds } = litter
+	records.put('litters', {
+		...litter,
+		offspringIds: others(offspringIds),
+		keptIds: others(keptIds),
+	})
+}
