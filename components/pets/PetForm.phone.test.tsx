@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library'
 import { Alert } from 'react-native'
 import { Gate } from '@/components/shell/Gate'
+import { PlatformRoot } from '@/components/shell/PlatformRoot'
 import { Text } from '@/components/ui'
 import { AccountProvider } from '@/contexts/AccountContext'
 import { Session } from '@/lib/session'
@@ -26,7 +27,9 @@ async function openForm() {
 		{
 			_layout: () => (
 				<AccountProvider session={session}>
-					<Stack screenLayout={({ children }) => <Gate open={false}>{children}</Gate>} />
+					<PlatformRoot>
+						<Stack screenLayout={({ children }) => <Gate open={false}>{children}</Gate>} />
+					</PlatformRoot>
 				</AccountProvider>
 			),
 			'pets/index': () => <Text>The list</Text>,
