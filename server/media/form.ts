@@ -16,6 +16,8 @@ export async function readForm(
 		throw new Refusal('unsupported_type', 'Send the file as multipart/form-data.')
 	const fields: Record<string, unknown> = {}
 	try {
+		// The parser would wait for ever on a request that closed before it began to listen.
+		if (request.raw.destroyed) throw new Error('The sender has gone.')
 		if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw fileTooLarge()
 		for await (const part of request.parts({ limits: LIMITS })) {
 			if (part.type === 'field') {

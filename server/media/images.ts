@@ -16,6 +16,8 @@ const KEPT_PIXELS = 25_000_000
 const MAX_DECODED_BYTES = MAX_PIXELS * 6
 const TIMEOUT = { seconds: 90 }
 
+/** Images above a phone's usual 12 megapixels take turns. */
+const LARGE_PIXELS = 13_000_000
 const largeInTurn = pLimit(1)
 
 function decodedBytes({ width, height, channels, format, depth, isProgressive }: Metadata): number {
@@ -24,11 +26,11 @@ function decodedBytes({ width, height, channels, format, depth, isProgressive }:
 }
 
 function encode(image: Sharp, { format, isPalette }: Metadata): Promise<Buffer> {
-	const options =
-		format === 'png'
-			? { palette: isPalette, effort: isPalette ? 1 : undefined }
-			: { quality: 90, effort: 2 }
-	return image.toFormat(format, options).timeout(TIMEOUT).toBuffer()
+	// Optimised coding would hold the whole image a second time, to save a few percent.
+	if (format === 'jpeg') image.jpeg({ quality: 90, optimiseCoding: false })
+	else if (format === 'webp') image.webp({ quality: 90, effort: 2 })
+	else image.png(isPalette ? { palette: true, effort: 1 } : { adaptiveFiltering: true })
+	return image.timeout(TIMEOUT).toBuffer()
 }
 
 /** `bytes` must be known to be JPEG, PNG or WebP: sharp would also open SVG and others. */
@@ -44,8 +46,9 @@ export async function cleanImage(bytes: Buffer): Promise<Record<MediaPart, Buffe
 		// Many cameras write JPEGs that raise warnings, which is sharp's default for failing.
 		const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' }).autoOrient()
 		const width = Math.ceil(found.autoOrient.width * Math.sqrt(KEPT_PIXELS / pixels))
-		const original = await (pixels > KEPT_PIXELS
-			? largeInTurn(() => encode(image.resize({ width }), found))
+		if (pixels > KEPT_PIXELS) image.resize({ width })
+		const original = await (pixels > LARGE_PIXELS
+			? largeInTurn(encode, image, found)
 			: encode(image, found))
 		const thumbnail = await sharp(original)
 			.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { request } from 'node:http'
 import { MAX_FILE_BYTES } from '@pet-journal/core/media/rules'
 import { sql } from 'drizzle-orm'
 import sharp from 'sharp'
@@ -8,7 +9,7 @@ import { describeApi, ok, outcome } from '../testing/harness'
 import { copyMedia } from './queries'
 import { storedNames, storeFile } from './stored'
 import { sweepFiles } from './sweeper'
-import { download, imageOf, pdfOf, storedNamesOf, upload } from './testing/uploads'
+import { download, encodedForm, imageOf, pdfOf, storedNamesOf, upload } from './testing/uploads'
 
 describeApi(
 	'media',
@@ -210,6 +211,28 @@ describeApi(
 			await api.query(sql`update loose_files set due_at = '2020-01-01' where file_id = ${fileId}`)
 			await sweepFiles(api.app.services)
 			await expect.poll(() => kept(fileId)).toBe(0)
+		})
+
+		test('over a socket, too much is refused in words, and broken-off uploads hold no place', async () => {
+			const { ann, petId, send } = await owner()
+			const url = `${await api.listen()}/media`
+			const { body, headers } = await encodedForm({ petId, file: pdfOf(21 * 1024 * 1024) })
+			const sending = {
+				method: 'POST',
+				headers: { ...headers, authorization: `Bearer ${ann.token}` },
+			}
+			for (const sent of [body, new Blob([body]).stream()]) {
+				const reply = await fetch(url, { ...sending, body: sent, duplex: 'half' })
+				expect([reply.status, (await reply.json()).error.code]).toEqual([413, 'too_large'])
+			}
+			for (let count = 0; count < 220; count++) {
+				const broken = request(url, sending).on('error', () => {})
+				broken.write(body.subarray(0, 2000), () =>
+					count % 2 ? broken.destroy() : setTimeout(() => broken.destroy(), 5),
+				)
+				await new Promise((closed) => broken.on('close', closed))
+			}
+			await expect.poll(() => outcome(send())).toBe('201')
 		})
 
 		test('a full disk gives a clear error, and the same upload works later', async () => {

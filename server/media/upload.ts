@@ -11,7 +11,7 @@ import {
 } from '@pet-journal/core/media/schema'
 import type { FastifyRequest } from 'fastify'
 import { fileTypeFromBuffer } from 'file-type'
-import pLimit from 'p-limit'
+import pLimit, { type Limit } from 'p-limit'
 import { z } from 'zod'
 import { build } from '../db/statement'
 import { noAccess } from '../http/errors'
@@ -27,6 +27,11 @@ import { abandonFile, claimFile, storeFile } from './stored'
 import { media } from './tables'
 
 const MAX_UPLOADS_PER_ACCOUNT = 100
+/** This bounds the memory, and leaves two of Node's four worker threads to the disk. */
+const AT_A_TIME = 2
+
+/** An account's uploads queue among themselves first, so that its burst holds up nobody else. */
+type Sender = { uploads: number; inTurn: Limit }
 
 type StoredFile = Pick<MediaItem, 'mime' | 'sizeBytes'> & { fileId: string }
 
@@ -72,8 +77,7 @@ const record = route({
 	},
 })
 
-/** This bounds the memory, and leaves two of Node's four worker threads to the disk. */
-const inTurn = pLimit(2)
+const inTurn = pLimit(AT_A_TIME)
 
 async function store(services: Services, spool: Spool, { kind }: NewMedia): Promise<StoredFile> {
 	if (spool.size === 0) throw new Refusal('unsupported_type', 'That file is empty.', 'file')
@@ -87,18 +91,17 @@ async function store(services: Services, spool: Spool, { kind }: NewMedia): Prom
 export const uploadRoute: Route = (services) => {
 	const options = record(services)
 	const spools = new WeakMap<FastifyRequest, Spool>()
-	const underWay = new Map<string, number>()
+	const senders = new Map<string, Sender>()
 
-	function count(request: FastifyRequest, step: 1 | -1): void {
+	function senderOf(request: FastifyRequest): Sender {
 		const { userId } = bearerOf(request)!
-		const uploads = (underWay.get(userId) ?? 0) + step
-		if (uploads > MAX_UPLOADS_PER_ACCOUNT) throw new SlowDown(10)
-		if (uploads === 0) underWay.delete(userId)
-		else underWay.set(userId, uploads)
+		const sender = senders.get(userId) ?? { uploads: 0, inTurn: pLimit(AT_A_TIME) }
+		senders.set(userId, sender)
+		return sender
 	}
 
 	async function finish(request: FastifyRequest): Promise<void> {
-		count(request, -1)
+		if (--senderOf(request).uploads === 0) senders.delete(bearerOf(request)!.userId)
 		await spools.get(request)?.close()
 		const stored = storedFiles.get(request)
 		if (stored) await abandonFile(services, stored.fileId)
@@ -108,8 +111,8 @@ export const uploadRoute: Route = (services) => {
 		...options,
 		schema: { ...options.schema, consumes: ['multipart/form-data'] },
 		async preValidation(request) {
-			count(request, 1)
 			try {
+				if (++senderOf(request).uploads > MAX_UPLOADS_PER_ACCOUNT) throw new SlowDown(10)
 				const spool = await Spool.open()
 				spools.set(request, spool)
 				request.body = await readForm(request, spool)
@@ -124,7 +127,10 @@ export const uploadRoute: Route = (services) => {
 			} catch (error) {
 				if (!(error instanceof NotStoredYet)) throw error
 				const spool = spools.get(request)!
-				storedFiles.set(request, await inTurn(store, services, spool, request.body as NewMedia))
+				const stored = await senderOf(request).inTurn(() =>
+					inTurn(store, services, spool, request.body as NewMedia),
+				)
+				storedFiles.set(request, stored)
 				return await options.handler.call(this, request, reply)
 			} finally {
 				await finish(request)
