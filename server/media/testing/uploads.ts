@@ -1,8 +1,10 @@
 // Makes files, and sends them as a client would.
 import { randomBytes } from 'node:crypto'
 import sharp from 'sharp'
-import type { Reply, TestApi, TestUser } from '../../testing/harness'
+import type { App } from '../../app'
 
+// Not the harness's own types, which benchmarks cannot load.
+type Post = (url: string, body: Buffer, headers: Record<string, string>) => Promise<any>
 type Fields = Record<string, string | Buffer | undefined>
 
 export const pdfOf = (size = 300): Buffer =>
@@ -26,19 +28,23 @@ export async function encodedForm(fields: Fields) {
 	return { body: Buffer.from(await encoded.arrayBuffer()), headers }
 }
 
-export async function upload(user: TestUser, fields: Fields, more = {}): Promise<Reply> {
+export async function upload(user: { post: Post }, fields: Fields, more = {}) {
 	const { body, headers } = await encodedForm(fields)
 	return user.post('/media', body, { ...headers, ...more })
 }
 
-export async function download(api: TestApi, user: TestUser, url: string): Promise<Buffer> {
+export async function download(
+	api: { app: App },
+	user: { token: string },
+	url: string,
+): Promise<Buffer> {
 	const headers = { authorization: `Bearer ${user.token}` }
 	const reply = await api.app.http.inject({ url, headers })
 	if (reply.statusCode !== 200) throw new Error(reply.body)
 	return reply.rawPayload
 }
 
-export async function storedNamesOf(api: TestApi): Promise<string[]> {
+export async function storedNamesOf(api: { app: App }): Promise<string[]> {
 	const names = []
 	for await (const name of api.app.services.files.list()) names.push(name)
 	return names
