@@ -70,15 +70,19 @@ const aroundColumns = {
 	),
 }
 
-/** `offset 0` keeps each lookup on its index: as plain joins, small tables get a plan that scans. */
+/**
+ * `offset 0` keeps each lookup on its index: as plain joins, small tables get a plan that scans. The
+ * inner `select` hides the array from the planner, which would run the function to count its items
+ * and then plan every save anew.
+ */
 const selectAround = {
 	...statement(
 		'entries.around',
 		sql<EntryRow>`
 			select ${sql.join(Object.values(aroundColumns), sql`, `)}
 			from (
-				select distinct unnest(entries_around(
-					${param('id')}, ${param('seriesHash')}, ${param('date')}, ${param('nextDue')}, ${param('leaving')})) as id
+				select distinct unnest((select entries_around(
+					${param('id')}, ${param('seriesHash')}, ${param('date')}, ${param('nextDue')}, ${param('leaving')}))) as id
 			) around
 			cross join lateral (select * from entries where id = around.id offset 0) entries
 			left join lateral (select * from reminders where source_entry_id = entries.id offset 0) reminders on true`,
