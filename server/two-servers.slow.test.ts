@@ -5,8 +5,9 @@ import { existsSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { INVITES_PER_HOUR } from '@pet-journal/core/shares/schema'
+import pg from 'pg'
 import { SMTPServer } from 'smtp-server'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { filesInS3 } from './files/s3'
 import { startSeaweed } from './files/testing/seaweed'
 import { pdfOf } from './media/testing/uploads'
@@ -144,6 +145,34 @@ test('the limits on codes and invites count both together', async () => {
 		inviteeEmail: newEmail(),
 		role: 'viewer',
 	})
+})
+
+test('a deletion holds on both at once, and one finishes what another died in', async () => {
+	const doomed = startServer()
+	const [{ token, pet, user }, before] = [await newOwner(), await namesIn(bucket)]
+	await a.upload(token, pdfOf(), { petId: pet.id })
+	const [name] = (await namesIn(bucket)).filter((name) => !before.includes(name))
+	const database = new pg.Client(settings.DATABASE_URL)
+	await database.connect()
+	onTestFinished(() => database.end())
+	const count = async (rows) => (await database.query(`select from ${rows}`)).rowCount
+	const deleteAccount = (server, token) =>
+		statusOf(server, 'DELETE /me', { confirm: 'DELETE' }, token)
+
+	// This lock holds the job half way.
+	await database.query(`begin; select from media where pet_id = '${pet.id}' for update`)
+	expect(await deleteAccount(doomed, token)).toBe(204)
+	expect(await statusOf(b, '/me', undefined, token)).toBe(401)
+	await expect.poll(() => count('erasures where tries > 0'), { timeout: 30_000 }).toBe(1)
+	await doomed.ended('SIGKILL')
+	await database.query('rollback')
+
+	// In place of waiting minutes for the next try: it falls due, and another deletion wakes the job.
+	await database.query(`update erasures set due_at = '-infinity'`)
+	expect(await deleteAccount(b, (await signIn()).token)).toBe(204)
+	await expect.poll(() => count('erasures'), { timeout: 60_000 }).toBe(0)
+	expect(await count(`users where id = '${user.id}'`)).toBe(0)
+	await expect.poll(() => bucket.get(name), { timeout: 60_000 }).toBeUndefined()
 })
 
 test('killing one loses nothing, and nor does moving to a new database and bucket', async () => {

@@ -37,6 +37,12 @@ const COMMANDS: Record<string, Command> = {
 		doing: 'grant Plus',
 		run: async (email, day) => (await import('./people')).givePlus(email, day),
 	},
+	reports: {
+		operands: [],
+		summary: 'List the conversations that people have reported',
+		doing: 'list reports',
+		run: async () => (await import('./people')).printReports(),
+	},
 	unpublish: {
 		operands: ['SLUG'],
 		summary: 'Take down a breeder’s page, which they then cannot publish',

@@ -62,10 +62,17 @@ describe.each(DATABASES.filter((kind) => kind === 'postgres'))(
 			})
 		}, 180_000)
 
-		test('a page stays unpublished until it is reinstated', async () => {
+		test('a reported page stays unpublished until it is reinstated', async () => {
 			const { api, settings } = await start()
 			const { breeder, publish } = await newKennel(api)
 			const { slug } = await publish()
+			const buyer = await api.signIn()
+			const url = `/conversations/${(await ok(buyer.post('/conversations', { slug }))).id}`
+			await ok(breeder.post(`${url}/messages`, { text: 'Pay first\nreporter: \u202eyes' }))
+			await ok(buyer.post(`${url}/report`, { reason: 'A scam' }))
+			const listed = await expectRun('reports', settings, 0, `Page: ${slug}\n  Reason: "A scam"`)
+			expect(listed).toContain(String.raw`reported: "Pay first\nreporter: \u202eyes"`)
+
 			await Promise.all([
 				expectRun(`unpublish https://pets.example/app/breeders/${slug}`, settings, 0, slug),
 				expectRun('unpublish nobody', settings, 1, 'has the slug "nobody"'),

@@ -1,6 +1,7 @@
 // The commands that act on accounts: Plus, reports and public pages.
 import { calendarDate } from '@pet-journal/core/fields'
 import { suspendPage } from '../breeders/page'
+import { listReports, type ListedReport } from '../messages/reports'
 import { grantPlus } from '../plans/grant'
 import { readSettings } from '../settings'
 import { StartupError } from '../startup-error'
@@ -17,6 +18,31 @@ export async function givePlus(email: string, lastDay: string): Promise<void> {
 			? `${email} has Plus through ${lastDay}.`
 			: `${lastDay} is past, so ${email} has no granted Plus now.`,
 	)
+}
+
+/** On one line, with nothing that a terminal would obey. */
+const quoted = (text: string): string =>
+	JSON.stringify(text).replace(
+		/[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu,
+		(mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
+	)
+
+function describeReport(report: ListedReport): string {
+	const { createdAt, reporterId, reportedId, reportedName, reportedSlug, reason } = report
+	return [
+		`${createdAt}  ${reporterId} reported ${reportedId} ${quoted(reportedName)}`,
+		...(reportedSlug ? [`  Page: ${reportedSlug}`] : []),
+		...(reason ? [`  Reason: ${quoted(reason)}`] : []),
+		...report.messages.map(
+			({ sentAt, senderId, text, photoKey }) =>
+				`  ${sentAt} ${senderId === reportedId ? 'reported' : 'reporter'}: ${quoted(text)}${photoKey ? ' and a photo' : ''}`,
+		),
+	].join('\n')
+}
+
+export async function printReports(): Promise<void> {
+	const reports = await withData(readSettings(process.env), listReports)
+	console.log(reports.map(describeReport).join('\n\n') || 'Nothing has been reported.')
 }
 
 /** Takes the page's whole link as well as its slug. */

@@ -2,6 +2,7 @@
 import type { Message, Report } from '@pet-journal/core/messages/schema'
 import { and, desc, eq, lte, sql } from 'drizzle-orm'
 import { users } from '../accounts/tables'
+import { breederProfiles } from '../breeders/tables'
 import { build, params, privilegedStatement } from '../db/statement'
 import { transact } from '../db/transaction'
 import type { Caller } from '../http/caller'
@@ -41,6 +42,8 @@ export interface ListedReport {
 	reporterId: string
 	reportedId: string
 	reportedName: string
+	/** Of their breeder’s page, if they have one. */
+	reportedSlug: string | null
 	reason: string | null
 	/** The last ones before the report, oldest first. Nothing written since is shown. */
 	messages: Message[]
@@ -60,10 +63,12 @@ export function listReports(services: Pick<Services, 'driver' | 'vault'>): Promi
 					reporterId: reports.reporterId,
 					reportedId: users.id,
 					reportedName: users.name,
+					reportedSlug: breederProfiles.slug,
 				})
 				.from(reports)
 				.innerJoin(conversations, eq(conversations.id, reports.conversationId))
 				.innerJoin(users, eq(users.id, reported))
+				.leftJoin(breederProfiles, eq(breederProfiles.id, users.id))
 				.orderBy(desc(reports.createdAt)),
 		)
 		return Promise.all(
