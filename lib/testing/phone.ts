@@ -1,27 +1,43 @@
 // The real client on a device in memory, talking to a stand-in server over a link that can fail.
+import { once } from 'node:events'
 import { createServer, request as forward } from 'node:http'
+import { buffer } from 'node:stream/consumers'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { onTestFinished } from 'vitest'
 import { Session } from '../session'
 import { memoryDevice } from './memory-device'
 
+const SLOW_MS = 15
+
 /**
- * `link.fate(request)` decides each request's lot: 'deliver', 'drop', 'loseReply', or an HTTP status
- * to answer with in the server's place. `link.online = false` drops them all.
+ * `link.fate(request)` decides each request's lot: 'deliver', 'drop', 'loseReply', 'slow', or an HTTP
+ * status to answer with in the server's place. 'hold' cuts the phone off and 'repeat' delivers, and
+ * each leaves in `link.late` a function that sends the request on. `link.online = false` drops all.
  */
 async function unreliableLink(serverUrl) {
-	const link = { online: true, fate: (_request) => 'deliver', requests: [], url: '' }
-	const proxy = createServer((request, response) => {
+	const link = { online: true, fate: (_request) => 'deliver', requests: [], late: [], url: '' }
+	async function relay(request, response) {
 		const { method, url, headers } = request
 		const fate = link.online ? link.fate(request) : 'drop'
 		if (fate === 'drop') return response.destroy()
 		link.requests.push(`${method} ${url}`)
 		if (typeof fate === 'number') return response.writeHead(fate).end('<html>Proxy</html>')
-		const onward = forward(serverUrl + url, { method, headers }, (reply) => {
-			if (fate === 'loseReply') reply.resume().on('end', () => response.destroy())
-			else reply.pipe(response.writeHead(reply.statusCode, reply.headers))
-		})
-		request.pipe(onward.on('error', () => response.destroy()))
-	})
+		const body = await buffer(request)
+		async function deliver() {
+			const [reply] = await once(forward(serverUrl + url, { method, headers }).end(body), 'response')
+			return { reply, bytes: await buffer(reply) }
+		}
+		if (fate === 'hold' || fate === 'repeat') link.late.push(deliver)
+		if (fate === 'hold') return response.destroy()
+		if (fate === 'slow') await sleep(SLOW_MS)
+		const { reply, bytes } = await deliver()
+		if (fate === 'loseReply') return response.destroy()
+		if (fate === 'slow') await sleep(SLOW_MS)
+		response.writeHead(reply.statusCode, reply.headers).end(bytes)
+	}
+	const proxy = createServer((request, response) =>
+		relay(request, response).catch(() => response.destroy()),
+	)
 	await new Promise((listening) => proxy.listen(0, '127.0.0.1', listening))
 	onTestFinished(() => void proxy.close().closeAllConnections())
 	link.url = `http://127.0.0.1:${proxy.address().port}`

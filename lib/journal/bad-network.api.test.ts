@@ -1,0 +1,90 @@
+// The real client behind a proxy that drops, delays and repeats requests and replies.
+// NETWORK_RUNS and NETWORK_SEED widen or move the random search.
+import { newKennel } from '@pet-journal/server/breeders/testing/kennel'
+import { describeApi, ok } from '@pet-journal/server/testing/harness'
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { everydayMoves, linesOf } from '../testing/everyday-moves'
+import { openPhone } from '../testing/phone'
+
+const FATES = ['deliver', 'deliver', 'slow', 'repeat', 'repeat', 'hold', 'loseReply', 'drop', 502]
+
+const many = (arbitrary, length) => fc.array(arbitrary, { minLength: length, maxLength: length })
+const games = fc.sample(
+	fc.record({
+		fates: many(fc.constantFrom(...FATES), 101),
+		steps: many(
+			fc.record({
+				move: fc.nat(999),
+				pick: fc.nat(999),
+				then: fc.constantFrom('goOn', 'goOn', 'sync', 'sync', 'sync', 'startSync', 'late', 'restart'),
+			}),
+			70,
+		),
+	}),
+	{
+		seed: Number(process.env.NETWORK_SEED ?? 1),
+		numRuns: Number(process.env.NETWORK_RUNS ?? 3),
+		unbiased: true,
+	},
+)
+
+describeApi('a phone on a bad network', (api) => {
+	async function newUser() {
+		const { slug } = await (await newKennel(api)).publish()
+		const user = await api.signIn({ plus: true, name: 'Ann' })
+		const conversation = await ok(user.post('/conversations', { slug }))
+		const phone = await openPhone(await api.listen(), user.email)
+		const { moves, done } = everydayMoves(phone, conversation.id)
+		await moves.addPet()
+
+		async function settle() {
+			await phone.sync()
+			await phone.account.sync.sendUploads()
+			await phone.sync()
+		}
+		async function expectWhatWasDone() {
+			phone.link.fate = () => 'deliver'
+			await settle()
+			await Promise.all(phone.link.late.map((deliver) => deliver()))
+			await settle()
+			expect(phone.queue()).toEqual({ waiting: [], refused: [] })
+			const { changed } = await user.refresh()
+			expect(linesOf((kind) => changed[kind] ?? [])).toEqual(linesOf(done))
+			expect(linesOf(phone.list)).toEqual(linesOf(done))
+			const inOrder = phone.list('messages').toSorted((a, b) => a.sentAt.localeCompare(b.sentAt))
+			expect(inOrder).toMatchObject(done('messages'))
+		}
+		return { phone, moves, settle, expectWhatWasDone }
+	}
+
+	test.for(games)('ends with exactly what its user did, game %#', async ({ fates, steps }) => {
+		const { phone, moves, expectWhatWasDone } = await newUser()
+		const { link } = phone
+		let turn = 0
+		link.fate = () => fates[turn++ % fates.length]
+		const acts = Object.values(moves)
+		for (const { move, pick, then } of steps) {
+			await acts[move % acts.length](pick)
+			if (then === 'sync') await phone.sync()
+			else if (then === 'startSync') void phone.sync()
+			else if (then === 'restart') await phone.restart()
+			else if (then === 'late') await link.late.splice(pick % link.late.length, 1)[0]?.()
+		}
+		await expectWhatWasDone()
+	})
+
+	test.each([
+		['addFile', 'deleteFile'],
+		['addTrip', 'deleteTrip'],
+	])('%s that arrives after its %s makes nothing', async (add, remove) => {
+		const { phone, moves, settle, expectWhatWasDone } = await newUser()
+		await settle()
+		await moves[add](0)
+		phone.link.fate = () => 'hold'
+		await settle()
+		await phone.restart()
+		await moves[remove](0)
+		await expectWhatWasDone()
+	})
+})
