@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { PageCard } from '@/components/breeders/PageCard'
 import { PlusNotice } from '@/components/breeders/PlusNotice'
+import { ReservationsRow } from '@/components/reservations/ReservationsRow'
 import { Row, RowGroup, Screen } from '@/components/ui'
 import { useRecords } from '@/hooks/useRecords'
 import { useSync } from '@/hooks/useSync'
@@ -36,6 +37,7 @@ export default function BreederDashboard(): ReactNode {
 					detail={countOf(useRecords('litters').length, 'litter')}
 					onPress={() => router.push('/breeding/litters')}
 				/>
+				<ReservationsRow />
 			</RowGroup>
 		</Screen>
 	)

@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Picture } from '@/components/media/StoredImage'
+import { MessageButton, ReserveButton } from '@/components/reservations/PageButtons'
 import { describePet, SEX_WORDS, SPECIES_WORDS } from '@/lib/pet-words'
 import {
 	attempt,
@@ -29,32 +30,39 @@ import { radius, space } from '@/styles'
 const photoUrl = (slug: string, key: string): string => `${API_URL}${pagePath(slug)}/photos/${key}`
 const thumbnailUrl = (slug: string, key: string): string => `${photoUrl(slug, key)}/thumbnail`
 
+const useBack = (): '/pets' | undefined =>
+	useSession().state.status === 'signedIn' ? '/pets' : undefined
+
+/** While the page is on its way, or cannot be had. */
+export function PageAbsent({ problem, reload }: ReturnType<typeof useBreederPage>): ReactNode {
+	const back = useBack()
+	return (
+		<Screen title="Breeder" back={back} onRefresh={reload}>
+			{problem === 'hidden' && (
+				<EmptyState
+					emoji="🔍"
+					title="This page is not available"
+					message="It is not published, or the link is incomplete. Ask the breeder for it again."
+				/>
+			)}
+			{problem === 'unreachable' && (
+				<EmptyState
+					emoji="📡"
+					title="The page could not be loaded"
+					message="Check your connection."
+					action={{ label: 'Try again', onPress: reload }}
+				/>
+			)}
+			{!problem && <Loading label="Fetching the page" />}
+		</Screen>
+	)
+}
+
 /** A breeder's page. It opens without signing in, so nothing here may need an account. */
 export function PublicPage({ slug }: { slug: string }): ReactNode {
 	const { page, problem, reload } = useBreederPage(slug)
-	const back = useSession().state.status === 'signedIn' ? '/pets' : undefined
-	if (!page) {
-		return (
-			<Screen title="Breeder" back={back} onRefresh={reload}>
-				{problem === 'hidden' && (
-					<EmptyState
-						emoji="🔍"
-						title="This page is not available"
-						message="It is not published, or the link is incomplete. Ask the breeder for it again."
-					/>
-				)}
-				{problem === 'unreachable' && (
-					<EmptyState
-						emoji="📡"
-						title="The page could not be loaded"
-						message="Check your connection."
-						action={{ label: 'Try again', onPress: reload }}
-					/>
-				)}
-				{!problem && <Loading label="Fetching the page" />}
-			</Screen>
-		)
-	}
+	const back = useBack()
+	if (!page) return <PageAbsent {...{ problem, reload }} />
 	return (
 		<ListScreen
 			title={page.kennelName}
@@ -79,6 +87,7 @@ export function PublicPage({ slug }: { slug: string }): ReactNode {
 				</Inline>
 			)}
 			{page.description !== '' && <Text selectable>{page.description}</Text>}
+			<MessageButton slug={page.slug} />
 			<Section title="Available" />
 		</ListScreen>
 	)
@@ -130,6 +139,7 @@ function OffspringCard({ slug, animal }: { slug: string; animal: Offspring }): R
 					</Text>
 				</Column>
 			</Inline>
+			<ReserveButton slug={slug} animal={animal} />
 		</Card>
 	)
 }

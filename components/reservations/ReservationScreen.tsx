@@ -2,7 +2,7 @@ import { isOpen } from '@pet-journal/core/reservations/rules'
 import type { Reservation, ReservationStatus } from '@pet-journal/core/reservations/schema'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { SPECIES_WORDS } from '@/components/pets/words'
+import { SPECIES_WORDS } from '@/lib/pet-words'
 import {
 	attempt,
 	Button,

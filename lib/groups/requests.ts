@@ -15,12 +15,8 @@ import type { Account } from '../session'
 import { DeviceFull } from '../vault'
 import { boardId, type GroupRecords } from './kept'
 
-async function askFor({ sync, journal }: Account, url: string, data: object): Promise<Group> {
-	const group = await sync.ask({ method: 'POST', url, data }, groupSchema)
-	// The refresh that follows the answer may not have got through.
-	if (sync.state.get().trouble) await journal.keep('groups', group)
-	return group
-}
+const askFor = ({ sync }: Account, url: string, data: object): Promise<Group> =>
+	sync.askFor('groups', { method: 'POST', url, data }, groupSchema)
 
 export const createGroup = (account: Account, group: NewGroup): Promise<Group> =>
 	askFor(account, '/groups', group)

@@ -1,12 +1,14 @@
 // Sends the queue to the server and brings the server's changes back.
 import { Refusal } from '@pet-journal/core/errors'
 import { type Changes, changesSchema } from '@pet-journal/core/sync/changes'
+import type { z } from 'zod'
 import { anyReply, type Api, type ApiRequest, isPassing, isRefusal } from '../api'
 import { Signal } from '../signal'
 import { coalesce } from '../turns'
 import { DeviceFull, type Vault } from '../vault'
 import { writeNamed } from '../writes'
 import type { Journal } from './journal'
+import type { Kind, Records } from './kinds'
 import type { QueuedWrite } from './queue'
 
 export interface SyncState {
@@ -52,6 +54,17 @@ export class Sync {
 		const answer = await this.api(request, reply)
 		await this.now()
 		return answer
+	}
+
+	/** As `ask`, for a record that the next screen needs even if the refresh does not get through. */
+	async askFor<K extends Kind>(
+		kind: K,
+		request: ApiRequest,
+		reply: z.ZodType<Records[K]>,
+	): Promise<Records[K]> {
+		const record = await this.ask(request, reply)
+		if (this.state.get().trouble) await this.journal.keep(kind, record)
+		return record
 	}
 
 	/** Tries each waiting upload once, so that one that fails does not hold up the rest. */

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { PageAbsent } from '@/components/breeders/PublicPage'
+import { Thread } from '@/components/messages/Thread'
+import { useAccount } from '@/contexts/AccountContext'
+import { useBreederPage } from '@/hooks/useBreeding'
+import { useRecords } from '@/hooks/useRecords'
+import { openConversation } from '@/lib/sales'
+
+/** Following a link here tells the breeder nothing: only the first message opens the conversation. */
+export default function WriteToBreeder(): ReactNode {
+	const { slug = '' } = useLocalSearchParams<{ slug?: string }>()
+	const account = useAccount()
+	const visit = useBreederPage(slug)
+	const [openedId, setOpenedId] = useState<string>()
+	const conversation = useRecords('conversations').find(({ id, memberIds, ...other }) =>
+		openedId ? id === openedId : other.slug === slug && memberIds[0] !== account.userId,
+	)
+	const title = conversation?.title ?? visit.page?.kennelName
+	if (!title) return <PageAbsent {...visit} />
+
+	async function open(): Promise<string> {
+		const { id } = conversation ?? (await openConversation(account, slug))
+		setOpenedId(id)
+		return id
+	}
+
+	return <Thread conversation={conversation} title={title} open={open} />
+}

@@ -1,0 +1,66 @@
+import type { BreederPage } from '@pet-journal/core/breeders/schema'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useEnsureName } from '@/components/account/NamePrompt'
+import { attempt, Button, EmptyState, Row, RowGroup, Screen } from '@/components/ui'
+import { useAccount } from '@/contexts/AccountContext'
+import { reserve } from '@/lib/sales'
+
+/** Anyone can write a link to here, so it reserves only when asked to. */
+export function ReserveScreen({ page, petId }: { page: BreederPage; petId?: string }): ReactNode {
+	const account = useAccount()
+	const ensureName = useEnsureName()
+	const [busy, setBusy] = useState(false)
+	const { kennelName } = page
+	const animal = page.offspring.find(({ id }) => id === petId)
+	const back = `/breeders/${page.slug}` as const
+
+	if (!animal) {
+		return (
+			<Screen title="Reserve" subtitle={kennelName} back={back}>
+				<EmptyState
+					emoji="🏡"
+					title="No longer available"
+					message="This animal has been sold, or taken off the page."
+					action={{ label: 'See who is available', onPress: () => router.dismissTo(back) }}
+				/>
+			</Screen>
+		)
+	}
+
+	const send = async (): Promise<void> => {
+		if (!(await ensureName(`${kennelName} sees this name with your request.`))) return
+		setBusy(true)
+		await attempt(async () =>
+			router.replace(`/reservations/${(await reserve(account, animal.id)).id}`),
+		)
+		setBusy(false)
+	}
+
+	return (
+		<Screen
+			title={`Reserve ${animal.name}`}
+			subtitle={kennelName}
+			back={back}
+			footer={<Button label="Send request" busy={busy} onPress={send} />}
+		>
+			<RowGroup>
+				<Row
+					emoji="💬"
+					title="You ask, and can talk it over"
+					detail="The breeder sees your name, and never your email address."
+				/>
+				<Row
+					emoji="🤝"
+					title="The breeder accepts or declines"
+					detail="Nothing is paid in this app, and you can cancel until the sale."
+				/>
+				<Row
+					emoji="🏡"
+					title={`${animal.name} joins your pets`}
+					detail="At the sale you get the pedigree, and the records that the breeder passes on."
+				/>
+			</RowGroup>
+		</Screen>
+	)
+}
