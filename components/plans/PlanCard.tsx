@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { DashboardRow, useHasDashboard } from '@/components/breeders/DashboardRow'
 import { attempt, Pill, Row, RowGroup, Toggle } from '@/components/ui'
 import { useTier } from '@/hooks/usePlan'
 import { useMe } from '@/hooks/useRecords'
@@ -11,6 +12,7 @@ export function PlanCard(): ReactNode {
 	const me = useMe()
 	const tier = useTier()
 	const write = useWrite()
+	const hasDashboard = useHasDashboard()
 	const plus = tier === 'plus'
 	return (
 		<RowGroup>
@@ -27,6 +29,7 @@ export function PlanCard(): ReactNode {
 				value={!!me?.breederMode}
 				onChange={(breederMode) => attempt(() => write('editProfile', { breederMode }))}
 			/>
+			{hasDashboard && <DashboardRow />}
 		</RowGroup>
 	)
 }
