@@ -153,6 +153,8 @@ test('a household joins by link, and gives each dose once', async ({
 	await button(ann.page, 'Send invite').click()
 	await expect(ann.page).toHaveURL(/\/upgrade$/)
 	await expect(button(ann.page, 'Send invite')).toHaveCount(0)
+	await button(ann.page, 'Back').click()
+	await expect(ann.page.getByRole('textbox', { name: 'Their email' })).toHaveValue(/@/)
 
 	await bo.open(`/pets/${luna.id}`)
 	await expect(shown(page, 'You can read this journal.')).toBeVisible()

@@ -22,7 +22,10 @@ beforeAll(() => {
 		cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true })
 	}
 	symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'))
-	expo(['prebuild', '--no-install'], { API_URL: 'https://pets.example' })
+	expo(['prebuild', '--no-install'], {
+		API_URL: 'https://pets.example',
+		GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
+	})
 }, 180_000)
 
 afterAll(() => rmSync(copy, { recursive: true }))
@@ -46,6 +49,13 @@ test('Android records in a foreground service, without background location', () 
 	expect(read('node_modules/expo-location/android/src/main/AndroidManifest.xml')).toMatch(
 		/LocationTaskService"[^>]+foregroundServiceType="location"/,
 	)
+})
+
+test('iOS may sign in with Apple, and Google’s sheet can return to it', () => {
+	expect(read('ios/PetJournal/PetJournal.entitlements')).toContain(
+		'com.apple.developer.applesignin',
+	)
+	expect(read('ios/PetJournal/Info.plist')).toContain('>com.googleusercontent.apps.1-ios<')
 })
 
 test('iOS has the location background mode, and says why it asks', () => {

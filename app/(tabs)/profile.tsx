@@ -18,7 +18,7 @@ export default function ProfileTab(): ReactNode {
 				<Row
 					emoji="🙂"
 					title={me?.name || 'Add your name'}
-					detail={me?.email}
+					detail={me && (me.email || 'No confirmed email')}
 					onPress={() =>
 						askForName('Your groups, and people you share with or write to, see this name.')
 					}

@@ -1,10 +1,9 @@
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { newShareSchema, type Share } from '@pet-journal/core/shares/schema'
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, FormError, Row, Section, Sheet, TextField, useSchemaForm } from '@/components/ui'
 import { newId, useWrite } from '@/hooks/useWrite'
-import { limitMet } from '@/lib/plans'
 import { TermsFields } from './TermsFields'
 import { useEndShare } from './useEndShare'
 import { describeStanding, describeTerms, inviteeOf } from './words'
@@ -25,8 +24,6 @@ export function ShareSheet({ pet, shares, open, onClose }: Props): ReactNode {
 		role: 'viewer',
 		expiresAt: null,
 	})
-	// Upgrade opens, and the sheet would cover it.
-	useEffect(() => limitMet.subscribe(onClose), [onClose])
 	const send = (): Promise<void> =>
 		submit(async (invite) => {
 			await write('addShare', { ...invite, id: newId(), petId: pet.id })
