@@ -17,7 +17,7 @@ import { session } from '@/lib/app-session'
 export const ErrorBoundary = Crashed
 
 /** The routes that open without signing in. Any other goes through Sign-in first. */
-const PUBLIC_ROUTES = ['index', 'sign-in', 'breeders/[slug]', '+not-found']
+const PUBLIC_ROUTES = ['index', 'sign-in', 'breeders/[slug]', 'delete-account', '+not-found']
 
 void preventAutoHideAsync()
 

@@ -17,7 +17,14 @@ export class Unreachable extends Error {
 
 export type ApiRequest = Pick<
 	AxiosRequestConfig,
-	'data' | 'params' | 'timeout' | 'responseType' | 'onUploadProgress' | 'signal'
+	| 'data'
+	| 'params'
+	| 'timeout'
+	| 'responseType'
+	| 'onUploadProgress'
+	| 'onDownloadProgress'
+	| 'signal'
+	| 'adapter'
 > & {
 	method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
 	url: string
@@ -75,19 +82,21 @@ export function createApi(baseURL: string, device: Sender): Api {
 				throw new Unreachable(cause)
 			})
 			.finally(copy?.remove)
-		if (response.status >= 400) throw noticeLimit(failureOf(response.data, request))
+		if (response.status >= 400) throw noticeLimit(await failureOf(response.data, request))
 		const checked = reply.safeParse(response.data)
 		if (!checked.success) throw new Unreachable(checked.error)
 		return checked.data
 	}
 }
 
-function failureOf(body: unknown, request: ApiRequest): Error {
+async function failureOf(body: unknown, { responseType }: ApiRequest): Promise<Error> {
 	try {
 		const json: unknown =
-			request.responseType === 'arraybuffer'
+			responseType === 'arraybuffer'
 				? JSON.parse(new TextDecoder().decode(body as ArrayBuffer))
-				: body
+				: responseType === 'blob'
+					? JSON.parse(await (body as Blob).text())
+					: body
 		const { code, message, field } = errorReplySchema.parse(json).error
 		return new Refusal(code, message, field)
 	} catch (cause) {

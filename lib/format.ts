@@ -105,3 +105,8 @@ const alphabet = new Intl.Collator(undefined, { numeric: true })
 /** Puts Puppy 2 before Puppy 10. */
 export const byName = (a: { name: string }, b: { name: string }): number =>
 	alphabet.compare(a.name, b.name)
+
+export function formatSize(bytes: number): string {
+	const kilobytes = Math.ceil(bytes / 1024)
+	return kilobytes < 1000 ? `${kilobytes} KB` : `${formatNumber(kilobytes / 1024, 1)} MB`
+}

@@ -1,6 +1,7 @@
 // Who is signed in on this device, and the journal that belongs to them.
 import { type SignedIn, signedInSchema } from '@pet-journal/core/accounts/schema'
-import { anyReply, type Api, createApi } from './api'
+import { CONFIRMATION } from '@pet-journal/core/privacy/schema'
+import { anyReply, type Api, createApi, Unreachable } from './api'
 import type { Credentials, Device } from './device/types'
 import { Journal } from './journal/journal'
 import { Sync } from './journal/sync'
@@ -22,9 +23,11 @@ export type SessionState =
 	| { status: 'opening' }
 	| { status: 'signedIn'; account: Account }
 	/** `expired` when the server ended the session. Unsent work is kept for that account. */
-	| { status: 'signedOut'; expired?: boolean }
+	| { status: 'signedOut'; expired?: boolean; deleted?: boolean }
 	/** Another browser tab took over, or the device's storage could not be read. `restore` retries. */
 	| { status: 'otherTab' | 'unreadable' }
+
+const DELETED: SessionState = { status: 'signedOut', deleted: true }
 
 export class Session {
 	readonly state = new Signal<SessionState>({ status: 'opening' })
@@ -32,6 +35,8 @@ export class Session {
 	readonly publicApi: Api
 	private readonly inTurn = takeTurns()
 	private eraseStore?: () => Promise<void>
+	/** The user whose deletion got no answer, and so may have happened. */
+	private perhapsDeleted?: string
 
 	constructor(
 		private readonly device: Device,
@@ -95,11 +100,31 @@ export class Session {
 			if (!account) return
 			// If this does not arrive, the device key is unusable anyway: its only copy goes below.
 			account.api({ method: 'POST', url: '/auth/sign-out' }, anyReply).catch(() => undefined)
-			await this.device.keychain.suspend()
-			await this.device.keychain.erase(account.userId)
-			this.leave({ status: 'signedOut' })
-			await this.eraseStore?.()
+			await this.erase(account.userId, { status: 'signedOut' })
 		})
+	}
+
+	/** Deletes the account on the server, and only then erases it from this device. Never queued. */
+	deleteAccount(): Promise<void> {
+		return this.inTurn(async () => {
+			const { account } = this
+			if (!account) return
+			const data = { confirm: CONFIRMATION }
+			await account
+				.api({ method: 'DELETE', url: '/me', data }, anyReply)
+				.catch((error: unknown) => {
+					if (error instanceof Unreachable) this.perhapsDeleted = account.userId
+					throw error
+				})
+			await this.erase(account.userId, DELETED)
+		})
+	}
+
+	private async erase(userId: string, next: SessionState): Promise<void> {
+		await this.device.keychain.suspend()
+		await this.device.keychain.erase(userId)
+		this.leave(next)
+		await this.eraseStore?.()
 	}
 
 	private async open(credentials: Credentials, fresh?: SignedIn): Promise<void> {
@@ -108,6 +133,7 @@ export class Session {
 			void this.inTurn(async () => this.account?.journal === journal && job())
 		const onTakenOver = whileOpen(() => this.leave({ status: 'otherTab' }))
 		const onSignedOut = whileOpen(async () => {
+			if (this.perhapsDeleted === userId) return this.erase(userId, DELETED)
 			await this.device.keychain.suspend()
 			this.leave({ status: 'signedOut', expired: true })
 		})

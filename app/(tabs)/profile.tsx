@@ -5,6 +5,7 @@ import { PrivacyCard } from '@/components/account/PrivacyCard'
 import { SignOutButton } from '@/components/account/SignOutButton'
 import { GroupsRow } from '@/components/groups/StandingCard'
 import { PlanCard } from '@/components/plans/PlanCard'
+import { DataRows } from '@/components/privacy/DataRows'
 import { SyncRow } from '@/components/sync/SyncRow'
 import { Row, RowGroup, Screen, Section } from '@/components/ui'
 import { useMe } from '@/hooks/useRecords'
@@ -34,6 +35,9 @@ export default function ProfileTab(): ReactNode {
 			</Section>
 			<Section title="Who can see your data">
 				<PrivacyCard />
+			</Section>
+			<Section title="Your data">
+				<DataRows />
 			</Section>
 			<SignOutButton />
 		</Screen>

@@ -31,6 +31,9 @@ export function EmailStep(
 			title="Pet Journal"
 			message="Vaccines, reminders and walks for every pet you love, all in one place."
 		>
+			{state.status === 'signedOut' && state.deleted && (
+				<Banner message="Your account is deleted. Signing in again starts an empty one." />
+			)}
 			{state.status === 'signedOut' && state.expired && (
 				<Banner
 					tone="caution"

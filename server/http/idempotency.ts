@@ -40,7 +40,9 @@ const insertWrite = statement(
 /** These are the fields by which a record names someone whose account it outlives. */
 function othersIn(reply: unknown, userId: string): string[] | null {
 	const { createdBy, doneBy, memberIds } = (reply ?? {}) as Record<string, string | string[] | null>
-	const others = [createdBy, doneBy, memberIds].flat().filter((id): id is string => !!id && id !== userId)
+	const others = [createdBy, doneBy, memberIds]
+		.flat()
+		.filter((id): id is string => !!id && id !== userId)
 	return others.length > 0 ? others : null
 }
 

@@ -18,7 +18,13 @@ export const appliedWrites = pgTable(
 		/** The other people in the reply. Deleting one's account erases it too. */
 		mentions: uuid().array(),
 	},
-	(table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.recordId), index().using('gin', table.mentions).where(sql`mentions is not null`)],
+	(table) => [
+		primaryKey({ columns: [table.userId, table.key] }),
+		index().on(table.recordId),
+		index()
+			.using('gin', table.mentions)
+			.where(sql`mentions is not null`),
+	],
 )
 
 export const throttles = pgTable('throttles', {

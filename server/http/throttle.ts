@@ -83,8 +83,18 @@ export async function throttled<Result>(
 	const limits = [
 		...(standIn || !perIp || !who.ip
 			? []
-			: [{ keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)), accountHash: null, most: perIp }]),
-		{ keyHash: vault.hash(`${name} by account`, who.account), accountHash: hashAccount(vault, who.account), most: perAccount },
+			: [
+					{
+						keyHash: vault.hash(`${name} by ip`, networkOf(who.ip)),
+						accountHash: null,
+						most: perIp,
+					},
+				]),
+		{
+			keyHash: vault.hash(`${name} by account`, who.account),
+			accountHash: hashAccount(vault, who.account),
+			most: perAccount,
+		},
 	]
 	const counted: Buffer[] = []
 	const forgive = async (): Promise<void> => {

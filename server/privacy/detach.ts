@@ -14,7 +14,10 @@ import { CALLER_ID } from '../sync/kind'
 const step = (name: string, query: SQLWrapper): Statement =>
 	privilegedStatement(`detach.${name}`, query)
 
-const deleteCode = step('code', sql`delete from email_codes where email_hash = ${param('emailHash')}`)
+const deleteCode = step(
+	'code',
+	sql`delete from email_codes where email_hash = ${param('emailHash')}`,
+)
 
 // In the order in which a sign-in locks them.
 const selectWaysIn = privilegedStatement(

@@ -41,8 +41,10 @@ export function toShare({ vault }: Caller, row: ShareRow): Share {
 	}
 }
 
-export const sealShare = ({ vault }: Caller, { id, inviteeEmail, acceptedEmail }: ShareText & { id: string }): Buffer =>
-	vault.seal(`shares:${id}`, { inviteeEmail, acceptedEmail } satisfies ShareText)
+export const sealShare = (
+	{ vault }: Caller,
+	{ id, inviteeEmail, acceptedEmail }: ShareText & { id: string },
+): Buffer => vault.seal(`shares:${id}`, { inviteeEmail, acceptedEmail } satisfies ShareText)
 
 /** Makes answers to one invite, and changes to one share, take turns. */
 export const lockShare = ({ tx }: Caller, id: string): void => tx.lock(`share:${id}`)

@@ -10,7 +10,15 @@ import type { Caller } from '../http/caller'
 import { route, type Route } from '../http/route'
 import { shares } from '../pets/tables'
 import { readCursor, writeCursor, type Cursor, type Look } from './cursor'
-import { CALLER_ID, changedSince, MY_PET_IDS, PAGE_ROWS, pageStatement, type Kind, type StampedRow } from './kind'
+import {
+	CALLER_ID,
+	changedSince,
+	MY_PET_IDS,
+	PAGE_ROWS,
+	pageStatement,
+	type Kind,
+	type StampedRow,
+} from './kind'
 import { tombstones } from './tables'
 
 const GONE = 'gone'
@@ -104,7 +112,11 @@ async function readPage(
 }
 
 /** A page of all that the caller has of one kind. A full page's last row leads to the next. */
-export function readWholeKind({ tx }: Caller, { page }: Kind, after?: StampedRow): Promise<StampedRow[]> {
+export function readWholeKind(
+	{ tx }: Caller,
+	{ page }: Kind,
+	after?: StampedRow,
+): Promise<StampedRow[]> {
 	tx.defer(keepPlans)
 	const position = after ? { afterChange: after.changedIn, afterId: after.id } : START
 	return tx.run(page, { since: NOTHING, ...position })

@@ -88,7 +88,9 @@ export async function liveFully(api: TestApi) {
 	const given = await addPdf(ann, rex, 'Scanned for Bo')
 	const undoable = await addEntry(ann, rex, 'Deleted by Bo')
 	await ok(bo.delete(`/entries/${undoable.id}`))
-	const ticked = await ok(bo.post('/reminders', { petId: rex.id, title: 'Bath', dueDate: PAST_WEEK }))
+	const ticked = await ok(
+		bo.post('/reminders', { petId: rex.id, title: 'Bath', dueDate: PAST_WEEK }),
+	)
 	await ok(ann.patch(`/reminders/${ticked.id}`, { status: 'done' }))
 	await ok(bo.patch(`/reminders/${ticked.id}`, { title: 'Long bath' }))
 	await addTrip(ann, rex, 12, homes.ann)
