@@ -6,6 +6,8 @@ import { WhatDeletionDoes } from '@/components/privacy/WhatDeletionDoes'
 import { Button, Screen, Text } from '@/components/ui'
 import { useSession } from '@/contexts/AccountContext'
 
+const next = '/account/delete'
+
 export default function AboutDeletion(): ReactNode {
 	const signedIn = useSession().state.status === 'signedIn'
 	return (
@@ -15,7 +17,7 @@ export default function AboutDeletion(): ReactNode {
 			footer={
 				<Button
 					label={signedIn ? 'Continue' : 'Sign in to continue'}
-					onPress={() => router.push('/account/delete')}
+					onPress={() => router.push(signedIn ? next : { pathname: '/sign-in', params: { next } })}
 				/>
 			}
 		>

@@ -33,7 +33,7 @@ describeApi('deleting an account', (api) => {
 
 	test('leaves nothing of someone who used every feature, and all that is others’', async () => {
 		const life = await liveFully(api)
-		const { ann, bo, buyer, rex } = life
+		const { ann, bo, rex } = life
 		const apple = await linkApple(api, issuer, ann)
 		const google = { sub: randomUUID(), email: ann.email, email_verified: true }
 		const identityToken = await issuer.token('google', google)

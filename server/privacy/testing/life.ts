@@ -75,7 +75,7 @@ export async function liveFully(api: TestApi) {
 	const homes = { ann: 11.2233445, bo: 55.6677889 }
 	const annsTrip = await addTrip(ann, luna, 10, homes.ann)
 	const bosTrip = await addTrip(bo, luna, 10, homes.bo)
-	const sent = await invite(ann, luna, `vet-${mark}@example.com`)
+	const sent = await invite(ann, luna, `vet-${randomUUID()}@example.com`)
 	const sentLink = { id: sent.id, token: await tokenOf(sent) }
 
 	// Bo's pet, which she helps with.
