@@ -3,7 +3,7 @@ import { unzip } from '@pet-journal/server/privacy/testing/unzip'
 import { PAST_WEEK, walk } from '@pet-journal/server/trips/testing/walks'
 import { expect, test } from './testing'
 import { button } from './testing/controls'
-import { expectAccessible, photograph } from './testing/looks'
+import { expectAccessible } from './testing/looks'
 import { signIn } from './testing/people'
 import { petsOf, withLuna } from './testing/pets'
 
@@ -12,8 +12,6 @@ const heading = (page, name) => page.getByRole('heading', { name })
 
 async function openFromProfile(page, row) {
 	await page.getByRole('tab', { name: 'Profile' }).click()
-	await button(page, row).scrollIntoViewIfNeeded()
-	await photograph(page, 'tmp-profile')
 	await button(page, row).click()
 }
 
@@ -22,7 +20,6 @@ test('Account deletion', async ({ server, newPerson }) => {
 	await expect(page.getByText('Luna')).toBeVisible()
 	await openFromProfile(page, 'Delete account')
 	await expect(word(page)).toBeVisible()
-	await photograph(page, 'tmp-delete')
 	await word(page).fill('delet')
 	await button(page, 'Delete my account').click()
 	await expect(page.getByRole('alert')).toHaveText('Type DELETE to confirm.')
@@ -32,13 +29,11 @@ test('Account deletion', async ({ server, newPerson }) => {
 	await goOffline()
 	await button(page, 'Delete my account').click()
 	await expect(page.getByText('Check your connection and try again.')).toBeVisible()
-	await photograph(page, 'tmp-delete-offline')
 	await goOnline()
 	expect(await petsOf(api)).toHaveLength(1)
 
 	await button(page, 'Delete my account').click()
 	await expect(page.getByText('Your account is deleted')).toBeVisible()
-	await photograph(page, 'tmp-deleted')
 	expect((await api.send('GET', '/me')).status).toBe(401)
 	await signIn(page, server, email)
 	await expect(heading(page, 'Add your first pet')).toBeVisible()
@@ -55,7 +50,6 @@ test('the public page explains deletion, and leads to it through Sign-in', async
 	await open('/delete-account')
 	await expect(page.getByText('Erased within 30 days')).toBeVisible()
 	await expectAccessible(page)
-	await photograph(page, 'tmp-public')
 	await button(page, 'Sign in to continue').click()
 	await signIn(page, server, email)
 	await expect(page.getByText(email)).toBeVisible()
@@ -80,7 +74,6 @@ test('Export my data downloads a zip, and says why when it cannot', async ({ new
 	expect(download.suggestedFilename()).toMatch(/^pet-journal-\d{4}-\d\d-\d\d\.zip$/)
 	await expect(page.getByText(download.suggestedFilename())).toBeVisible()
 	await expectAccessible(page)
-	await photograph(page, 'tmp-export')
 	const files = await unzip(await readFile(await download.path()))
 	expect(JSON.parse(`${files.get('records/pets.json')}`)).toMatchObject([{ name: 'Luna' }])
 	const points = await page.evaluate(

@@ -33,6 +33,7 @@ export default function ExportData(): ReactNode {
 				<Row emoji="📎" title="Your files" detail="Photos and documents, at full size." />
 			</RowGroup>
 			<Banner
+				tone="caution"
 				emoji="🔓"
 				message="The zip is not encrypted, and your routes show where you live. Keep it somewhere private."
 			/>

@@ -7,7 +7,7 @@ export function WhatDeletionDoes(): ReactNode {
 			<Row
 				emoji="🚪"
 				title="Ends at once"
-				detail="Your sign-in on every device, your shares and their links, groups, reservations and breeder page."
+				detail="Your sign-in on every device, your shares and their links, group memberships, reservations and breeder page."
 			/>
 			<Row
 				emoji="🗑️"

@@ -7,6 +7,7 @@ import { build, params, privilegedStatement } from '../db/statement'
 import { transact } from '../db/transaction'
 import type { Caller } from '../http/caller'
 import type { Services } from '../services'
+import { CALLER_ID } from '../sync/kind'
 import { toMessage } from './queries'
 import { conversations, messages, reports } from './tables'
 
@@ -35,6 +36,20 @@ export function fileReport(
 ): void {
 	const sealed = vault.seal(placeOf(conversationId, userId), { reason })
 	tx.defer(upsertReport, { conversationId, reporterId: userId, sealed, createdAt })
+}
+
+const selectFiled = privilegedStatement(
+	'reports.filed',
+	build.select().from(reports).where(eq(reports.reporterId, CALLER_ID)),
+)
+
+/** The reports that the caller has made, for their export. */
+export async function loadFiledReports({ tx, vault, userId }: Caller): Promise<Report[]> {
+	return (await tx.run(selectFiled)).map(({ conversationId, createdAt, sealed }) => ({
+		conversationId,
+		createdAt,
+		...vault.open<Report>(placeOf(conversationId, userId), sealed),
+	}))
 }
 
 export interface ListedReport {

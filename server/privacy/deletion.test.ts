@@ -33,12 +33,13 @@ describeApi('deleting an account', (api) => {
 
 	test('leaves nothing of someone who used every feature, and all that is others’', async () => {
 		const life = await liveFully(api)
-		const { ann, bo, rex } = life
+		const { ann, bo, buyer, rex } = life
 		const apple = await linkApple(api, issuer, ann)
 		const google = { sub: randomUUID(), email: ann.email, email_verified: true }
 		const identityToken = await issuer.token('google', google)
 		await ok(api.signedOut.post('/auth/google', { identityToken }))
 		await download(api, ann, '/me/export')
+		const papers = await download(api, ann, `/media/${life.papers.id}`)
 
 		const personal = [ann.id, ann.email, life.mark, life.mark.toLowerCase(), `${life.homes.ann}`]
 		personal.push(apple.sub, apple.grant, google.sub, ann.deviceKey)
@@ -90,7 +91,28 @@ describeApi('deleting an account', (api) => {
 		expect(`${await download(api, bo, `/media/${life.given.id}`)}`).toContain('Scanned for Bo')
 		expect((await ok(bo.get(`/pets/${rex.id}/trips`))).items).toMatchObject([{ userId: bo.id }])
 		expect(await ok(bo.get(`/trips/${life.bosTrip.id}`))).toMatchObject({ petIds: [] })
-		//BUYER
+
+		const { changed } = await buyer.refresh()
+		expect(changed).toMatchObject({
+			pets: [{ id: life.buyerPetId, ownerId: buyer.id, readOnly: false }],
+			entries: [{ title: 'First dose' }],
+			reminders: [{ status: 'pending' }],
+			media: [{ title: 'Pedigree papers' }],
+		})
+		expect(changed.ancestors.map(({ name }) => name).sort()).toEqual(['Dam', 'Sire'])
+		expect(await download(api, buyer, `/media/${changed.media[0].id}`)).toEqual(papers)
+	})
+
+	test('of a buyer or a helper leaves nothing of them, and the owner’s records whole', async () => {
+		const { ann, bo, buyer, luna, papers } = await liveFully(api)
+		for (const user of [buyer, bo]) {
+			await ok(user.send('DELETE', '/me', DELETE))
+			await untilErased(user)
+		}
+		const personal = [buyer, bo].flatMap(({ id, email }) => [id, email])
+		expect(placesWith(await everythingStored(api), personal)).toEqual([])
+		expect(`${await download(api, ann, `/media/${papers.id}`)}`).toContain('Pedigree papers')
+		expect((await ok(ann.get(`/pets/${luna.id}/entries`))).items).toHaveLength(2)
 	})
 
 	test('cuts every tie at once, before its job has run', async () => {
@@ -120,7 +142,10 @@ describeApi('deleting an account', (api) => {
 		const cys = await cy.refresh()
 		expect(cys.gone.shares).toEqual([life.received.id])
 		expect(cys.changed.shares).toMatchObject([{ status: 'active', inviteeEmail: bo.email }])
-		//OPEN
+		expect(await ok(buyer.get(`/reservations/${life.open.id}`))).toMatchObject({
+			status: 'cancelled',
+		})
+		expect((await buyer.refresh()).gone.conversations).toEqual([life.conversationId])
 
 		const anew = await api.signIn({ email: ann.email })
 		expect(anew.user).toMatchObject({ name: '', tier: 'free' })

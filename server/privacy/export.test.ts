@@ -52,6 +52,7 @@ describeApi('the export', (api) => {
 			expect(synced.parse({ [kind]: records(kind) })[kind]).toEqual(records(kind))
 		}
 		expect(records('entitlements')).toMatchObject([{ product: 'plus.yearly' }])
+		expect(records('reports')).toMatchObject([{ reason: `From ${ann.user.name}` }])
 		expect(records('users')).toMatchObject([{ id: ann.id, email: ann.email }])
 		expect(records('pets').map(({ id }) => id)).not.toContain(rex.id)
 		expect(records('entries').map(({ title }) => title)).toEqual(
@@ -70,7 +71,10 @@ describeApi('the export', (api) => {
 		expect(listed.map(({ path }) => path)).toEqual(pathsIn(files, 'files/'))
 		for (const { id, path } of listed)
 			expect(files.get(path)).toEqual(await download(api, ann, `/media/${id}`))
-		const photos = [records('breederProfiles')[0].photoKeys[0]] //PHOTOS
+		const photos = [
+			records('breederProfiles')[0].photoKeys[0],
+			...records('messages').map(({ photoKey }) => photoKey),
+		]
 		expect(listed.map(({ id }) => id)).toEqual(expect.arrayContaining([given.id, ...photos]))
 
 		const all = [...files].flat().join()

@@ -8,6 +8,7 @@ import { build, statement } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { selectMedia, toMediaItem } from '../media/queries'
 import { readStored } from '../media/stored'
+import { loadFiledReports } from '../messages/reports'
 import { myPets } from '../pets/tables'
 import { entitlements } from '../plans/tables'
 import type { Services } from '../services'
@@ -137,6 +138,7 @@ export async function* exportEntries(
 	}
 	const purchases = await read(({ tx }) => tx.run(selectEntitlements))
 	yield { path: 'records/entitlements.json', content: jsonOf(purchases) }
+	yield { path: 'records/reports.json', content: jsonOf(await read(loadFiledReports)) }
 	yield* tripEntries(read, trips, petNames)
 	yield* fileEntries(services, read, fileKeys)
 }

@@ -18,6 +18,8 @@ import type { Mail } from '../mail/mailer'
 import { shares } from '../pets/tables'
 import { entitlements } from '../plans/tables'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
+// It declares what `inject` gives.
+import type {} from './global-setup'
 import { runSql } from './postgres-server'
 
 export type DatabaseKind = 'embedded' | 'postgres'

@@ -115,11 +115,30 @@ export async function liveFully(api: TestApi) {
 	const litter = await ok(ann.post('/litters', { ...pair, birthDate: '2024-03-04', count: 2 }))
 	const { slug } = await ok(ann.put('/breeder-profile', { ...PROFILE, kennelName: mark }))
 	await ok(uploadPhoto(ann, { profileId: ann.id }))
-	//SALE
+
+	// One puppy is sold with its papers, and the other is still reserved.
+	const [puppy, sibling] = litter.offspringIds.map((id) => ({ id }))
+	const firstDose = await addEntry(ann, puppy, 'First dose')
+	const papers = await addPdf(ann, puppy, 'Pedigree papers')
+	await addPdf(ann, puppy, `Costs ${mark}`)
+	const reserve = ({ id }) => ok(buyer.post('/reservations', { petId: id }))
+	const [sale, open] = [await reserve(puppy), await reserve(sibling)]
+	await ok(ann.patch(`/reservations/${sale.id}`, { status: 'accepted', deposit: mark }))
+	const chosen = { entryIds: [firstDose.id], mediaIds: [papers.id] }
+	const { buyerPetId } = await ok(ann.post(`/reservations/${sale.id}/transfer`, chosen))
+
+	const { conversationId } = sale
+	const thread = `/conversations/${conversationId}`
+	for (const sender of [ann, buyer]) {
+		const photo = await ok(uploadPhoto(sender, { conversationId }))
+		await ok(sender.post(`${thread}/messages`, { text: `Hello ${mark}`, photoKey: photo.id }))
+		await ok(sender.post(`${thread}/report`, { reason: `From ${sender.user.name}` }))
+	}
 	await ok(api.signedOut.post('/auth/email/request', { email: ann.email }))
 
 	return {
 		...{ ann, bo, cy, buyer, mark, homes, luna, rex, kit, annsTrip, bosTrip, group, slug },
-		...{ sentLink, received, passedOn, written, given, undoable, ticked, litter },
+		...{ sentLink, received, passedOn, written, given, undoable, ticked },
+		...{ papers, open, buyerPetId, conversationId },
 	}
 }
