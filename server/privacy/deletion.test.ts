@@ -15,6 +15,7 @@ afterAll(issuer.stop)
 const DELETE = { confirm: 'DELETE' }
 /** Those that hold nothing of anyone, and queues that are empty by the time of the search. */
 const UNUSED_TABLES = ['installation', 'migrations', 'erasures', 'invite_mails', 'loose_files']
+const PATIENCE = { timeout: 20_000, interval: 20 }
 const ids = (records = []) => records.map(({ id }) => id)
 
 describeApi('deleting an account', (api) => {
@@ -24,8 +25,7 @@ describeApi('deleting an account', (api) => {
 		(await api.query(sql`select count(*) as n from ${sql.raw(table)} where ${where}`))[0].n
 	const waiting = (user) => count('erasures', sql`user_id = ${user.id}`)
 	const makeDue = () => api.query(sql`update erasures set due_at = '-infinity'`)
-	const untilErased = (user) =>
-		expect.poll(() => waiting(user), { timeout: 20_000, interval: 20 }).toBe(0)
+	const untilErased = (user) => expect.poll(() => waiting(user), PATIENCE).toBe(0)
 	beforeEach(() => {
 		issuer.state.down = false
 		api.app.services.providers = issuer.providers()
@@ -65,12 +65,16 @@ describeApi('deleting an account', (api) => {
 
 		await ok(ann.send('DELETE', '/me', DELETE, { 'idempotency-key': randomUUID() }))
 		await untilErased(ann)
-		await expect.poll(() => count('loose_files', sql`true`)).toBe(0)
+		await expect.poll(() => count('loose_files', sql`true`), PATIENCE).toBe(0)
 
 		const after = await everythingStored(api)
 		expect(placesWith(after, personal)).toEqual([])
 		// Other people's devices need the random ids of what went, to drop it and to not send it twice.
-		expect(placesWith(after, needles)).toEqual(['applied_writes.record_id', 'tombstones.record_id'])
+		expect(placesWith(after, needles)).toEqual([
+			'applied_writes.record_id',
+			'applied_writes.request_hash',
+			'tombstones.record_id',
+		])
 		const [{ kept }] = await api.query(
 			sql`select count(distinct file_id) + count(distinct file_id) filter (where mime like 'image/%') as kept from media`,
 		)

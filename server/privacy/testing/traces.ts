@@ -1,6 +1,7 @@
 // Searches everything that a server stores. Tables and columns come from the database's catalogue.
 import { sql } from 'drizzle-orm'
 import { Vault } from '../../crypto/vault'
+import { transact } from '../../db/transaction'
 import type { TestApi } from '../../testing/harness'
 
 /** What each keyed hash was made from, and where each sealed value belongs. */
@@ -30,7 +31,7 @@ function reveal(vault: Vault, bytes: Buffer): string {
 
 /** The text of every value by `table.column`, and of every stored file under `files`. */
 export async function everythingStored(api: TestApi): Promise<Map<string, string[]>> {
-	const { vault, files } = api.app.services
+	const { driver, vault, files } = api.app.services
 	const columns = await api.query(
 		sql`select relname::text as tab, attname::text as col, atttypid = 'bytea'::regtype as is_bytes
 			from pg_attribute join pg_class on pg_class.oid = attrelid
@@ -38,14 +39,15 @@ export async function everythingStored(api: TestApi): Promise<Map<string, string
 				and attnum > 0 and not attisdropped`,
 	)
 	const stored = new Map<string, string[]>([['files', []]])
-	for (const { tab, col, isBytes } of columns) {
-		const rows = await api.query(
+	const readColumn = async (tx, { tab, col, isBytes }) => {
+		const rows = await tx.query(
 			sql`select ${sql.identifier(col)}::${sql.raw(isBytes ? 'bytea' : 'text')} as value
 				from ${sql.identifier(tab)} where ${sql.identifier(col)} is not null`,
 		)
 		const texts = rows.map(({ value }) => (isBytes ? reveal(vault, value) : value))
 		stored.set(`${tab}.${col}`, texts)
 	}
+	await transact(driver, (tx) => Promise.all(columns.map((column) => readColumn(tx, column))))
 	for await (const name of files.list())
 		stored.get('files').push(`${name} ${reveal(vault, await files.get(name))}`)
 	return stored
