@@ -13,10 +13,15 @@ import { transact } from './transaction'
 
 /** The restricted role has no grant on these. Every other table needs a policy. */
 const SERVER_ONLY = [
+	'apple_grants',
 	'email_codes',
+	'erasures',
 	'identities',
 	'installation',
+	'invite_mails',
+	'loose_files',
 	'migrations',
+	'reports',
 	'sessions',
 	'throttles',
 	'tokens',

@@ -10,6 +10,7 @@ import type { Caller } from '../http/caller'
 import { forgetAttempts } from '../http/throttle'
 import { sealShare, type ShareText } from '../shares/queries'
 import { CALLER_ID } from '../sync/kind'
+import { erasures } from './tables'
 
 const step = (name: string, query: SQLWrapper): Statement =>
 	privilegedStatement(`detach.${name}`, query)
@@ -42,7 +43,7 @@ const STEPS = [
 	step('memberships', sql`delete from group_members where user_id = caller_id()`),
 	step('page', sql`delete from breeder_profiles where id = caller_id()`),
 	step('user', sql`update users set deletion_requested_at = now() where id = caller_id()`),
-	step('erasure', sql`insert into erasures (user_id) values (caller_id()) on conflict do nothing`),
+	step('erasure', build.insert(erasures).values({ userId: CALLER_ID }).onConflictDoNothing()),
 ]
 
 const selectPassedOn = privilegedStatement(

@@ -17,7 +17,7 @@ export async function person(api: TestApi, name: string, plus = true): Promise<T
 	return { ...user, post: keyed('POST'), put: keyed('PUT'), patch: keyed('PATCH') }
 }
 
-export const pdfSaying = (text: string) => Buffer.concat([pdfOf(), Buffer.from(text)])
+const pdfSaying = (text: string) => Buffer.concat([pdfOf(), Buffer.from(text)])
 
 export const vaccine = (title: string) => ({
 	type: 'vaccine',
