@@ -26,6 +26,7 @@ import { appLinkRoutes } from './shares/app-links'
 import { syncedShares } from './shares/queries'
 import { shareRoutes } from './shares/routes'
 import { changesRoute } from './sync/changes'
+import { withdrawRoute } from './sync/withdraw'
 import { syncedTrips } from './trips/queries'
 import { tripRoutes } from './trips/routes'
 
@@ -53,6 +54,7 @@ export const ROUTES: Route[] = [
 	...accountRoutes,
 	...petRoutes,
 	changesRoute(SYNCED_KINDS),
+	withdrawRoute,
 	...entryRoutes,
 	...reminderRoutes,
 	...tripRoutes,

@@ -17,7 +17,16 @@ const games = fc.sample(
 			fc.record({
 				move: fc.nat(999),
 				pick: fc.nat(999),
-				then: fc.constantFrom('goOn', 'goOn', 'sync', 'sync', 'sync', 'startSync', 'late', 'restart'),
+				then: fc.constantFrom(
+					'goOn',
+					'goOn',
+					'sync',
+					'sync',
+					'sync',
+					'startSync',
+					'late',
+					'restart',
+				),
 			}),
 			70,
 		),

@@ -92,6 +92,10 @@ export class Journal {
 		})
 	}
 
+	accept(write: QueuedWrite): Promise<void> {
+		return this.change(() => this.queue.accept(write))
+	}
+
 	refuse(write: QueuedWrite, { code, message }: Refusal): Promise<void> {
 		return this.change(async () => {
 			await this.queue.refuse(write, { code, message })
@@ -142,7 +146,8 @@ export class Journal {
 			await this.queue.remove(
 				deleted.flatMap((upload) => [upload, ...this.queue.dependingOn(upload)]),
 			)
-			await this.queue.add({ ...write, ...effects, key: this.device.newId() })
+			const withdraws = deleted.map(({ key }) => key)
+			await this.queue.add({ ...write, ...effects, withdraws, key: this.device.newId() })
 			if (deleted.length > 0) this.rebuild()
 			else this.revision.set(this.revision.get() + 1)
 		} catch (error) {

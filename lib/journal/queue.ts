@@ -16,6 +16,10 @@ export interface QueuedWrite {
 	/** The ids of the records that it made, and of all that it made, changed or removed. */
 	creates: string[]
 	touches: string[]
+	/** The keys of the uploads that it gave up, any of which may still be on its way to the server. */
+	withdraws?: string[]
+	/** Only as stored. Sent again, it would be refused if a later write has deleted its record. */
+	accepted?: true
 	/** Set once it is refused for good. It then has no effect, and waits for the user. */
 	refusal?: { code: ErrorCode; message: string }
 }
@@ -41,14 +45,15 @@ const mentionsAny = (write: QueuedWrite, ids: Set<string>): boolean =>
 export class Queue {
 	readonly state = new Signal<QueueState>({ waiting: [], refused: [] })
 	private writes: QueuedWrite[] = []
-	// Not stored: after a restart the write is sent again, and its key makes that harmless.
 	private readonly accepted = new Set<QueuedWrite>()
 
 	constructor(private readonly values: Vault['values']) {}
 
 	async read(): Promise<void> {
 		const stored = await this.values.readMany<QueuedWrite>(await this.values.names(PREFIX))
-		this.publish(stored.filter((write) => !!write).sort((a, b) => a.position - b.position))
+		const writes = stored.filter((write) => !!write).sort((a, b) => a.position - b.position)
+		for (const write of writes) if (write.accepted) this.accepted.add(write)
+		this.publish(writes)
 	}
 
 	all(): readonly QueuedWrite[] {
@@ -79,8 +84,12 @@ export class Queue {
 		return undefined
 	}
 
-	accept(write: QueuedWrite): void {
+	async accept(write: QueuedWrite): Promise<void> {
 		if (!this.writes.includes(write)) return
+		// A full device must still be able to empty its queue.
+		await this.values
+			.write({ [nameOf(write)]: { ...write, accepted: true } })
+			.catch(() => undefined)
 		this.accepted.add(write)
 		this.publish(this.writes)
 	}

@@ -26,8 +26,6 @@ export class Sync {
 	readonly uploads = new Signal<UploadStates>({})
 	private stopped = false
 	private uploading?: AbortController
-	/** One deleted when it had all been sent. The delete must not reach the server before it. */
-	private deletedUpload?: Promise<unknown>
 
 	constructor(
 		private readonly journal: Journal,
@@ -92,22 +90,19 @@ export class Sync {
 			this.uploads.set(state === undefined ? others : { ...others, [write.key]: state })
 		}
 		const uploading = (this.uploading = new AbortController())
-		let share = 0
 		let ended = false
-		show(share)
+		show(0)
 		const sending = troubleOf(
 			this.send(write, {
 				signal: uploading.signal,
 				onUploadProgress({ progress = 0 }) {
 					// Axios holds some reports back, so one can come after the end.
-					if (!ended) show((share = progress))
+					if (!ended) show(progress)
 				},
 			}),
 		)
 		const stopWatching = queue.state.subscribe(() => {
-			if (queue.all().some(({ key }) => key === write.key)) return
-			if (share < 1) uploading.abort()
-			else this.deletedUpload = sending
+			if (!queue.all().some(({ key }) => key === write.key)) uploading.abort()
 		})
 		const trouble = await sending.finally(stopWatching)
 		ended = true
@@ -118,9 +113,18 @@ export class Sync {
 
 	private async sendRecords(): Promise<void> {
 		for (let write; !this.stopped && (write = this.journal.queue.next('records'));) {
-			await this.deletedUpload
+			for (const key of write.withdraws ?? []) await this.withdraw(key)
 			await this.send(write)
 		}
+	}
+
+	/** Uses up an upload's key, so that it cannot arrive after its own delete. */
+	private async withdraw(key: string): Promise<void> {
+		const headers = { 'Idempotency-Key': key }
+		await this.api({ method: 'POST', url: '/withdraw', headers }, anyReply).catch((error) => {
+			// A refusal means that it has arrived, and then the delete removes it.
+			if (isPassing(error) || !(error instanceof Refusal)) throw error
+		})
 	}
 
 	private async send(
@@ -144,7 +148,7 @@ export class Sync {
 			if (gone && subject) await this.journal.drop(subject(write.args))
 			if (!(gone && deletes)) return this.journal.refuse(write, error)
 		}
-		this.journal.queue.accept(write)
+		await this.journal.accept(write)
 	}
 
 	/** Pages are taken in together, so that a lost connection never leaves half a journal. */

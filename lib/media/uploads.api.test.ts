@@ -102,7 +102,11 @@ test.each(['deleteMedia', 'deletePet'])(
 		await phone.write('setPetPhoto', { id: petId, photoKey })
 		await phone.write(name, { id: name === 'deletePet' ? petId : photoKey })
 		await send(phone)
-		expect(writesOf(phone)).toEqual(['POST /pets', expect.stringMatching(/^DELETE/)])
+		expect(writesOf(phone)).toEqual([
+			'POST /pets',
+			'POST /withdraw',
+			expect.stringMatching(/^DELETE/),
+		])
 		expect([phone.account.journal.queue.all(), await files(phone)]).toEqual([[], []])
 	},
 )

@@ -14,7 +14,11 @@ export function queueWalk(phone, start, petIds, id = randomUUID()) {
 }
 
 export const queuePdf = (phone, petId, title, bytes = pdfOf(), id = randomUUID()) =>
-	queueUpload(phone.account, { id, petId, kind: 'document' }, { title, bytes, mime: 'application/pdf' })
+	queueUpload(
+		phone.account,
+		{ id, petId, kind: 'document' },
+		{ title, bytes, mime: 'application/pdf' },
+	)
 
 /** One line for each record that a move can make or change, without what the server adds. */
 export const linesOf = (list) =>
@@ -61,7 +65,14 @@ export function everydayMoves(phone, conversationId) {
 		addVaccine: on('pets', ({ id: petId }, { id, text: title, due }) => {
 			done.entries.push({ id, petId, title, nextDue: due })
 			done.reminders.push({ id, petId, title, dueDate: due, status: 'pending', ofEntry: true })
-			return phone.write('addEntry', { id, petId, type: 'vaccine', title, date: '2024-01-01', nextDue: due })
+			return phone.write('addEntry', {
+				id,
+				petId,
+				type: 'vaccine',
+				title,
+				date: '2024-01-01',
+				nextDue: due,
+			})
 		}),
 		moveVaccine: on('entries', (entry, { due }) => {
 			entry.nextDue = done.reminders.find(({ id }) => id === entry.id).dueDate = due

@@ -24,7 +24,10 @@ async function unreliableLink(serverUrl) {
 		if (typeof fate === 'number') return response.writeHead(fate).end('<html>Proxy</html>')
 		const body = await buffer(request)
 		async function deliver() {
-			const [reply] = await once(forward(serverUrl + url, { method, headers }).end(body), 'response')
+			const [reply] = await once(
+				forward(serverUrl + url, { method, headers }).end(body),
+				'response',
+			)
 			return { reply, bytes: await buffer(reply) }
 		}
 		if (fate === 'hold' || fate === 'repeat') link.late.push(deliver)

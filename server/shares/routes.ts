@@ -1,4 +1,5 @@
 // Sharing a pet: invites, the inbox, and changing or ending access.
+import { Refusal } from '@pet-journal/core/errors'
 import { id, instant } from '@pet-journal/core/fields'
 import { patchShare } from '@pet-journal/core/shares/rules'
 import {
@@ -90,6 +91,7 @@ export const shareRoutes = [
 				const { services, request } = caller
 				// The Host header is the caller's to choose, so only a private server goes by it.
 				const origin = services.publicUrl ?? `${request.protocol}://${request.host}`
+				if (!URL.canParse(origin)) throw new Refusal('invalid', 'The Host header is not a host.')
 				return invite(caller, caller.params.id, caller.body, origin)
 			},
 		}),

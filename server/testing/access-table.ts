@@ -103,6 +103,7 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'PATCH /me': [SIGNED_IN, sending({ name: 'Ann' })],
 	// An invite names its pet.
 	'GET /changes': [SIGNED_IN, made('entry'), WITH_INVITED],
+	'POST /withdraw': [SIGNED_IN, () => ({ headers: { 'idempotency-key': 'late' } })],
 
 	'GET /pets': [SIGNED_IN, undefined, INSIDERS],
 	'POST /pets': [SIGNED_IN, sending({ name: 'Bruno', species: 'dog' })],

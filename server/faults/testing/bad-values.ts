@@ -14,7 +14,14 @@ const BY_FORMAT = {
 	],
 }
 
-export const ODD_ZONES = ['Etc/GMT+12', 'pacific/kiritimati', 'SystemV/AST4', 'IST', '+23:59', 'Mars/Olympus']
+export const ODD_ZONES = [
+	'Etc/GMT+12',
+	'pacific/kiritimati',
+	'SystemV/AST4',
+	'IST',
+	'+23:59',
+	'Mars/Olympus',
+]
 
 export const BAD_CURSORS = [
 	'%',
@@ -36,7 +43,8 @@ function edgesOf(schema, good, ids) {
 	if (schema.enum) return schema.enum
 	if (schema.format === 'uuid') return [NIL_ID, ...ids]
 	if (schema.format in BY_FORMAT) return BY_FORMAT[schema.format]
-	if (isOfType(schema, 'string')) return [...UNSAVEABLE, `'"<b>%s\\\r\n\u202e🐾`, ...ids.slice(0, 1)]
+	if (isOfType(schema, 'string'))
+		return [...UNSAVEABLE, `'"<b>%s\\\r\n\u202e🐾`, ...ids.slice(0, 1)]
 	if (isOfType(schema, 'number') || isOfType(schema, 'integer'))
 		return [schema.minimum, schema.maximum, -1, 0, 5e-324, 1.5, 2 ** 31, 1e308]
 	if (!isOfType(schema, 'array')) return [false]
