@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
+import { sql } from 'drizzle-orm'
 import { SMTPServer } from 'smtp-server'
 import { expect, onTestFinished, test } from 'vitest'
 import { openPostgres } from './db/postgres'
 import { smtpMailer } from './mail/mailer'
 import { createPostgresDatabase, DATABASES, ok, outcome, TestApi } from './testing/harness'
-import { freePort } from './testing/postgres-server'
+import { freePort, startPostgres } from './testing/postgres-server'
 
 async function start(options) {
 	const api = await new TestApi(DATABASES.at(-1)).start({ log: { write() {} }, ...options })
@@ -81,3 +83,55 @@ test.runIf(DATABASES.includes('postgres'))(
 		expect((await ok(ann.get('/pets'))).items).toEqual([pet])
 	},
 )
+
+test('PostgreSQL restarts in the middle of writes, and each is then there once', async () => {
+	const postgres = await startPostgres()
+	onTestFinished(postgres.stop)
+	const api = await start({ driver: openPostgres(postgres.url) })
+	const ann = await api.signIn()
+	const url = `/pets/${(await ann.addPet()).id}/entries`
+	const dose = { type: 'vaccine', date: '2024-01-01', nextDue: '2025-01-01' }
+	const [titles, answers] = [[], new Set()]
+	let isBack = false
+	async function keepSaving() {
+		while (!isBack) {
+			const title = randomUUID()
+			const save = () => outcome(ann.post(url, { ...dose, title }, { 'idempotency-key': title }))
+			for (let answer; answer !== '201';) {
+				answers.add((answer = await save()))
+				expect(answer).toMatch(/^(201|503 unavailable)$/)
+			}
+			titles.push(title)
+		}
+	}
+	const saving = Promise.all([keepSaving(), keepSaving(), keepSaving()])
+	await expect.poll(() => titles.length, { timeout: 30_000 }).toBeGreaterThan(10)
+	await postgres.restart()
+	isBack = true
+	await saving
+
+	expect(answers).toContain('503 unavailable')
+	const { entries, reminders } = (await ann.refresh()).changed
+	for (const records of [entries, reminders])
+		expect(records.map(({ title }) => title).sort()).toEqual(titles.sort())
+})
+
+test('a database that runs out of disk half way through a save keeps none of it', async () => {
+	const api = await start()
+	const ann = await api.signIn()
+	const url = `/pets/${(await ann.addPet()).id}/entries`
+	const dose = { type: 'vaccine', title: 'Rabies', date: '2024-01-01', nextDue: '2025-01-01' }
+	const save = () => ann.post(url, dose, { 'idempotency-key': 'one' })
+	await api.query(sql`create function no_room() returns trigger language plpgsql
+		as $$ begin raise disk_full; end $$`)
+	await api.query(sql`create trigger no_room before insert on reminders execute function no_room()`)
+
+	expect(await save()).toMatchObject({
+		status: 503,
+		body: { error: { message: expect.stringContaining('disk space') } },
+	})
+	expect((await ok(ann.get(url))).items).toEqual([])
+	await api.query(sql`drop trigger no_room on reminders`)
+	await ok(save())
+	expect((await ok(ann.get('/reminders'))).items).toHaveLength(1)
+})

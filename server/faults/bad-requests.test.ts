@@ -1,15 +1,11 @@
 // Spoils a good request for every route, one part at a time, as the OpenAPI file describes them.
-import { randomUUID } from 'node:crypto'
 import { errorReplySchema } from '@pet-journal/core/errors'
 import { beforeAll, expect, test } from 'vitest'
-import { encodedForm } from '../media/testing/uploads'
-import { setScene, STANDINGS } from '../testing/access-scene'
 import { ROUTE_ACCESS } from '../testing/access-table'
 import { DATABASES, ok, TestApi } from '../testing/harness'
 import { BAD_FORMS, BAD_HEADERS, BAD_JSON, spoil } from './testing/bad-values'
+import { goodRequest, operationOf } from './testing/requests'
 
-/** The slowest refusal takes milliseconds, so this is a request that hangs. */
-const HUNG_MS = 20_000
 const BAD_SEGMENTS = ['x', '%00', '%ED%A0%BD', '%', '..%2F..', 'x'.repeat(3000)]
 const JSON_TYPE = { 'content-type': 'application/json' }
 const TOO_LARGE = Buffer.alloc(21 * 1024 * 1024, ' ')
@@ -24,17 +20,8 @@ beforeAll(async () => {
 	return api.stop
 })
 
-/** A request that succeeds, from someone who may make it, about records that exist. */
-async function goodRequest(name) {
-	const [answers, build] = ROUTE_ACCESS[name]
-	const scene = await setScene(api, STANDINGS.find((each) => answers[each] === 'ok') ?? 'owner')
-	const { body, headers, query = '', ...params } = (await build?.(scene)) ?? {}
-	const ids = [...new Set([scene.pet.id, scene.owner.id, params.id, randomUUID()].filter(Boolean))]
-	return { scene, body, headers, query, params, ids }
-}
-
 /** Gives `[what is wrong, the parts that differ]`, always in the same order. */
-function* variantsOf({ parameters = [], requestBody }, { body, params, ids, scene }) {
+function* variantsOf({ parameters = [], requestBody }, { body, params, ids }) {
 	for (const headers of BAD_HEADERS) yield [JSON.stringify(headers), { headers }]
 	for (const { name, in: place, schema } of parameters) {
 		if (place === 'path') {
@@ -61,38 +48,24 @@ function* variantsOf({ parameters = [], requestBody }, { body, params, ids, scen
 		for (const [name, schema] of Object.entries(form.schema.properties)) {
 			for (const [what, value] of spoil(schema, undefined, ids, name)) {
 				const text = typeof value === 'string' ? value : JSON.stringify(value)
-				yield [what, { form: { petId: scene.pet.id, [name]: text } }]
+				yield [what, { form: { [name]: text } }]
 			}
 		}
 	}
 }
 
-async function send(name, good, changed) {
-	const [method, path] = name.split(' ')
-	const parts = changed.form ? await encodedForm(changed.form) : changed
-	const { params, query, body } = { ...good, ...parts }
-	const url = path.replace(/:(\w+)/g, (_, key) => params[key]) + query
-	const headers = { 'idempotency-key': randomUUID(), ...good.headers, ...parts.headers }
-	let timer
-	const hung = new Promise((end) => (timer = setTimeout(end, HUNG_MS, { status: 'no answer' })))
-	const reply = await Promise.race([good.scene.actor.send(method, url, body, headers), hung])
-	clearTimeout(timer)
-	return reply
-}
-
 test.each(Object.keys(ROUTE_ACCESS))('%s', { timeout: 240_000 }, async (name) => {
-	const [method, path] = name.split(' ')
-	const operation = paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()]
+	const operation = operationOf(paths, name)
 	const faults = []
-	let good = await goodRequest(name)
+	let good = await goodRequest(api, name)
 	let variants = [...variantsOf(operation, good)]
 	for (let index = 0; index < variants.length; index++) {
 		const [what, changed] = variants[index]
-		const { status, body } = await send(name, good, changed)
+		const { status, body } = await good.send(changed)
 		const isRefusal = status >= 400 && status < 500 && errorReplySchema.safeParse(body).success
 		if (!(status < 300 || isRefusal)) faults.push(`${what}: ${status} ${log.splice(0).join()}`)
 
-		const wrote = status < 300 && method !== 'GET'
+		const wrote = status < 300 && !name.startsWith('GET')
 		if (wrote) {
 			// What was accepted must not make the records unreadable.
 			for (const url of ['/changes', '/reminders']) {
@@ -102,7 +75,7 @@ test.each(Object.keys(ROUTE_ACCESS))('%s', { timeout: 240_000 }, async (name) =>
 		}
 		// A used-up record or limit would turn the remaining variants away at the door.
 		if (wrote || status === 429) {
-			good = await goodRequest(name)
+			good = await goodRequest(api, name)
 			variants = [...variantsOf(operation, good)]
 		}
 	}

@@ -1,6 +1,6 @@
 import { MEDIA_KINDS, MEDIA_TYPES } from '@pet-journal/core/media/schema'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../accounts/tables'
 import { breederProfiles } from '../breeders/tables'
 import { bytes, changeStamp, moment } from '../db/columns'
@@ -33,6 +33,8 @@ export const media = pgTable(
 		index().on(table.conversationId),
 		index().on(table.fileId),
 		index().on(table.createdBy),
+		// Each home's policy looks only at its own column.
+		check('one_home', sql`num_nonnulls(pet_id, profile_id, conversation_id) = 1`),
 	],
 )
 

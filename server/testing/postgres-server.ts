@@ -68,21 +68,33 @@ export async function startPostgres({ durable = false } = {}) {
 	const port = await freePort()
 	const url = `postgres://postgres@127.0.0.1:${port}/postgres`
 	const settings = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', `fsync=${durable}`]
-	const server = spawn(
-		join(binaries, 'postgres'),
-		['-D', folder, '-p', String(port), ...settings.flatMap((setting) => ['-c', setting])],
-		{ ...options, stdio: 'ignore' },
-	)
-	const exited = once(server, 'exit')
-	while (!(await runSql(url, 'select 1').catch(() => false))) {
-		if (server.exitCode !== null) throw new Error('PostgreSQL stopped as it started.')
-		await sleep(50)
-	}
-	return {
-		url,
-		async stop() {
+	/** Resolves, once it answers, to the function that stops it without a checkpoint. */
+	async function run() {
+		const server = spawn(
+			join(binaries, 'postgres'),
+			['-D', folder, '-p', String(port), ...settings.flatMap((setting) => ['-c', setting])],
+			{ ...options, stdio: 'ignore' },
+		)
+		const exited = once(server, 'exit')
+		while (!(await runSql(url, 'select 1').catch(() => false))) {
+			if (server.exitCode !== null) throw new Error('PostgreSQL stopped as it started.')
+			await sleep(50)
+		}
+		return async () => {
 			server.kill('SIGQUIT')
 			await exited
+		}
+	}
+	let halt = await run()
+	return {
+		url,
+		/** It comes back through crash recovery. */
+		async restart() {
+			await halt()
+			halt = await run()
+		},
+		async stop() {
+			await halt()
 			rmSync(folder, { recursive: true, force: true })
 		},
 	}

@@ -222,7 +222,8 @@ CREATE TABLE "media" (
 	"file_id" uuid NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "one_home" CHECK (num_nonnulls(pet_id, profile_id, conversation_id) = 1)
 );
 
 CREATE TABLE "conversations" (

@@ -35,7 +35,7 @@ export const BAD_CURSORS = [
 ]
 
 /** The plain schemas behind one that may be a union or nullable. */
-const choicesOf = (schema) => (schema.anyOf ?? schema.oneOf)?.flatMap(choicesOf) ?? [schema]
+export const choicesOf = (schema) => (schema.anyOf ?? schema.oneOf)?.flatMap(choicesOf) ?? [schema]
 const isOfType = (schema, type) => [schema.type].flat().includes(type)
 
 /** `ids` name real records, mostly of the wrong kind. */
