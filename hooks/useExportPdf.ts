@@ -1,8 +1,10 @@
+import { isImage } from '@pet-journal/core/media/rules'
 import type { MediaItem } from '@pet-journal/core/media/schema'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { useLocales } from 'expo-localization'
 import { useAccount } from '@/contexts/AccountContext'
 import { usePreferences } from '@/contexts/PreferencesContext'
+import { imageForPrint } from '@/lib/media/prepare'
 import { bytesOnDevice, dataUriOf } from '@/lib/media/stored'
 import { journalHtml, type PdfChoice, type PdfSources, pdfTitle } from '@/lib/pdf/journal-html'
 import { paperOf } from '@/lib/pdf/page'
@@ -16,10 +18,14 @@ export function useExportPdf(pet: Pet): (choice: PdfChoice) => Promise<void> {
 	const paper = paperOf(useLocales()[0].regionCode)
 	const today = useToday()
 
-	async function copyOf({ storageKey: key, mime }: MediaItem): ReturnType<PdfSources['copyOf']> {
-		const isImage = mime !== 'application/pdf'
-		const bytes = await bytesOnDevice(account, { key }, isImage ? 'thumbnail' : 'original')
-		return bytes && { picture: isImage ? dataUriOf(bytes) : undefined }
+	async function copyOf(item: MediaItem): ReturnType<PdfSources['copyOf']> {
+		const file = { key: item.storageKey }
+		if (!isImage(item)) return (await bytesOnDevice(account, file, 'original')) && {}
+		// A document must be legible; for a photo, the thumbnail keeps the file small.
+		const picture = item.kind === 'document' && (await imageForPrint(account, item))
+		if (picture) return { picture }
+		const thumbnail = await bytesOnDevice(account, file, 'thumbnail')
+		return thumbnail && { picture: dataUriOf(thumbnail) }
 	}
 
 	return async (choice) => {

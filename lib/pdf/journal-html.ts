@@ -38,7 +38,7 @@ export interface PdfSources extends Pick<Preferences, 'weightUnit' | 'distanceUn
 	records: Reader
 	today: CalendarDate
 	paper: Paper
-	/** Whether the item is on this device and, if it is an image, a small copy as a data URI. */
+	/** Whether the item is on this device and, if it is an image, a copy as a data URI. */
 	copyOf(item: MediaItem): Promise<{ picture?: string } | undefined>
 }
 
@@ -119,7 +119,7 @@ async function mediaList(items: MediaItem[], { copyOf }: PdfSources): Promise<Co
 		const copy = await copyOf(item)
 		if (!copy?.picture) listed.push({ item, here: !!copy })
 		else {
-			pictured.push(markup`<figure><img alt="" src="${copy.picture}">
+			pictured.push(markup`<figure class="${item.kind}"><img alt="" src="${copy.picture}">
 <figcaption>${item.title}${quiet(formatDate(dayOf(item.createdAt)))}</figcaption></figure>`)
 		}
 	}

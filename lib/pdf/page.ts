@@ -36,6 +36,8 @@ dt, .quiet { color: ${quiet} }
 .records > h2:first-child { margin-top: 0 }
 figure { display: inline-block; width: 31%; margin: 0 2% 10pt 0; vertical-align: top }
 figure img { display: block; width: 100%; height: 120pt; object-fit: contain; object-position: left bottom }
+.document { width: 98% }
+.document img { height: auto; max-height: 600pt }
 `)
 
 export const page = (title: string, paper: Paper, body: Content): string =>
