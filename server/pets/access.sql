@@ -20,7 +20,9 @@ grant select on my_pets to pet_journal_user;
 alter table pets enable row level security;
 grant select, insert, update, delete on pets to pet_journal_user;
 create policy own on pets using (owner_id = caller_id());
-create policy shared on pets for select using (id in (select pet_id from my_pets));
+-- The first test spares an owner the subquery, which would list all of their pets for each statement.
+create policy shared on pets for select
+	using (owner_id <> caller_id() and id in (select pet_id from my_pets));
 call track_changes('pets');
 call track_deletes('pets', 'pets', 'id', 'owner_id');
 
