@@ -106,7 +106,7 @@ describeApi('litters', (api) => {
 		const { breeder, addLitter, addAncestor, publish } = await newKennel(api)
 		await addLitter({ sireId: (await addAncestor()).id, matingDate: '2024-01-01' })
 		const { id: profileId } = await publish()
-		for (const _ of [1, 2, 3]) await ok(uploadPhoto(breeder, { profileId }))
+		for (let photo = 0; photo < 3; photo++) await ok(uploadPhoto(breeder, { profileId }))
 		await api.query(sql`delete from users where id = ${breeder.id}`)
 		expect(await api.query(sql`select from litters where owner_id = ${breeder.id}`)).toEqual([])
 	})
