@@ -6,7 +6,7 @@ import { noticeLimit } from '../plans'
 import { lapsedRecords } from '../shares/lapsed'
 import { Signal } from '../signal'
 import { takeTurns } from '../turns'
-import type { Vault } from '../vault'
+import { DeviceFull, type Vault } from '../vault'
 import { type ArgsOf, type WriteName, writeNamed } from '../writes'
 import { applyChanges, dropTripsOfLostPets } from './apply-changes'
 import { Cache, type Position } from './cache'
@@ -47,7 +47,10 @@ export class Journal {
 		// Queued writes may build on any record.
 		if (this.queue.all().some((write) => !write.refusal)) await this.load()
 		else this.rebuild()
-		await this.dropLapsed()
+		// A full device must still open. They have left the view, and a later save stores that.
+		await this.dropLapsed().catch((error: unknown) => {
+			if (!(error instanceof DeviceFull)) throw error
+		})
 	}
 
 	load(): Promise<void> {
@@ -121,7 +124,7 @@ export class Journal {
 
 	/** Ends shares by this device's clock. If that is wrong, the next refresh brings them back. */
 	async dropLapsed(): Promise<void> {
-		for (const lapsed of lapsedRecords(this.cache.tables, new Date())) await this.drop(lapsed)
+		await Promise.all(lapsedRecords(this.cache.tables, new Date()).map((ref) => this.drop(ref)))
 	}
 
 	/** Takes in a whole refresh from `since`, which includes the effects of the `settled` writes. */

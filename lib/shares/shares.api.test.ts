@@ -78,6 +78,14 @@ test.each(['sync', 'restart'])('offline, a share ends on time at a %s', async (e
 	expect(await held()).toEqual([1, 1, 1, 1, 0])
 })
 
+test('a share ends on time on a full device, which still opens', async () => {
+	const { bo } = await sitting()
+	bo.device.full = true
+	setClock(localMoment(inDays(4), '00:00'))
+	await bo.restart()
+	expect(['pets', 'reminders', 'shares'].flatMap((kind) => bo.list(kind))).toEqual([])
+})
+
 test.each(['ann', 'bo'])('when %s ends the share, all of it leaves the phone', async (who) => {
 	const { id, held, invite, ...phones } = await sitting()
 	const again = () => phones.ann.write('addShare', { ...invite, id: randomUUID() })

@@ -1,0 +1,112 @@
+// Leaves one of every write in a phone's queue, on top of what `liveFully` made.
+import { randomUUID } from 'node:crypto'
+import { addDays } from '@pet-journal/core/dates'
+import { cutTrip } from '@pet-journal/core/trips/trim'
+import { PROFILE } from '@pet-journal/server/breeders/testing/kennel'
+import { imageOf } from '@pet-journal/server/media/testing/uploads'
+import { vaccine } from '@pet-journal/server/privacy/testing/life'
+import { PAST_WEEK } from '@pet-journal/server/trips/testing/walks'
+import { queueUpload } from '../../media/stored'
+import { queuePdf, queueWalk } from '../../testing/everyday-moves'
+import { readRoute, saveTrim } from '../../trips/saved'
+import { givenArgs, restoreArgs } from '../../writes/entries'
+import { tickArgs } from '../../writes/reminders'
+
+export async function queueEveryWrite(
+	phone,
+	{ luna, group, cy, open, conversationId, annsTrip, sentLink },
+) {
+	const { account, write } = phone
+	const { records } = account.journal
+	async function add(name, fields) {
+		const id = randomUUID()
+		await write(name, { id, ...fields })
+		return id
+	}
+	/** Adds two, changes the first and deletes the second. */
+	async function addEditDelete(noun, fields, patch) {
+		const [id, other] = [await add(`add${noun}`, fields), await add(`add${noun}`, fields)]
+		await write(`edit${noun}`, { id, patch })
+		await write(`delete${noun}`, { id: other })
+		return id
+	}
+
+	await write('editProfile', { name: 'Ann Åberg' })
+	const petId = await addEditDelete(
+		'Pet',
+		{ name: 'Мурка', species: 'cat', sex: 'female' },
+		{ chipNo: '985112003456789' },
+	)
+	const photoKey = randomUUID()
+	const photo = { title: 'Portrait', mime: 'image/jpeg', bytes: await imageOf().jpeg().toBuffer() }
+	await queueUpload(account, { id: photoKey, petId, kind: 'photo' }, photo)
+	await write('setPetPhoto', { id: petId, photoKey })
+	await queuePdf(phone, petId, 'Passport')
+	await write('deleteMedia', {
+		id: records.list('media', luna.id).find(({ kind }) => kind === 'document').id,
+	})
+
+	await addEditDelete(
+		'Entry',
+		{ petId, type: 'weight', date: PAST_WEEK, weightKg: 4.5 },
+		{ notes: 'ポチ 🐾' },
+	)
+	const doseId = await add('addEntry', { petId, ...vaccine('Cat flu') })
+	const deleted = restoreArgs(records, doseId)
+	await write('deleteEntry', { id: doseId })
+	await write('restoreEntry', deleted)
+	await write(
+		'markGiven',
+		givenArgs(records, records.list('reminders', petId)[0], addDays(PAST_WEEK, 7)),
+	)
+
+	const pill = { petId, title: 'Pill', dueDate: PAST_WEEK, repeat: 'monthly' }
+	const id = await addEditDelete('Reminder', pill, { dueTime: '21:00' })
+	await write('tickReminder', tickArgs(id, new Date()))
+	await write('untickReminder', { id })
+	await write('snoozeReminder', { id, until: addDays(PAST_WEEK, 30) })
+
+	const shareId = await add('addShare', { petId, inviteeEmail: cy.email, role: 'viewer' })
+	await write('editShare', { id: shareId, patch: { role: 'editor' } })
+	await write('endShare', { id: sentLink.id })
+
+	const tripId = randomUUID()
+	await queueWalk(phone, Date.parse(`${PAST_WEEK}T15:00Z`), [petId], tripId)
+	const trip = records.get('trips', tripId)
+	const route = await readRoute(account, trip)
+	await saveTrim(
+		account,
+		trip,
+		cutTrip(route, { startedAt: trip.startedAt, endedAt: route.path.at(-2).t }),
+	)
+	await write('deleteTrip', { id: annsTrip.id })
+	await write('editGroup', { id: group.id, patch: { name: 'Riverside' } })
+	await write('removeMember', { id: group.id, memberId: cy.id })
+	await write('deleteGroup', { id: records.list('groups').find((each) => each.id !== group.id).id })
+
+	await write('saveBreederProfile', { ...PROFILE, region: 'Dalarna' })
+	const sireId = await addEditDelete(
+		'Ancestor',
+		{ name: 'Old Tom', sex: 'male' },
+		{ regNo: 'SE 1/2020' },
+	)
+	const pair = { damId: petId, sireId }
+	await addEditDelete('Mating', { ...pair, date: '2024-01-01' }, { notes: 'Went well' })
+	await addEditDelete(
+		'Litter',
+		{ ...pair, birthDate: '2024-03-04', count: 1 },
+		{ birthDate: '2024-03-05' },
+	)
+	await write('setPetParents', {
+		id: luna.id,
+		patch: { sireId: await add('addAncestor', { name: 'Old Rex', sex: 'male' }) },
+	})
+	await write('editReservation', { id: open.id, patch: { status: 'accepted', deposit: 'Paid' } })
+	await write('sellPet', { id: open.id, mediaIds: [], entryIds: [] })
+
+	const upTo = records.get('conversations', conversationId).lastAt
+	await write('readMessages', { conversationId, upTo })
+	await add('sendMessage', { conversationId, text: 'She is yours' })
+	await write('reportConversation', { conversationId, reason: 'Rude' })
+	await write('setBlocked', { conversationId, blocked: true })
+}
