@@ -8,14 +8,15 @@ import { useSession } from '@/contexts/AccountContext'
 const OWN_PATH = /^\/(?!sign-in)[a-z]/
 
 export default function SignIn(): ReactNode {
-	const { next } = useLocalSearchParams<{ next?: string }>()
+	const { next, '#': fragment } = useLocalSearchParams<{ next?: string; '#'?: string }>()
 	const signedIn = useSession().state.status === 'signedIn'
 	const [attempt, setAttempt] = useState({ email: '', lasting: false, codeSent: false })
 
 	useEffect(() => {
-		if (signedIn)
-			router.dismissTo(typeof next === 'string' && OWN_PATH.test(next) ? (next as Href) : '/pets')
-	}, [signedIn, next])
+		if (!signedIn) return
+		const path = typeof next === 'string' && OWN_PATH.test(next) ? next : '/pets'
+		router.dismissTo((fragment ? `${path}#${fragment}` : path) as Href)
+	}, [signedIn, next, fragment])
 
 	return attempt.codeSent ? (
 		<CodeStep {...attempt} onChangeEmail={() => setAttempt({ ...attempt, codeSent: false })} />

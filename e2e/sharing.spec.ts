@@ -110,6 +110,8 @@ test('a household joins by link, and gives each dose once', async ({
 	const bo = await newPhone()
 	const { page } = bo
 	await page.goto(link)
+	// The secret stays in the fragment, which no request carries.
+	await expect(page).toHaveURL(/sign-in\?next=[\w%-]+#token=/)
 	await signIn(page, server, own)
 	await page.getByRole('switch', { name: /Alert me for Luna/ }).click()
 	await button(page, 'Accept').click()

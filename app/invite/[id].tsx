@@ -4,6 +4,7 @@ import { InviteScreen } from '@/components/sharing/InviteScreen'
 
 /** Where an invite's link leads, with its token, and where the inbox leads, without one. */
 export default function InviteRoute(): ReactNode {
-	const { id, token } = useLocalSearchParams<{ id: string; token?: string }>()
+	const { id, '#': fragment } = useLocalSearchParams<{ id: string; '#'?: string }>()
+	const token = fragment?.replace('token=', '')
 	return <InviteScreen key={id} id={id} token={token} />
 }

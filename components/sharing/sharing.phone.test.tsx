@@ -41,7 +41,7 @@ test('a web link opens its invite, and choosing alerts asks for permission', asy
 			'invite/[id]': InviteRoute,
 			'pets/[id]': () => <Text>The journal</Text>,
 		},
-		{ initialUrl: redirectSystemPath({ path: `https://pets.example/app/invite/${id}?token=a-b` }) },
+		{ initialUrl: redirectSystemPath({ path: `https://pets.example/app/invite/${id}#token=a-b` }) },
 	)
 	await screen.findByText('Ann shared Luna with you')
 	await press(/Alert me for Luna/, 'switch')

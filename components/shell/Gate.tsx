@@ -38,9 +38,13 @@ export function Gate({ open, children }: { open: boolean; children: ReactNode })
 }
 
 function ToSignIn({ comeBack }: { comeBack: boolean }): ReactNode {
-	const [next] = useState(useUnstableGlobalHref())
-	const params = comeBack && next !== '/pets' ? { next } : {}
-	return <Redirect href={{ pathname: '/sign-in', params }} />
+	const [here] = useState(useUnstableGlobalHref())
+	if (!comeBack || here === '/pets') return <Redirect href="/sign-in" />
+	// A fragment may hold an invite's secret, so it stays one and never reaches a server.
+	const [next = '', fragment] = here.split('#')
+	return (
+		<Redirect href={`/sign-in?next=${encodeURIComponent(next)}${fragment ? `#${fragment}` : ''}`} />
+	)
 }
 
 /** For what lives outside the screens and needs an account. */

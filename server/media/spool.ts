@@ -1,11 +1,13 @@
 // Holds an upload on the disk until its turn, so that slow or many senders cost no memory.
-import { createCipheriv, createHash, randomBytes, randomUUID } from 'node:crypto'
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto'
 import { open, unlink, type FileHandle } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { storeFailed } from './stored'
 
 const CHUNK_BYTES = 1024 * 1024
+/** A key serves one file, so its nonce need not vary. */
+const NONCE = Buffer.alloc(12)
 
 const failed = (cause: unknown): never => {
 	throw storeFailed(cause)
@@ -16,7 +18,7 @@ export class Spool {
 	size = 0
 	readonly hash = createHash('sha256')
 	readonly #key = randomBytes(32)
-	readonly #cipher = this.#keystream()
+	readonly #cipher = createCipheriv('aes-256-gcm', this.#key, NONCE)
 
 	private constructor(private readonly file: FileHandle) {}
 
@@ -33,21 +35,21 @@ export class Spool {
 		await this.file.appendFile(this.#cipher.update(chunk)).catch(failed)
 	}
 
+	/** Once, when all has been appended. */
 	async read(): Promise<Buffer> {
+		this.#cipher.final()
 		const bytes = Buffer.allocUnsafe(this.size)
-		const decipher = this.#keystream()
+		const decipher = createDecipheriv('aes-256-gcm', this.#key, NONCE)
+		decipher.setAuthTag(this.#cipher.getAuthTag())
 		const options = { start: 0, autoClose: false, highWaterMark: CHUNK_BYTES }
 		let filled = 0
 		for await (const chunk of this.file.createReadStream(options))
 			filled += decipher.update(chunk).copy(bytes, filled)
-		return bytes.subarray(0, filled)
+		decipher.final()
+		return bytes
 	}
 
 	close(): Promise<void> {
 		return this.file.close()
-	}
-
-	#keystream(): ReturnType<typeof createCipheriv> {
-		return createCipheriv('aes-256-ctr', this.#key, Buffer.alloc(16))
 	}
 }

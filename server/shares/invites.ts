@@ -64,7 +64,8 @@ export async function invite(
 		tokenHash: hashToken(caller, token),
 	})
 	if (!inserted) throw noAccess()
-	queueInviteMail(caller, share, new URL(`/app/invite/${id}?token=${token}`, origin).href)
+	// A browser sends no fragment, so the secret stays out of a proxy's log.
+	queueInviteMail(caller, share, new URL(`/app/invite/${id}#token=${token}`, origin).href)
 	return share
 }
 

@@ -66,7 +66,7 @@ test('a public server’s mail keeps any script, and links to itself whatever th
 	await vi.waitFor(() => expect(api.mails).toHaveLength(1), 10_000)
 	const [{ subject, text }] = api.mails
 	expect(subject).toBe(`${name} shared ${name} with you on Pet Journal`)
-	expect(text).toContain(`\nhttps://pets.example/app/invite/${share.id}?token=`)
+	expect(text).toContain(`\nhttps://pets.example/app/invite/${share.id}#token=`)
 })
 
 test('the association files name the apps in the settings', async () => {
