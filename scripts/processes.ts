@@ -5,8 +5,11 @@ import { createInterface } from 'node:readline'
 
 export const ROOT = path.resolve(__dirname, '..')
 
+/** Node's arguments that end a child when this process does. */
+export const END_WITH_PARENT = ['--import', './scripts/end-with-parent.mjs']
+
 /** Node's arguments for running one of the project's TypeScript programs as a child. */
-export const NODE_ARGS = ['--import', 'tsx', '--import', './scripts/end-with-parent.mjs']
+export const NODE_ARGS = ['--import', 'tsx', ...END_WITH_PARENT]
 
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
 

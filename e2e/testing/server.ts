@@ -25,7 +25,7 @@ export type Server = Awaited<ReturnType<typeof startServer>>
 /** Takes settings such as DATABASE_URL. None of the developer's own reach the server. */
 export async function startServer(
 	settings: Record<string, string> = {},
-	program = 'server/main.ts',
+	nodeArgs = [...NODE_ARGS, 'server/main.ts'],
 ) {
 	const dataDir = await mkdtemp(path.join(tmpdir(), 'pet-journal-server-'))
 	const unread: string[] = []
@@ -43,7 +43,7 @@ export async function startServer(
 	}
 
 	async function launch(PORT: string) {
-		child = spawn(process.execPath, [...NODE_ARGS, program], {
+		child = spawn(process.execPath, nodeArgs, {
 			cwd: ROOT,
 			env: { PORT, DATA_DIR: dataDir, TRUST_PROXY: '127.0.0.1', ...settings } as any,
 			stdio: ['ignore', 'pipe', 'pipe'],

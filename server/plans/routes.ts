@@ -9,7 +9,7 @@ import {
 	type Entitlement,
 	type Product,
 } from '@pet-journal/core/plans/schema'
-import { addMonths } from 'date-fns'
+import { addMonths } from 'date-fns/addMonths'
 import { desc, eq, sql } from 'drizzle-orm'
 import { MAX } from 'uuid'
 import { z } from 'zod'
