@@ -23,7 +23,7 @@ import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
 import { idParams, route } from '../http/route'
 import { lockPet, requirePet } from '../pets/access'
-import { insertPet, selectOwnPets, toPet, toPetValues, updatePet } from '../pets/queries'
+import { insertPet, selectPet, toPet, toPetValues, updatePet } from '../pets/queries'
 import { holdFamilyRules, loadLineage, loadTree } from './family'
 import { pageRoutes } from './page'
 import { profileRoutes } from './profile'
@@ -43,11 +43,13 @@ async function loadKennel(
 	{ damId, sireId }: { damId?: string | null; sireId?: string | null },
 	offspringIds: string[] = [],
 ): Promise<Kennel> {
-	const [find, rows] = await Promise.all([
+	const ids = [damId, sireId, ...offspringIds].filter(Boolean)
+	const [find, ...found] = await Promise.all([
 		loadLineage(caller, [damId, sireId]),
-		caller.tx.run(selectOwnPets, { ids: [damId, sireId, ...offspringIds].filter(Boolean) }),
+		...ids.map((id) => caller.tx.run(selectPet, { id })),
 	])
-	const pets = new Map(rows.map((row) => [row.id, toPet(caller, row)]))
+	const own = found.flat().filter(({ role }) => role === 'owner')
+	const pets = new Map(own.map((row) => [row.id, toPet(caller, row)]))
 	return {
 		userId: caller.userId,
 		at: caller.now.toISOString(),

@@ -51,15 +51,6 @@ export const selectPet = statement(
 		.where(eq(myPets.petId, param('id'))),
 )
 
-export const selectOwnPets = statement(
-	'pets.own',
-	build
-		.select(withAccess)
-		.from(myPets)
-		.innerJoin(pets, joinAccess)
-		.where(sql`${myPets.role} = 'owner' and ${myPets.petId} = any(${param('ids')}::uuid[])`),
-)
-
 export const selectPets = statement(
 	'pets.list',
 	build
