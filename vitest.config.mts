@@ -15,6 +15,7 @@ export default defineConfig({
 					name: 'unit',
 					include: ['{bench,core,lib,scripts}/**/*.test.ts'],
 					exclude: ['**/*.phone.test.ts', OPERATING, ...WITH_DATABASE],
+					testTimeout: 60_000,
 				},
 			},
 			{

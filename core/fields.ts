@@ -1,7 +1,9 @@
 // The field types that every record and form is built from.
 import { z } from 'zod'
+import { inWesternDigits } from './digits'
 
-export const id = z.uuid('That is not a valid id.').toLowerCase()
+/** Any version: a caller's own ids need not be random ones. */
+export const id = z.guid('That is not a valid id.').toLowerCase()
 
 /** `YYYY-MM-DD`. It never passes through an instant, so it reads the same in every zone. */
 export type CalendarDate = string
@@ -10,7 +12,25 @@ export const calendarDate = z.iso
 	.date('Enter a real date, as YYYY-MM-DD.')
 	.refine((date) => date >= '1900' && date < '2200', 'Enter a date between 1900 and 2199.')
 
-export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, as HH:MM.')
+const TIME_MESSAGE = 'Enter a time, as HH:MM.'
+const CLOCK_TIME = /^([01]\d|2[0-3]):[0-5]\d$/
+
+export const clockTime = z.string().regex(CLOCK_TIME, TIME_MESSAGE)
+
+/** Takes `9:00` and `09:00:00` too. */
+export const typedTime = z
+	.string(TIME_MESSAGE)
+	.overwrite((time) =>
+		inWesternDigits(time)
+			.trim()
+			.replace(/^(\d\d?:\d\d):00$/, '$1')
+			.replace(/^\d:/, '0$&'),
+	)
+	.regex(CLOCK_TIME, TIME_MESSAGE)
+
+/** For a patch of a field that always has a value: clearing it brings its default back. */
+export const clearedTo = <Value>(field: z.ZodType<Value>, fallback: Value): z.ZodType<Value> =>
+	field.nullable().transform((value) => value ?? fallback)
 
 export const instant = z.iso
 	.datetime({ offset: true, error: 'Enter a time in ISO 8601 form.' })
@@ -22,6 +42,8 @@ const typed = (label: string, max: number): z.ZodString =>
 			error: ({ input }) => (input == null ? `${label} is required.` : `${label} must be text.`),
 		})
 		.trim()
+		// Text of which nothing would show is blank.
+		.overwrite((text) => (/[^\s\p{Cf}]/u.test(text) ? text : ''))
 		// Counted in code points, so that an emoji is not two characters.
 		.refine(
 			(text) => text.length <= max || (text.length <= max * 2 && [...text].length <= max),

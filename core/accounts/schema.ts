@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { bareCode } from '../digits'
 import { email, id, instant, requiredText } from '../fields'
 
 export const userSchema = z.object({
@@ -18,7 +19,10 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>
 
 export const userPatchSchema = z
-	.object({ name: requiredText('Name', 60), breederMode: z.boolean() })
+	.object({
+		name: requiredText('Name', 60),
+		breederMode: z.boolean('Breeder mode must be true or false.'),
+	})
 	.partial()
 export type UserPatch = z.infer<typeof userPatchSchema>
 
@@ -28,7 +32,7 @@ export const codeVerifySchema = z.object({
 	email,
 	code: z
 		.string('Enter the six-digit code.')
-		.overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+		.overwrite(bareCode)
 		.regex(/^\d{6}$/, 'Enter the six-digit code.'),
 })
 

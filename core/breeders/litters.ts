@@ -1,6 +1,6 @@
 // What recording a mating and registering a litter do, on the phone and the server alike.
-import { v5 } from 'uuid'
 import { latestDateOnEarth } from '../dates'
+import { derivedId } from '../derived-id'
 import { Refusal } from '../errors'
 import type { CalendarDate } from '../fields'
 import { createPet } from '../pets/rules'
@@ -70,7 +70,7 @@ function matingOf(
 	checkPast(matingDate, 'matingDate', 'mating', kennel.at)
 	return (
 		ofPair.find((mating) => mating.date === matingDate) ??
-		createMating({ id: v5('mating', id), damId, sireId, date: matingDate }, kennel)
+		createMating({ id: derivedId(`mating:${id}`), damId, sireId, date: matingDate }, kennel)
 	)
 }
 
@@ -98,7 +98,9 @@ export function createLitter(
 		matingDate: input.matingDate ?? mating?.date ?? null,
 		birthDate,
 		count,
-		offspringIds: Array.from({ length: count }, (_, index) => v5(`offspring:${index}`, id)),
+		offspringIds: Array.from({ length: count }, (_, index) =>
+			derivedId(`offspring:${index}:${id}`),
+		),
 		keptIds: [],
 		createdAt: kennel.at,
 	}

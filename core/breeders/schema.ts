@@ -88,8 +88,8 @@ export const ancestorPatchSchema = ancestorFields.partial()
 export type AncestorPatch = z.infer<typeof ancestorPatchSchema>
 
 const pair = {
-	damId: z.uuid('Choose the dam.').toLowerCase(),
-	sireId: z.uuid('Choose the sire.').toLowerCase(),
+	damId: z.guid('Choose the dam.').toLowerCase(),
+	sireId: z.guid('Choose the sire.').toLowerCase(),
 }
 
 export const matingSchema = z.object({

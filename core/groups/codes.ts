@@ -1,5 +1,6 @@
 // The six characters that let someone into a group.
 import { z } from 'zod'
+import { bareCode } from '../digits'
 
 const CODE_LENGTH = 6
 
@@ -18,10 +19,5 @@ const SHAPE = 'A group code has six letters and digits.'
 export const typedCode = z
 	.string(SHAPE)
 	.max(500, SHAPE)
-	.overwrite((typed) =>
-		(/\/join\/(\w{6})\b/.exec(typed)?.[1] ?? typed)
-			.normalize('NFKC')
-			.replace(/[\s\p{Pd}]/gu, '')
-			.toUpperCase(),
-	)
+	.overwrite((typed) => bareCode(/\/join\/(\w{6})\b/.exec(typed)?.[1] ?? typed).toUpperCase())
 	.regex(/^[A-Z0-9]{6}$/, SHAPE)

@@ -1,6 +1,7 @@
 // A health entry, and what a form or a request may say about one.
 import { z } from 'zod'
 import { calendarDate, id, instant, optionalText, type CalendarDate } from '../fields'
+import { parseWeight } from './weight'
 
 export const ENTRY_TYPES = ['vaccine', 'treatment', 'vetVisit', 'weight', 'note'] as const
 export type EntryType = (typeof ENTRY_TYPES)[number]
@@ -33,17 +34,31 @@ export const entrySchema = z.object({
 })
 export type HealthEntry = z.infer<typeof entrySchema>
 
+const WEIGHT_MESSAGE = 'Enter the weight as a number.'
+/** Like `1,250`: a form shows how it read that, and a request cannot be asked. */
+const MAY_BE_THOUSANDS = /^\s*[1-9],\d{3}(?!\d|\.)/
+
+const weightKg = z
+	.union([z.number(), z.string().max(40, WEIGHT_MESSAGE)], WEIGHT_MESSAGE)
+	.refine(
+		(weight) => typeof weight === 'number' || !MAY_BE_THOUSANDS.test(weight),
+		'That weight can be read in two ways. Write it like 1.25 or 1250.',
+	)
+	.transform((weight) => (typeof weight === 'number' ? weight : parseWeight(weight, 'kg')))
+	.pipe(
+		z
+			.number(WEIGHT_MESSAGE)
+			.positive('A weight must be more than zero.')
+			.max(MAX_WEIGHT_KG, `A weight can be at most ${MAX_WEIGHT_KG} kg.`),
+	)
+
 const entryFields = z.object({
 	type: z.enum(ENTRY_TYPES, 'Choose vaccine, treatment, vet visit, weight or note.'),
 	date: calendarDate,
 	title: optionalText('Title', MAX_TITLE_LENGTH),
 	clinic: optionalText('Vet or clinic', 200),
 	batch: optionalText('Product or batch', 200),
-	weightKg: z
-		.number('Enter the weight as a number.')
-		.positive('A weight must be more than zero.')
-		.max(MAX_WEIGHT_KG, `A weight can be at most ${MAX_WEIGHT_KG} kg.`)
-		.nullable(),
+	weightKg: weightKg.nullable(),
 	nextDue: calendarDate.nullable(),
 	interval: intervalSchema.nullable(),
 	notes: optionalText('Notes', 10_000),

@@ -1,4 +1,5 @@
 // Weights as people type and read them. They are stored in kilograms.
+import { inWesternDigits } from '../digits'
 import type { HealthEntry } from './schema'
 
 export type WeightUnit = 'kg' | 'lb'
@@ -12,15 +13,6 @@ const KG_PER: Record<string, number> = {
 	oz: KG_PER_LB / 16,
 }
 
-// The zeros of Arabic, Persian, Devanagari, Bengali and Thai, whose keypads type their own digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50]
-
-function westernDigit(digit: string): string {
-	const code = digit.charCodeAt(0)
-	const zero = ZEROS.find((first) => code >= first && code < first + 10)
-	return zero ? String(code - zero) : digit
-}
-
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits))
 
 /**
@@ -28,11 +20,7 @@ const rounded = (value: number, digits: number): number => Number(value.toFixed(
  * `1,250` is one and a quarter; a unit typed after the number wins over the chosen one.
  */
 export function parseWeight(typed: string, unit: WeightUnit): number | undefined {
-	const text = typed
-		.normalize('NFKC')
-		.replace(/\p{Nd}/gu, westernDigit)
-		.replace('٫', '.')
-		.trim()
+	const text = inWesternDigits(typed).replace('٫', '.').trim()
 	const [, number = '', typedUnit] = /^([\d.,\s]*?)\s*(kg|g|lbs?|oz)?$/i.exec(text) ?? []
 	const plain = /^(\d*)[.,]?(\d*)$/.exec(number)
 	const grouped =

@@ -23,10 +23,17 @@ export const conversationSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>
 
 export const newConversationSchema = z
-	.object({ id, slug: z.string().max(200).toLowerCase(), breederId: id, reservationId: id })
+	.object({
+		id,
+		slug: z.string().max(200).trim().toLowerCase(),
+		breederId: id,
+		memberIds: z.array(id).max(2, 'A conversation has two members.'),
+		reservationId: id,
+	})
 	.partial()
 	.refine(
-		({ slug, breederId, reservationId }) => slug ?? breederId ?? reservationId,
+		({ slug, breederId, memberIds, reservationId }) =>
+			slug ?? breederId ?? memberIds?.[0] ?? reservationId,
 		'Send the slug or breederId of a published breeder, or a reservationId.',
 	)
 

@@ -35,7 +35,9 @@ export function patchPet(pet: Pet, patch: PetPatch): Pet {
 		throw new Refusal('not_allowed', `${pet.name} is sold, so this record cannot be changed.`)
 	}
 	const patched = { ...pet, ...patch }
-	const changesDetails = Object.keys(patch).some((field) => field !== 'archived')
+	const changesDetails = Object.entries(patch).some(
+		([field, value]) => value !== pet[field as keyof Pet],
+	)
 	if (pet.archived && patched.archived && changesDetails) {
 		throw new Refusal('not_allowed', `${pet.name} is archived. Bring them back to make changes.`)
 	}

@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { calendarDate, id, instant, optionalText, requiredText } from '../fields'
+import { bareCode } from '../digits'
+import { calendarDate, clearedTo, id, instant, optionalText, requiredText } from '../fields'
 
 export const SPECIES = ['dog', 'cat', 'horse', 'rabbit', 'bird', 'other'] as const
 export type Species = (typeof SPECIES)[number]
@@ -37,7 +38,7 @@ export type Pet = z.infer<typeof petSchema>
 const chipNumber = z
 	.string('A chip number has 15 digits.')
 	.nullable()
-	.overwrite((typed) => typed?.normalize('NFKC').replace(/[\s\p{Pd}]/gu, '') || null)
+	.overwrite((typed) => bareCode(typed ?? '') || null)
 	.refine((digits) => digits === null || /^\d{15}$/.test(digits), 'A chip number has 15 digits.')
 
 const petFields = z.object({
@@ -56,7 +57,8 @@ export type NewPet = z.infer<typeof newPetSchema>
 
 export const petPatchSchema = petFields
 	.extend({
-		archived: z.boolean(),
+		sex: clearedTo(petFields.shape.sex, 'unknown'),
+		archived: z.boolean('Archived must be true or false.'),
 		photoKey: id.nullable(),
 		sireId: id.nullable(),
 		damId: id.nullable(),

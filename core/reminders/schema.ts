@@ -1,6 +1,6 @@
 // A reminder, and what a form or a request may say about one.
 import { z } from 'zod'
-import { calendarDate, clockTime, id, instant, requiredText } from '../fields'
+import { calendarDate, clearedTo, clockTime, id, instant, requiredText, typedTime } from '../fields'
 import { MAX_TITLE_LENGTH } from '../health/schema'
 
 export const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const
@@ -43,7 +43,7 @@ const EVERY_MESSAGE = 'Repeat every 1 to 365 days, weeks, months or years.'
 const reminderFields = z.object({
 	title: requiredText('Title', MAX_TITLE_LENGTH),
 	dueDate: calendarDate,
-	dueTime: clockTime,
+	dueTime: typedTime,
 	repeat: z.enum(REPEATS, 'Repeat must be none, daily, weekly, monthly or yearly.'),
 	every: z.int(EVERY_MESSAGE).min(1, EVERY_MESSAGE).max(365, EVERY_MESSAGE),
 })
@@ -58,6 +58,9 @@ export type WallClock = z.infer<typeof wallClockSchema>
 
 export const reminderPatchSchema = reminderFields
 	.extend({
+		dueTime: clearedTo(typedTime, DEFAULT_DUE_TIME),
+		repeat: clearedTo(reminderFields.shape.repeat, 'none'),
+		every: clearedTo(reminderFields.shape.every, 1),
 		status: reminderStatus,
 		doneAt: instant
 			.refine((at) => at >= '1970' && at < '2199', 'Enter a time between 1970 and 2198.')

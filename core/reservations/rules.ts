@@ -30,7 +30,7 @@ export function patchReservation(
 	{ status, deposit }: ReservationPatch,
 	userId: string,
 ): { patched: Reservation; declined: Reservation[]; accepts: boolean } {
-	if (deposit !== undefined) requireBreeder(reservation, userId)
+	if (deposit !== undefined && deposit !== reservation.deposit) requireBreeder(reservation, userId)
 	if (status) checkMove(reservation, status, userId)
 	const accepts = status === 'accepted' && reservation.status !== 'accepted'
 	if (accepts && others.some((other) => other.status === 'accepted')) {

@@ -68,15 +68,21 @@ export function createShare(
 }
 
 export function patchShare(share: Share, patch: SharePatch, clock: Clock): Share {
-	if (share.incoming && (patch.role || patch.expiresAt !== undefined)) {
+	const { role = share.role, expiresAt = share.expiresAt, alerts = share.alerts } = patch
+	const changesTerms = role !== share.role || expiresAt !== share.expiresAt
+	// Each side may send the other's fields back as they are, beside one of its own.
+	const sendsTerms = patch.role !== undefined || patch.expiresAt !== undefined
+	const sendsAlerts = patch.alerts !== undefined
+	if (share.incoming && (sendsAlerts ? changesTerms : sendsTerms)) {
 		throw new Refusal('not_allowed', `Only the owner can change who sees ${share.petName}.`)
 	}
-	if (patch.alerts !== undefined && !(share.incoming && share.status === 'active')) {
+	const setsAlerts = sendsTerms ? alerts !== share.alerts : sendsAlerts
+	if (setsAlerts && !(share.incoming && share.status === 'active')) {
 		throw new Refusal('not_allowed', 'Alerts are chosen by the person who accepted the invite.')
 	}
 	if (!isOpen(share, clock.now)) {
 		throw new Refusal('conflict', 'This share has ended. Send a new invite instead.')
 	}
-	const endsAt = patch.expiresAt === undefined ? share.endsAt : endOf(patch.expiresAt, clock)
-	return { ...share, ...patch, endsAt }
+	const endsAt = expiresAt === share.expiresAt ? share.endsAt : endOf(expiresAt, clock)
+	return { ...share, role, expiresAt, alerts, endsAt }
 }

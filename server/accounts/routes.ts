@@ -66,7 +66,7 @@ export const accountRoutes = [
 		async handle(caller) {
 			const { tx, vault, userId, body } = caller
 			if (Object.keys(body).length === 0) return loadUser(caller)
-			if (body.breederMode) await requirePlus(caller)
+			if (body.breederMode && !(await loadUser(caller)).breederMode) await requirePlus(caller)
 			const [row] = await tx.query(
 				build.update(users).set(body).where(eq(users.id, userId)).returning(),
 			)

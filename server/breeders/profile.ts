@@ -10,6 +10,7 @@ import {
 	breederProfileSchema,
 	profileInputSchema,
 	type BreederProfile,
+	type ProfileInput,
 } from '@pet-journal/core/breeders/schema'
 import { Refusal } from '@pet-journal/core/errors'
 import type { NewMedia } from '@pet-journal/core/media/schema'
@@ -61,6 +62,33 @@ async function findProfile(caller: Caller): Promise<BreederProfile | undefined> 
 	return row && toProfile(caller, row)
 }
 
+async function loadProfile(caller: Caller): Promise<BreederProfile> {
+	const profile = await findProfile(caller)
+	if (!profile) throw new Refusal('not_found', 'You have no breeder profile yet.')
+	return profile
+}
+
+/** Call it under `lockFamily`. */
+async function storeProfile(
+	caller: Caller,
+	before: BreederProfile | undefined,
+	input: ProfileInput,
+): Promise<BreederProfile> {
+	const { tx, vault, userId } = caller
+	await requirePlus(caller)
+	const profile = saveProfile(before, input, userId)
+	profile.slug ||= slugOf(profile.kennelName, randomBytes(4).toString('hex'))
+	const { kennelName, description, region } = profile
+	const text: ProfileText = { kennelName, description, region }
+	tx.defer(upsertProfile, {
+		...profile,
+		sealed: vault.seal(`breeder_profiles:${userId}`, text),
+	})
+	// The page hides while the mode is off, so nobody has a page that their app does not show.
+	if (profile.published) tx.defer(enterBreederMode)
+	return profile
+}
+
 export async function admitProfilePhoto(
 	caller: Caller,
 	id: string,
@@ -88,11 +116,7 @@ export const profileRoutes = [
 		url: '/breeder-profile',
 		summary: 'The caller’s breeder profile',
 		reply: breederProfileSchema,
-		async handle(caller) {
-			const profile = await findProfile(caller)
-			if (!profile) throw new Refusal('not_found', 'You have no breeder profile yet.')
-			return profile
-		},
+		handle: loadProfile,
 	}),
 	route({
 		method: 'PUT',
@@ -102,20 +126,21 @@ export const profileRoutes = [
 		reply: breederProfileSchema,
 		table: breederProfiles,
 		async handle(caller) {
-			const { tx, vault, userId, body } = caller
 			lockFamily(caller)
-			const [before] = await Promise.all([findProfile(caller), requirePlus(caller)])
-			const profile = saveProfile(before, body, userId)
-			profile.slug ||= slugOf(profile.kennelName, randomBytes(4).toString('hex'))
-			const { kennelName, description, region } = profile
-			const text: ProfileText = { kennelName, description, region }
-			tx.defer(upsertProfile, {
-				...profile,
-				sealed: vault.seal(`breeder_profiles:${userId}`, text),
-			})
-			// The page hides while the mode is off, so nobody has a page that their app does not show.
-			if (profile.published) tx.defer(enterBreederMode)
-			return profile
+			return storeProfile(caller, await findProfile(caller), caller.body)
+		},
+	}),
+	route({
+		method: 'PATCH',
+		url: '/breeder-profile',
+		summary: 'Change some fields of the caller’s breeder profile',
+		body: profileInputSchema.partial(),
+		reply: breederProfileSchema,
+		table: breederProfiles,
+		async handle(caller) {
+			lockFamily(caller)
+			const before = await loadProfile(caller)
+			return storeProfile(caller, before, { ...before, ...caller.body })
 		},
 	}),
 	route({

@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { readBearer, type Bearer } from '../accounts/tokens'
 import { sqlStateOf } from '../db/driver'
 import type { Services } from '../services'
+import { dropAbsentNulls } from './absent-nulls'
 import { asCaller, type Caller } from './caller'
 import { signedOut } from './errors'
 import {
@@ -52,6 +53,7 @@ function describe(
 		method,
 		url,
 		bodyLimit,
+		preValidation: method === 'PATCH' ? [] : dropAbsentNulls(body),
 		schema: {
 			summary,
 			...(params && { params }),

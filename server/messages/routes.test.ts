@@ -44,7 +44,7 @@ describeApi('messages', (api) => {
 		expect(await open({ breederId: breeder.id })).toBe('404 not_found')
 		expect(await open({ slug })).toBe('404 not_found')
 		expect(await open({ reservationId: id })).toBe('403 no_access')
-		expect(await open({ memberIds: [buyer.id, stranger.id] })).toBe('400 invalid')
+		expect(await open({ memberIds: [buyer.id, stranger.id] })).toBe('404 not_found')
 	})
 
 	test('the breeder sees the buyer’s current name, and neither sees an email', async () => {

@@ -66,9 +66,11 @@ export const messageRoutes = [
 		table: conversations,
 		throttle: { name: 'conversation', perAccount: 100, windowS: 3600 },
 		async handle(caller) {
-			const { body } = caller
-			if (!body.reservationId)
-				return openConversation(caller, await findKennel(caller, body), body.id)
+			const { body, userId } = caller
+			if (!body.reservationId) {
+				const breederId = body.breederId ?? body.memberIds?.find((member) => member !== userId)
+				return openConversation(caller, await findKennel(caller, { ...body, breederId }), body.id)
+			}
 			const { conversationId } = await loadReservation(caller, body.reservationId)
 			if (!conversationId) throw noAccess()
 			return loadConversation(caller, conversationId)

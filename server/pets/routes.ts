@@ -62,21 +62,27 @@ export const petRoutes = [
 		method: 'POST',
 		url: '/pets',
 		summary: 'Add a pet',
-		body: newPetSchema,
+		body: newPetSchema.extend(
+			petPatchSchema.pick({ archived: true, sireId: true, damId: true }).shape,
+		),
 		reply: petSchema,
 		status: 201,
 		table: pets,
 		async handle(caller) {
 			const { tx, body, userId, now } = caller
 			checkBirthDate(body, now)
-			const pet = createPet({ ...body, id: body.id ?? randomUUID() }, userId, now.toISOString())
+			const { id = randomUUID(), archived = false, sireId = null, damId = null } = body
+			if (sireId || damId) lockFamily(caller)
+			const unlinked = createPet({ ...body, id }, userId, now.toISOString())
+			const pet = { ...unlinked, archived, sireId, damId }
 			// If the id was taken, this finds the caller's earlier pet, or nothing of theirs.
 			const [[added], [row]] = await Promise.all([
 				tx.run(insertPet, toPetValues(caller, pet)),
 				tx.run(selectPet, pet),
 			])
 			if (row?.role !== 'owner') throw noAccess()
-			if (added) await holdLimit(caller, 'pets', userId, countOtherPets, added)
+			if (added) await holdFamilyRules(caller, unlinked, { sireId, damId })
+			if (added && !archived) await holdLimit(caller, 'pets', userId, countOtherPets, added)
 			return toPet(caller, row)
 		},
 	}),

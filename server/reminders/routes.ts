@@ -1,6 +1,7 @@
 // Reminders: listing, changing, ticking, snoozing, and recording a dose as given.
 import { randomUUID } from 'node:crypto'
-import { calendarDate, clockTime, id } from '@pet-journal/core/fields'
+import { Refusal } from '@pet-journal/core/errors'
+import { calendarDate, clockTime, id, instant } from '@pet-journal/core/fields'
 import { doseFor, giveDose, givenDoseId } from '@pet-journal/core/health/given'
 import { entrySchema, givenSchema } from '@pet-journal/core/health/schema'
 import { nextCopyIdOf } from '@pet-journal/core/reminders/ids'
@@ -29,7 +30,7 @@ import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
 import { selectReminder, selectReminders, toReminder } from './queries'
 import { reminders } from './tables'
-import { wallClockAt, withDueAt, zonedReminderSchema } from './zoned'
+import { readDueAt, wallClockAt, withDueAt, zonedReminderSchema } from './zoned'
 
 const sortKey = z.tuple([calendarDate, clockTime, id])
 
@@ -79,13 +80,15 @@ export const reminderRoutes = [
 		method: 'POST',
 		url: '/reminders',
 		summary: 'Add a reminder',
-		body: newReminderSchema,
+		body: newReminderSchema.partial({ dueDate: true }).extend({ dueAt: instant.optional() }),
 		reply: zonedReminderSchema,
 		status: 201,
 		table: reminders,
 		async handle(caller) {
 			const { body, timeZone } = caller
-			const input = { ...body, id: body.id ?? randomUUID() }
+			const { dueDate, ...fields } = readDueAt(body, timeZone)
+			if (!dueDate) throw new Refusal('invalid', 'A due date is required.', 'dueDate')
+			const input = { ...fields, dueDate, id: body.id ?? randomUUID() }
 			const excerpt = new Excerpt(caller)
 			await Promise.all([excerpt.open('pet', body.petId), body.id && excerpt.readReminder(body.id)])
 			excerpt.apply((records, writer) => createReminder(records, writer, input))
@@ -109,15 +112,15 @@ export const reminderRoutes = [
 		url: '/reminders/:id',
 		summary: 'Change a reminder, tick it, or undo the tick',
 		params: idParams,
-		body: reminderPatchSchema,
+		body: reminderPatchSchema.extend({ dueAt: instant.optional() }),
 		reply: zonedReminderSchema,
 		table: reminders,
 		async handle(caller) {
 			const {
 				params: { id },
-				body,
 				timeZone,
 			} = caller
+			const body = readDueAt(caller.body, timeZone)
 			const excerpt = await openReminder(caller, id, body.status && nextCopyIdOf(id))
 			const { sourceEntryId, status } = excerpt.reminder(id)
 			if (body.status === 'done' && body.doneAt && status === 'done') {

@@ -1,6 +1,7 @@
 // A reminder's wall-clock time against real instants, in the caller's named zone.
 import { tzOffset } from '@date-fns/tz'
-import { instant } from '@pet-journal/core/fields'
+import { calendarDate, instant } from '@pet-journal/core/fields'
+import { Refusal } from '@pet-journal/core/errors'
 import { reminderSchema, type Reminder, type WallClock } from '@pet-journal/core/reminders/schema'
 import type { z } from 'zod'
 
@@ -32,4 +33,18 @@ export function wallClockAt(moment: string, timeZone: string): WallClock {
 	const at = Date.parse(moment)
 	const shown = new Date(at + offsetMs(timeZone, at)).toISOString()
 	return { date: shown.slice(0, 10), time: shown.slice(11, 16) }
+}
+
+type Due = Partial<Pick<Reminder, 'dueDate' | 'dueTime'>>
+
+/** A request may give `dueAt` in place of `dueDate` and `dueTime`, which win where they are sent. */
+export function readDueAt<Body extends Due>(
+	{ dueAt, ...fields }: Body & { dueAt?: string },
+	timeZone: string,
+): Omit<Body, 'dueAt'> & Due {
+	if (!dueAt || fields.dueDate) return fields
+	const { date, time } = wallClockAt(dueAt, timeZone)
+	const [issue] = calendarDate.safeParse(date).error?.issues ?? []
+	if (issue) throw new Refusal('invalid', issue.message, 'dueAt')
+	return { dueTime: time, ...fields, dueDate: date }
 }

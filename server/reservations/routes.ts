@@ -6,12 +6,14 @@ import { declining, patchReservation, requireSellable } from '@pet-journal/core/
 import {
 	newReservationSchema,
 	type Reservation,
+	type ReservationPatch,
 	reservationPatchSchema,
 	reservationSchema,
 	transferSchema,
 } from '@pet-journal/core/reservations/schema'
 import { NIL } from 'uuid'
 import { z } from 'zod'
+import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
 import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
 import { idParams, route } from '../http/route'
@@ -34,6 +36,19 @@ import { reservations } from './tables'
 import { transferPet } from './transfer'
 
 const sortKey = z.tuple([instant, id])
+
+async function changeReservation(
+	caller: Caller,
+	id: string,
+	patch: ReservationPatch,
+): Promise<Reservation> {
+	const { reservation, others } = await holdReservation(caller, id)
+	const { patched, declined, accepts } = patchReservation(reservation, others, patch, caller.userId)
+	// Only this needs Plus, so that what was promised can be finished after it lapses.
+	if (accepts) await requirePlus(caller)
+	saveReservations(caller, [patched, ...declined])
+	return patched
+}
 
 export const reservationRoutes = [
 	route({
@@ -112,14 +127,15 @@ export const reservationRoutes = [
 		body: reservationPatchSchema,
 		reply: reservationSchema,
 		table: reservations,
+		handle: (caller) => changeReservation(caller, caller.params.id, caller.body),
+	}),
+	route({
+		method: 'DELETE',
+		url: '/reservations/:id',
+		summary: 'Cancel a reservation. It stays in both sides’ lists',
+		params: idParams,
 		async handle(caller) {
-			const { params, body, userId } = caller
-			const { reservation, others } = await holdReservation(caller, params.id)
-			const { patched, declined, accepts } = patchReservation(reservation, others, body, userId)
-			// Only this needs Plus, so that what was promised can be finished after it lapses.
-			if (accepts) await requirePlus(caller)
-			saveReservations(caller, [patched, ...declined])
-			return patched
+			await changeReservation(caller, caller.params.id, { status: 'cancelled' })
 		},
 	}),
 	route({

@@ -9,6 +9,7 @@ import {
 	INVITES_PER_HOUR,
 	newShareSchema,
 	type Share,
+	SHARE_STATUSES,
 	sharePatchSchema,
 	shareSchema,
 } from '@pet-journal/core/shares/schema'
@@ -34,6 +35,14 @@ import {
 } from './queries'
 
 const sortKey = z.tuple([instant, id])
+
+const ONLY_REVOKED =
+	'The only status that can be set is revoked. Accept an invite to make it active.'
+
+function endShare({ tx }: Caller, share: Share): Share {
+	tx.defer(share.incoming ? giveUpShare : revokeShare, share)
+	return { ...share, status: 'revoked' }
+}
 
 async function listShares(
 	caller: Caller & { query: z.infer<typeof pageQuery> },
@@ -117,13 +126,17 @@ export const shareRoutes = [
 		url: '/shares/:id',
 		summary: 'Change the role or expiry or, as the invitee, turn the pet’s alerts on or off',
 		params: idParams,
-		body: sharePatchSchema,
+		body: sharePatchSchema.extend({ status: z.enum(SHARE_STATUSES, ONLY_REVOKED).optional() }),
 		reply: shareSchema,
 		table: shares,
 		async handle(caller) {
 			const { tx, params, body } = caller
 			lockShare(caller, params.id)
-			const share = patchShare(await loadShare(caller, params.id), body, clockOf(caller))
+			const before = await loadShare(caller, params.id)
+			if (body.status === 'revoked') return endShare(caller, before)
+			const share = patchShare(before, body, clockOf(caller))
+			if (body.status && body.status !== share.status)
+				throw new Refusal('invalid', ONLY_REVOKED, 'status')
 			tx.defer(share.incoming ? updateAlerts : updateTerms, share)
 			return share
 		},
@@ -135,8 +148,7 @@ export const shareRoutes = [
 		params: idParams,
 		async handle(caller) {
 			lockShare(caller, caller.params.id)
-			const share = await loadShare(caller, caller.params.id)
-			caller.tx.defer(share.incoming ? giveUpShare : revokeShare, share)
+			endShare(caller, await loadShare(caller, caller.params.id))
 		},
 	}),
 	route({

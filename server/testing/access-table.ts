@@ -198,6 +198,10 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 		BREEDER,
 		async (scene) => ({ ...(await kennelPhoto(scene)), body: PROFILE }),
 	],
+	'PATCH /breeder-profile': [
+		{ ...everyone('404 not_found'), owner: 'ok', 'signed out': '401 signed_out' },
+		async (scene) => ({ ...(await kennelPhoto(scene)), body: { region: 'Skåne' } }),
+	],
 	'DELETE /breeder-profile': [SIGNED_IN],
 	// The pet has had a litter, and is not itself on the page.
 	'GET /breeders/:slug': [
@@ -236,6 +240,7 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	],
 	'GET /reservations/:id': [PRIVATE, reservation(), OWNER_ALONE],
 	'PATCH /reservations/:id': [PRIVATE, reservation({ deposit: 'Paid' }), OWNER_ALONE],
+	'DELETE /reservations/:id': [PRIVATE, reservation()],
 	'POST /reservations/:id/transfer': [PRIVATE, reservation({}), OWNER_ALONE],
 
 	// Add routes above this line.
