@@ -15,7 +15,7 @@ import { ROUTES } from './features'
 import { SWEEP_EVERY_MS, sweepExpired } from './housekeeping'
 import { describeForLog, notFound, sendError } from './http/errors'
 import { limitFloods, REQUESTS_PER_MINUTE } from './http/flood-limit'
-import { addSecurityHeaders, DEVELOPMENT_ORIGIN } from './http/headers'
+import { DEVELOPMENT_ORIGIN, securityHeaders } from './http/headers'
 import { acceptJson } from './http/json-body'
 import { JsonText } from './http/json-text'
 import { publicRoute } from './http/route'
@@ -80,12 +80,15 @@ export async function createApp({
 		})
 	const services = { ...given, vault, epoch }
 
+	const addHeaders = securityHeaders(publicUrl !== undefined)
 	const http = fastify({
 		bodyLimit: BODY_LIMIT,
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		trustProxy,
 		logger: { level: 'warn', stream: log, serializers: LOG_SERIALIZERS },
-		frameworkErrors: sendError,
+		// A URL that cannot be read passes no hook.
+		frameworkErrors: (error, request, reply) =>
+			addHeaders(request, reply, () => sendError(error, request, reply)),
 		return503OnClosing: false,
 	})
 	const sweep = (): void =>
@@ -114,7 +117,7 @@ export async function createApp({
 		throw notFound()
 	})
 	acceptJson(http)
-	addSecurityHeaders(http, publicUrl !== undefined)
+	http.addHook('onRequest', addHeaders)
 	if (!publicUrl) {
 		await http.register(cors, {
 			origin: DEVELOPMENT_ORIGIN,

@@ -18,7 +18,16 @@ test.each([
 	const webDir = temporaryFolder()
 	writeFileSync(join(webDir, 'index.html'), 'Pet Journal')
 	const api = await start({ publicUrl, webDir })
-	for (const url of ['/', '/health', '/pets', '/nothing', '/app', '/app/pets', '/app/index.html'])
+	for (const url of [
+		'/',
+		'/health',
+		'/pets',
+		'/nothing',
+		'/pets/%',
+		'/app',
+		'/app/pets',
+		'/app/index.html',
+	])
 		expect((await api.signedOut.get(url)).headers['strict-transport-security'], url).toBe(hsts)
 })
 

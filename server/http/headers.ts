@@ -1,6 +1,6 @@
 // Security headers and cross-origin rules.
 import type { FastifyHelmetOptions } from '@fastify/helmet'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyReply, FastifyRequest } from 'fastify'
 
 /** The same on every reply, so they are set from a constant: helmet works its own out per request. */
 const API_HEADERS = {
@@ -13,13 +13,15 @@ const API_HEADERS = {
 
 const HTTPS_ONLY = { 'strict-transport-security': 'max-age=31536000; includeSubDomains' }
 
-export function addSecurityHeaders(http: FastifyInstance, isPublic: boolean): void {
+export function securityHeaders(
+	isPublic: boolean,
+): (request: FastifyRequest, reply: FastifyReply, done: () => void) => void {
 	const headers = Object.entries({ ...API_HEADERS, ...(isPublic && HTTPS_ONLY) })
-	http.addHook('onRequest', (_request, reply, done) => {
+	return (_request, reply, done) => {
 		// On the raw reply, where helmet can replace them for the web app.
 		for (const [name, value] of headers) reply.raw.setHeader(name, value)
 		done()
-	})
+	}
 }
 
 const OWN_FILES = ["'self'", 'blob:', 'data:']
