@@ -160,7 +160,7 @@ test('an invite link, and the owner’s tools', async ({ newPerson }) => {
 	expect(changed).toMatchObject({ name: 'Family Park', goalM: 32_187, memberIds: [ana.user.id] })
 	await shown(page, changed.code)
 	await halfAMinute(sam.page)
-	await shown(sam.page, 'You are not in this group')
+	await shown(sam.page, 'This group is not here')
 	await sam.open(`/join/${group.code}`)
 	await shown(sam.page, /No group has that code/)
 

@@ -112,6 +112,14 @@ test('a link is carried through Sign-in, if it stays in the app', async ({
 	await expect(page.getByRole('button', { name: 'Luna' })).toBeVisible()
 })
 
+test('a link to a tab is carried through Sign-in', async ({ server, newAccount, newPhone }) => {
+	const { email } = await newAccount()
+	const { page, open } = await newPhone()
+	await open('/messages')
+	await signIn(page, server, email)
+	await expect(page).toHaveURL('/app/messages')
+})
+
 test('a 401 leads to Sign-in, and unsent work is sent afterwards', async ({
 	server,
 	newPerson,

@@ -1,8 +1,8 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ForgottenStop } from '@/components/trips/ForgottenStop'
 import { LiveTrip } from '@/components/trips/LiveTrip'
 import { useTripEnding } from '@/components/trips/useTripEnding'
-import { TO_TRIPS } from '@/components/trips/WithTrip'
 import { EmptyState, Loading, Screen } from '@/components/ui'
 import { useRecorder, useRunningTrip } from '@/hooks/useRecorder'
 import { useSignal } from '@/hooks/useSignal'
@@ -28,7 +28,7 @@ export default function RunningTripScreen(): ReactNode {
 					emoji="👟"
 					title="No trip is running"
 					message="Finished trips are in your history."
-					action={TO_TRIPS}
+					action={{ label: 'Go to your trips', onPress: () => router.dismissTo('/trips') }}
 				/>
 			)}
 		</Screen>

@@ -1,7 +1,8 @@
-import { type Href, router, useLocalSearchParams } from 'expo-router'
+import { type Href, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { attempt, confirm, EmptyState, goBack, Loading, Row, Screen, toast } from '@/components/ui'
-import { useJournalReady, useRecord } from '@/hooks/useRecords'
+import { NotHere } from '@/components/shell/NotHere'
+import { attempt, confirm, goBack, Row, toast } from '@/components/ui'
+import { useRecord } from '@/hooks/useRecords'
 import { useWrite } from '@/hooks/useWrite'
 import type { Records } from '@/lib/journal/kinds'
 
@@ -33,23 +34,10 @@ export function WithBreedingRecord<K extends BreedingKind>(props: {
 	children: (record: Records[K]) => ReactNode
 }): ReactNode {
 	const record = useRecord(props.kind, useLocalSearchParams<{ id: string }>().id)
-	const ready = useJournalReady()
 	if (record) return props.children(record)
 	const { noun, list } = KINDS[props.kind]
-	return (
-		<Screen title="Breeding" back={list}>
-			{ready ? (
-				<EmptyState
-					emoji="🔍"
-					title={`This ${noun} is not here`}
-					message="It may have been deleted."
-					action={{ label: 'Go to the list', onPress: () => router.dismissTo(list) }}
-				/>
-			) : (
-				<Loading label="Fetching your journal" />
-			)}
-		</Screen>
-	)
+	const what = noun.charAt(0).toUpperCase() + noun.slice(1)
+	return <NotHere what={what} list={[list, props.kind]} />
 }
 
 export function DeleteRow({ kind, id }: { kind: BreedingKind; id: string }): ReactNode {

@@ -11,7 +11,7 @@ import { useNextReminder } from '@/hooks/usePets'
 import { formatRelativeDay } from '@/lib/format'
 import { space } from '@/styles'
 import { PetAvatar } from './PetAvatar'
-import { describePet } from './words'
+import { describePet } from '@/lib/pet-words'
 
 interface Props {
 	pet: Pet

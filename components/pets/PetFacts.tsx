@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Inline, RowGroup, Section, Text } from '@/components/ui'
 import { formatDate } from '@/lib/format'
 import { space } from '@/styles'
-import { groupChipNumber, SEX_WORDS } from './words'
+import { groupChipNumber, SEX_WORDS } from '@/lib/pet-words'
 
 export function PetFacts({ pet }: { pet: Pet }): ReactNode {
 	const facts = {

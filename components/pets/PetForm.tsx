@@ -19,7 +19,7 @@ import { newId, useWrite } from '@/hooks/useWrite'
 import { changedFields } from '@/lib/changed-fields'
 import { localDate } from '@/lib/format'
 import { PetPhotoField, type PhotoChange } from './PetPhotoField'
-import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from './words'
+import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from '@/lib/pet-words'
 
 const formSchema = newPetSchema.extend({
 	birthDate: newPetSchema.shape.birthDate.refine(

@@ -2,7 +2,7 @@ import type { Invite } from '@pet-journal/core/shares/schema'
 import { Redirect, router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useEnsureName } from '@/components/account/NamePrompt'
-import { SPECIES_WORDS } from '@/components/pets/words'
+import { SPECIES_WORDS } from '@/lib/pet-words'
 import {
 	Banner,
 	Button,

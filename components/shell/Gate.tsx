@@ -1,4 +1,5 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router'
+import { type Href, Link, Redirect } from 'expo-router'
+import { getFocusedRouteNameFromRoute, useRoute } from 'expo-router/react-navigation'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useSession } from '@/contexts/AccountContext'
@@ -38,10 +39,15 @@ export function Gate({ open, children }: { open: boolean; children: ReactNode })
 }
 
 function ToSignIn({ comeBack }: { comeBack: boolean }): ReactNode {
-	const [here] = useState(useUnstableGlobalHref())
-	if (!comeBack || here === '/pets') return <Redirect href="/sign-in" />
+	// The router's own address lags behind a route that has only just been pushed.
+	const route = useRoute()
 	// A fragment may hold an invite's secret, so it stays one and never reaches a server.
-	const [next = '', fragment] = here.split('#')
+	const { '#': fragment, ...params } = (route.params ?? {}) as Record<string, string>
+	const next =
+		route.name === '(tabs)'
+			? `/${getFocusedRouteNameFromRoute(route) ?? 'pets'}`
+			: Link.resolveHref({ pathname: `/${route.name.replace(/\/index$/, '')}`, params } as Href)
+	if (!comeBack || next === '/pets') return <Redirect href="/sign-in" />
 	return (
 		<Redirect href={`/sign-in?next=${encodeURIComponent(next)}${fragment ? `#${fragment}` : ''}`} />
 	)
