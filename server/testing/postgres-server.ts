@@ -42,9 +42,16 @@ export async function freePort(): Promise<number> {
 	return port
 }
 
-export async function runSql(url: string, text: string) {
+export type Client = pg.Client
+
+export async function connectTo(url: string) {
 	const client = new pg.Client(url)
 	await client.connect()
+	return client
+}
+
+export async function runSql(url: string, text: string) {
+	const client = await connectTo(url)
 	try {
 		return await client.query(text)
 	} finally {
