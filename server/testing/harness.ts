@@ -193,6 +193,10 @@ export class TestApi {
 				.where(sql`user_id = ${user.id}`),
 		)
 
+	/** Keeps every row that the table has now from running out. */
+	prolong = (table: 'entitlements' | 'sessions') =>
+		this.query(sql`update ${sql.identifier(table)} set expires_at = '2199-01-01'`)
+
 	/** Writes an accepted share straight into the table, and gives a way to change it there. */
 	async share(
 		petId: string,

@@ -3,7 +3,6 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs'
 import { backUp } from '@pet-journal/server/backup/back-up'
 import { liveFully } from '@pet-journal/server/privacy/testing/life'
 import { PAST_WEEK } from '@pet-journal/server/trips/testing/walks'
-import { sql } from 'drizzle-orm'
 import { fetchBoard, fetchHistory } from '../../groups/requests'
 import { readBytes } from '../../media/stored'
 import { openPhone } from '../../testing/phone'
@@ -21,11 +20,9 @@ export async function writeSet(api, version) {
 	const life = await liveFully(api)
 	const { ann, bo, cy, buyer, group, papers } = life
 	// A set is opened for years, and nothing in it may run out meanwhile.
-	const neverEnding = (table) =>
-		api.query(sql`update ${sql.identifier(table)} set expires_at = '2199-01-01'`)
-	await neverEnding('entitlements')
+	await api.prolong('entitlements')
 	const phone = await openPhone(await api.listen(), ann.email)
-	await neverEnding('sessions')
+	await api.prolong('sessions')
 	const { account, device } = phone
 	await fetchBoard(account, group.id, PAST_WEEK, PAST_WEEK)
 	await fetchHistory(account, group.id, PAST_WEEK)

@@ -14,7 +14,7 @@ const BY_FORMAT = {
 	],
 }
 
-export const ODD_ZONES = [
+const ODD_ZONES = [
 	'Etc/GMT+12',
 	'pacific/kiritimati',
 	'SystemV/AST4',
@@ -23,7 +23,7 @@ export const ODD_ZONES = [
 	'Mars/Olympus',
 ]
 
-export const BAD_CURSORS = [
+const BAD_CURSORS = [
 	'%',
 	...[
 		'\0',
