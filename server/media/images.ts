@@ -9,20 +9,33 @@ import {
 import type { MediaPart } from '@pet-journal/core/media/schema'
 import pLimit from 'p-limit'
 import type { Metadata, Sharp } from 'sharp'
+import { decodedBytes } from './decoded-size'
 
 /** Android refuses to draw a larger bitmap, so a larger image is scaled down to this. */
 const KEPT_PIXELS = 25_000_000
-/** A progressive JPEG or an interlaced PNG is decoded whole, at up to this many bytes. */
-const MAX_DECODED_BYTES = MAX_PIXELS * 6
+/** Room for the usual progressive JPEG at full size, in a server that stays under 1 GB. */
+const MAX_DECODED_BYTES = MAX_PIXELS * 3
 const TIMEOUT = { seconds: 90 }
 
 /** Images above a phone's usual 12 megapixels take turns. */
 const LARGE_PIXELS = 13_000_000
 const largeInTurn = pLimit(1)
 
-function decodedBytes({ width, height, channels, format, depth, isProgressive }: Metadata): number {
-	const sampleBytes = format === 'jpeg' || depth === 'ushort' ? 2 : 1
-	return isProgressive ? width * height * channels * sampleBytes : 0
+/** An image that is decoded whole and is this large takes both places, and so runs alone. */
+const ALONE_BYTES = 150_000_000
+const inPlace = pLimit(2)
+
+function inTurn(pixels: number, decoded: number, work: () => Promise<Buffer>): Promise<Buffer> {
+	if (pixels <= LARGE_PIXELS) return inPlace(work)
+	return largeInTurn(() => inPlace(decoded > ALONE_BYTES ? () => inPlace(work) : work))
+}
+
+function checkSize(pixels: number, decoded: number): void {
+	if (pixels > MAX_PIXELS) throw tooManyPixels()
+	if (decoded <= MAX_DECODED_BYTES) return
+	const most = Math.floor((pixels * MAX_DECODED_BYTES) / decoded / 1e6)
+	const message = `An image saved this way can have at most ${most} megapixels. Make it smaller, or save it as an ordinary JPEG.`
+	throw new Refusal('too_large', message, 'file')
 }
 
 function encode(image: Sharp, { format, isPalette }: Metadata): Promise<Buffer> {
@@ -41,15 +54,14 @@ export async function cleanImage(bytes: Buffer): Promise<Record<MediaPart, Buffe
 	try {
 		const found = await sharp(bytes, { limitInputPixels: false }).metadata()
 		const pixels = found.width * found.height
-		if (pixels > MAX_PIXELS || decodedBytes(found) > MAX_DECODED_BYTES) throw tooManyPixels()
+		const decoded = decodedBytes(bytes, found)
+		checkSize(pixels, decoded)
 
 		// Many cameras write JPEGs that raise warnings, which is sharp's default for failing.
 		const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' }).autoOrient()
 		const width = Math.ceil(found.autoOrient.width * Math.sqrt(KEPT_PIXELS / pixels))
 		if (pixels > KEPT_PIXELS) image.resize({ width })
-		const original = await (pixels > LARGE_PIXELS
-			? largeInTurn(encode, image, found)
-			: encode(image, found))
+		const original = await inTurn(pixels, decoded, () => encode(image, found))
 		const thumbnail = await sharp(original)
 			.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
 			.flatten({ background: 'white' })
