@@ -24,6 +24,14 @@ const ZONES = [
 ]
 
 const COLOUR = String.raw`/^(#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$|(rgb|hsl)a?\()/i`
+const ENGINE_CLOCK = [
+	'MemberExpression[property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]',
+	'NewExpression[callee.name="Date"][arguments.length>1]',
+].map((selector) => ({
+	selector,
+	message: 'After a journey, Date shows the old clock. Use the local… functions of core/dates.',
+}))
+
 const COLOUR_LITERALS = [
 	`Literal[value=${COLOUR}]`,
 	`TemplateElement[value.raw=${COLOUR}]`,
@@ -108,7 +116,7 @@ module.exports = defineConfig([
 		ignores: TESTS,
 		rules: {
 			'no-restricted-imports': ['error', { patterns: ['@pet-journal/server/*', 'node:*'] }],
-			'no-restricted-syntax': ['error', ...COLOUR_LITERALS],
+			'no-restricted-syntax': ['error', ...COLOUR_LITERALS, ...ENGINE_CLOCK],
 		},
 	},
 	{

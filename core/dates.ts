@@ -70,17 +70,40 @@ export const mondayOf = (date: CalendarDate): CalendarDate =>
 export const latestDateOnEarth = (now: Date): CalendarDate =>
 	dateAt(now.getTime() + EARLIEST_ZONE_MS)
 
+/** How far a zone's clock is ahead of UTC at an instant. Both are in milliseconds. */
+export type Offsets = (instant: number) => number
+
+export const engineOffsets: Offsets = (instant) => new Date(instant).getTimezoneOffset() * -60_000
+
+let localOffsetAt = engineOffsets
+
+/** Replaces the engine's idea of the device's zone, for every `local…` function. */
+export function setLocalOffsets(offsets: Offsets): void {
+	localOffsetAt = offsets
+}
+
+/** Its UTC fields are what the device's clock shows. */
+const onLocalClock = (moment: Date): Date => new Date(+moment + localOffsetAt(+moment))
+
 /** The date on the device's calendar at that moment. */
-export const localDateOf = (moment: Date): CalendarDate =>
-	`${moment.getFullYear()}-${two(moment.getMonth() + 1)}-${two(moment.getDate())}`
+export function localDateOf(moment: Date): CalendarDate {
+	const clock = onLocalClock(moment)
+	return `${clock.getUTCFullYear()}-${two(clock.getUTCMonth() + 1)}-${two(clock.getUTCDate())}`
+}
 
 /** `HH:MM` on the device's clock at that moment. */
-export const localTimeOf = (moment: Date): string =>
-	`${two(moment.getHours())}:${two(moment.getMinutes())}`
+export function localTimeOf(moment: Date): string {
+	const clock = onLocalClock(moment)
+	return `${two(clock.getUTCHours())}:${two(clock.getUTCMinutes())}`
+}
 
 /**
- * The moment when the device's clock shows that date and time; a time that a clock change skips
- * falls after the change. Noon, the default, suits pickers and formatting.
+ * The moment when the device's clock first shows that date and time; a time that a clock change
+ * skips falls after the change. Noon, the default, suits pickers and formatting.
  */
-export const localMoment = (date: CalendarDate, time: string = '12:00'): Date =>
-	new Date(...partsOf(date), Number(time.slice(0, 2)), Number(time.slice(3, 5)))
+export function localMoment(date: CalendarDate, time: string = '12:00'): Date {
+	const clock = Date.UTC(...partsOf(date), Number(time.slice(0, 2)), Number(time.slice(3, 5)))
+	const [before, after] = [localOffsetAt(clock - DAY_MS), localOffsetAt(clock + DAY_MS)]
+	const fits = (offset: number): boolean => localOffsetAt(clock - offset) === offset
+	return new Date(clock - (before === after || fits(before) || !fits(after) ? before : after))
+}

@@ -55,7 +55,7 @@ export function describeWeek(week: CalendarDate, thisWeek: CalendarDate): string
 
 /** "Morning trip" */
 export function nameTrip(startedAt: string): string {
-	const hour = new Date(startedAt).getHours()
+	const hour = Number(localTime(startedAt).slice(0, 2))
 	if (hour < 5 || hour >= 22) return 'Night trip'
 	return hour < 12 ? 'Morning trip' : hour < 17 ? 'Afternoon trip' : 'Evening trip'
 }

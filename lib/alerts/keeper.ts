@@ -19,15 +19,12 @@ export class AlertKeeper {
 	/** What the last pass that worked was based on. */
 	private basis: unknown[] = []
 	private scheduledUnder?: Permission
-	private readonly zoneAtLaunch: string
 
 	constructor(
 		private readonly session: Pick<Session, 'state' | 'account'>,
 		private readonly notifier: Notifier,
 		private readonly device: Pick<Device, 'keychain' | 'timeZone'>,
-	) {
-		this.zoneAtLaunch = device.timeZone()
-	}
+	) {}
 
 	/** Brings the Notifier up to date, and costs one call to it when nothing has changed. */
 	readonly check: () => Promise<void> = coalesce(async () => {
@@ -83,15 +80,12 @@ export class AlertKeeper {
 	private async match({ journal }: Account): Promise<void> {
 		const now = new Date()
 		const permission = this.permission.get()
-		const zone = this.device.timeZone()
-		const newZone = zone === this.zoneAtLaunch ? undefined : zone
 		const basis = [
 			journal,
 			journal.records.list('pets'),
 			journal.records.list('reminders'),
 			journal.position.cursor === undefined,
-			zone,
-			now.getTimezoneOffset(),
+			this.device.timeZone(),
 			permission,
 		]
 		const oneHasFired = this.scheduled.get().some(({ when }) => when <= now)
@@ -99,7 +93,7 @@ export class AlertKeeper {
 		// Once per launch too: Android forgets a force-stopped app's alarms, yet goes on listing them.
 		const afresh = permission !== this.scheduledUnder
 		try {
-			await reconcileAlerts(this.notifier, journal, now, { afresh, newZone })
+			await reconcileAlerts(this.notifier, journal, now, { afresh })
 		} catch (error) {
 			// iOS may refuse to schedule without permission. Granting it starts a new pass.
 			if (permission === 'granted') throw error

@@ -7,7 +7,6 @@ import {
 	wantedAlerts,
 } from '@pet-journal/core/reminders/alerts'
 import type { Journal } from '../journal/journal'
-import { inZone } from './new-zone'
 import type { Notifier } from './types'
 
 const PLATFORM_LIMIT = 64
@@ -18,10 +17,9 @@ type Source = Pick<Journal, 'userId' | 'records' | 'position'>
 
 const versionOf = ({ id, when, title }: Alert): string => `${id} ${when.getTime()} ${title}`
 
-function alertsWantedBy({ userId, records }: Source, now: Date, newZone?: string): Alert[] {
+function alertsWantedBy({ userId, records }: Source, now: Date): Alert[] {
 	const [pets, reminders] = [records.list('pets'), records.list('reminders')]
-	const after = (moment: Date): Alert[] => wantedAlerts({ userId, pets, reminders }, moment)
-	return newZone ? inZone(newZone, now, after) : after(now)
+	return wantedAlerts({ userId, pets, reminders }, now)
 }
 
 /**
@@ -40,21 +38,20 @@ function standingOf(journal: Source, alertId: string): 'waiting' | 'over' | 'unk
 /**
  * Touches only what differs, unless `afresh`, which schedules everything again. Fired alerts are
  * taken off show once their reminder is done. One failure does not stop the rest; it is thrown last.
- * `newZone` names the device's zone, if that has changed since the app started.
  */
 export async function reconcileAlerts(
 	notifier: Notifier,
 	journal: Source,
 	now: Date,
-	{ afresh, newZone }: { afresh?: boolean; newZone?: string } = {},
+	{ afresh }: { afresh?: boolean } = {},
 ): Promise<void> {
 	const [held, shown] = await Promise.all([notifier.scheduled(), notifier.shown()])
-	const wanted = alertsWantedBy(journal, now, newZone)
+	const wanted = alertsWantedBy(journal, now)
 	const wantedIds = new Set(wanted.map(({ id }) => id))
 	const extra = held.filter(({ id }) => !wantedIds.has(id)).sort(soonestFirst)
 
 	const recent = extra.some(({ when }) => when <= now)
-		? alertsWantedBy(journal, new Date(now.getTime() - LATE_DELIVERY_MS), newZone)
+		? alertsWantedBy(journal, new Date(now.getTime() - LATE_DELIVERY_MS))
 		: []
 	const onTheirWay = new Set(recent.filter(({ when }) => when <= now).map(versionOf))
 	const unjudged = extra

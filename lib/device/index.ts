@@ -6,6 +6,7 @@ import { keychain } from './keychain'
 import { plainCopy } from './plain-copies'
 import { openStore } from './store'
 import type { Device } from './types'
+import { followZone } from './zone'
 
 export const device: Device = {
 	keychain,
@@ -14,5 +15,5 @@ export const device: Device = {
 	cipherFor,
 	plainCopy,
 	newId: randomUUID,
-	timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+	timeZone: followZone(() => getCalendars()[0].timeZone ?? 'UTC'),
 }
