@@ -10,6 +10,11 @@ export async function cipherFor(hexKey: string): Promise<Cipher> {
 	const key = await AESEncryptionKey.import(hexKey, 'hex')
 	return {
 		seal: async (plain) => (await aesEncryptAsync(plain, key)).combined(),
-		open: async (sealed) => aesDecryptAsync(AESSealedData.fromCombined(sealed), key),
+		async open(sealed) {
+			const data = AESSealedData.fromCombined(sealed)
+			// Older Androids ask for a buffer that is a tag too long, and expo-crypto returns all of it.
+			const length = sealed.length - data.ivSize - data.tagSize
+			return (await aesDecryptAsync(data, key)).subarray(0, length)
+		},
 	}
 }

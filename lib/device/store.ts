@@ -36,7 +36,16 @@ function fileShelf(folder: Directory): Shelf {
 				}),
 			),
 		async write(items) {
-			for (const [name, bytes] of items) new File(folder, name).write(bytes)
+			for (const [name, bytes] of items) {
+				const file = new File(folder, name)
+				try {
+					file.write(bytes)
+				} catch (error) {
+					// The part that fitted holds the last free space, which the queue and the cache need.
+					if (file.exists) file.delete()
+					throw error
+				}
+			}
 		},
 		async remove(names) {
 			for (const file of names.map((name) => new File(folder, name))) {

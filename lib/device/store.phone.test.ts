@@ -1,0 +1,35 @@
+import { File } from 'expo-file-system'
+import { aes } from '@/testing/native-crypto'
+import { DeviceFull, Vault } from '../vault'
+import { device } from '.'
+
+async function openVault() {
+	const store = await device.openStore({ storeId: device.newId() } as any, jest.fn())
+	return new Vault(store, await device.cipherFor(await device.newKey()))
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+test('what was stored reads back on an Android that decrypts with 16 zeros to spare', async () => {
+	const { decryptAsync } = aes
+	jest
+		.spyOn(aes, 'decryptAsync')
+		.mockImplementation(async (...given) =>
+			Uint8Array.of(...((await decryptAsync(...given)) as Uint8Array), ...new Uint8Array(16)),
+		)
+	const { values, files } = await openVault()
+	await values.write({ pet: { name: 'Мурка' } })
+	await files.write({ photo: Uint8Array.of(1, 0) })
+	expect(await values.read('pet')).toEqual({ name: 'Мурка' })
+	expect(await files.read('photo')).toEqual(Uint8Array.of(1, 0))
+})
+
+test('a file that does not fit gives back the space that it took', async () => {
+	const { files } = await openVault()
+	jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+		this.create()
+		throw new Error('ENOSPC')
+	})
+	await expect(files.write({ photo: new Uint8Array(9) })).rejects.toThrow(DeviceFull)
+	expect(await files.names()).toEqual([])
+})
