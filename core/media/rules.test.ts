@@ -7,6 +7,7 @@ test.each([
 	['IMG_0042.HEIC', 'image/jpeg', 'IMG_0042.jpg'],
 	['../../Мурка & ポチ 🐾', 'image/png', 'Мурка & ポチ 🐾.png'],
 	['page.html', 'image/webp', 'page.html.webp'],
+	['scan [1]^2.pdf', 'application/pdf', 'scan (1) 2.pdf'],
 	['..', 'application/pdf', 'File.pdf'],
 ])('%s, really %s, is saved as %s', (title, mime, name) => {
 	expect(fileNameOf({ title, mime })).toBe(name)

@@ -48,7 +48,10 @@ export function createMediaItem(
 export function fileNameOf({ title, mime }: Pick<MediaItem, 'title' | 'mime'>): string {
 	const plain = title
 		.replace(/\.(pdf|jpe?g|png|webp|hei[cf])$/i, '')
-		.replace(/[\p{C}\\/:*?"<>|%#]+/gu, ' ')
+		// Android parses a file's address as a java.net.URI, which refuses [, ] and ^.
+		.replace(/\[/g, '(')
+		.replace(/]/g, ')')
+		.replace(/[\p{C}\\/:*?"<>|%#^]+/gu, ' ')
 	// 60 characters of four bytes each still fit a file system's 255.
 	const stem = [...plain]
 		.slice(0, 60)
