@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { clearToast, ToastHost } from '@/components/ui/Toast'
+import { clearToast } from '@/components/ui/Toast'
 import { useSession } from '@/contexts/AccountContext'
 import { usePreferences } from '@/contexts/PreferencesContext'
 import { PALETTES } from '@/styles'
@@ -39,7 +39,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
 			>
 				<NavigatorColors value={NAVIGATOR_COLORS[scheme]}>{children}</NavigatorColors>
 			</View>
-			<ToastHost />
 		</PlatformRoot>
 	)
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react'
 import { Appearance } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { ToastHost } from '@/components/ui/Toast'
 import { usePreferences } from '@/contexts/PreferencesContext'
 import { usePalette } from '@/hooks/usePalette'
 
@@ -23,6 +24,8 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
 		<GestureHandlerRootView>
 			<KeyboardProvider>
 				<BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+				{/* After the sheets, which would otherwise cover it. */}
+				<ToastHost />
 			</KeyboardProvider>
 		</GestureHandlerRootView>
 	)

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog'
+import { ToastHost } from '@/components/ui/Toast'
 import { usePreferences } from '@/contexts/PreferencesContext'
 import { PALETTES } from '@/styles'
 
@@ -15,6 +16,7 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
 	return (
 		<>
 			{children}
+			<ToastHost />
 			<ConfirmDialog />
 		</>
 	)

@@ -1,9 +1,9 @@
 import { BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useState } from 'react'
-import { Alert, BackHandler } from 'react-native'
+import { Alert, BackHandler, Keyboard } from 'react-native'
 import { PlatformRoot } from '@/components/shell/PlatformRoot'
-import { Button, confirm, Input, Sheet } from '.'
+import { Button, confirm, Input, Sheet, toast } from '.'
 
 // The test renderer has no native views for the sheet to find, which it would warn about.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
@@ -40,6 +40,19 @@ async function openSheet() {
 test('a field in a sheet is the kind that lifts the sheet above the keyboard', async () => {
 	await openSheet()
 	expect(screen.UNSAFE_getByType(BottomSheetTextInput.type).props['aria-label']).toBe('Name')
+})
+
+test('the screen’s keyboard goes, so that it does not cover the sheet', async () => {
+	const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
+	await openSheet()
+	expect(dismiss).toHaveBeenCalledTimes(1)
+})
+
+test('a toast is drawn over an open sheet', async () => {
+	await openSheet()
+	act(() => toast('Link copied'))
+	const backToFront = screen.getAllByText(/New name|Link copied/)
+	expect(backToFront.map(({ props }) => props.children)).toEqual(['New name', 'Link copied'])
 })
 
 test('Close is reported once, not again when the sheet has slid away', async () => {

@@ -6,7 +6,7 @@ import {
 	BottomSheetTextInput,
 } from '@gorhom/bottom-sheet'
 import { type ReactNode, useEffect, useRef } from 'react'
-import { BackHandler, type TextInput } from 'react-native'
+import { BackHandler, Keyboard, type TextInput } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '@/hooks/usePalette'
 import { radius } from '@/styles'
@@ -31,9 +31,14 @@ export function Sheet({ open: wanted, ...content }: SheetProps): ReactNode {
 	const insets = useSafeAreaInsets()
 
 	useEffect(() => {
-		// Dismissing a sheet that is already gone would keep it from ever presenting again.
-		if (open) sheet.current?.present()
-		else if (presented.current) sheet.current?.dismiss()
+		if (open) {
+			// A sheet rises only for its own fields, so a keyboard from the screen would cover it.
+			Keyboard.dismiss()
+			sheet.current?.present()
+		} else if (presented.current) {
+			// Dismissing a sheet that is already gone would keep it from ever presenting again.
+			sheet.current?.dismiss()
+		}
 		presented.current = open
 	}, [open])
 

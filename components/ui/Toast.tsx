@@ -10,6 +10,7 @@ import { Signal } from '@/lib/signal'
 import { DeviceFull } from '@/lib/vault'
 import { COLUMN, radius, space } from '@/styles'
 import type { Action } from './Button'
+import { AboveKeyboard } from './Page'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 
@@ -55,7 +56,11 @@ export function ToastHost(): ReactNode {
 	}, [current])
 
 	return (
-		<View role="status" style={[styles.dock, { bottom: bottom + LIFT }]}>
+		<AboveKeyboard
+			role="status"
+			offset={{ opened: bottom }}
+			style={[styles.dock, { bottom: bottom + LIFT }]}
+		>
 			{current && (
 				<View style={[styles.toast, !current.action && styles.passive]}>
 					<Text variant="small" style={styles.message}>
@@ -76,7 +81,7 @@ export function ToastHost(): ReactNode {
 					)}
 				</View>
 			)}
-		</View>
+		</AboveKeyboard>
 	)
 }
 
