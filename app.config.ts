@@ -102,7 +102,15 @@ const config: ExpoConfig = {
 					},
 				]
 			: undefined,
-		blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
+		// Expo's template and libraries ask for these. The system's pickers need no storage permission.
+		blockedPermissions: [
+			'android.permission.ACCESS_BACKGROUND_LOCATION',
+			'android.permission.READ_EXTERNAL_STORAGE',
+			'android.permission.WRITE_EXTERNAL_STORAGE',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.USE_BIOMETRIC',
+			'android.permission.USE_FINGERPRINT',
+		],
 	},
 	web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
 	extra: { apiUrl: apiUrl || undefined, hasMapsKey: mapsKey !== undefined, google },

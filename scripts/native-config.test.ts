@@ -30,19 +30,21 @@ beforeAll(() => {
 
 afterAll(() => rmSync(copy, { recursive: true }))
 
-test('Android records in a foreground service, without background location', () => {
+test('Android records in a foreground service, and asks for nothing that it does not use', () => {
 	const tags = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission [^>]+>/g)
 	const names = (found) => found.map((tag) => /android\.permission\.(\w+)/.exec(tag)?.[1])
 	const asked = names(tags.filter((tag) => !tag.includes('tools:node="remove"')))
-	expect(asked).toEqual(
-		expect.arrayContaining([
-			'ACCESS_FINE_LOCATION',
-			'FOREGROUND_SERVICE',
-			'FOREGROUND_SERVICE_LOCATION',
-			'RECEIVE_BOOT_COMPLETED',
-		]),
-	)
-	expect(asked).not.toContain('ACCESS_BACKGROUND_LOCATION')
+	expect(asked.sort()).toEqual([
+		'ACCESS_COARSE_LOCATION',
+		'ACCESS_FINE_LOCATION',
+		'CAMERA',
+		'FOREGROUND_SERVICE',
+		'FOREGROUND_SERVICE_LOCATION',
+		'INTERNET',
+		'RECEIVE_BOOT_COMPLETED',
+		'SCHEDULE_EXACT_ALARM',
+		'VIBRATE',
+	])
 	// Named only to be removed, so that no library can bring it in when manifests are merged.
 	expect(names(tags)).toContain('ACCESS_BACKGROUND_LOCATION')
 	// The service itself is merged in from the library.
