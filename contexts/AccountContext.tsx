@@ -8,6 +8,7 @@ import {
 	useState,
 	useSyncExternalStore,
 } from 'react'
+import { AppState } from 'react-native'
 import { keepFresh } from '@/lib/keep-fresh'
 import type { Account, Session, SessionState } from '@/lib/session'
 
@@ -28,6 +29,12 @@ export function AccountProvider({
 }): ReactElement {
 	const state = useSyncExternalStore(session.state.subscribe, session.state.get)
 	useEffect(() => void session.restore(), [session])
+	useEffect(() => {
+		if (state.status !== 'unreadable') return
+		// iOS may start the app unseen before the phone's first unlock, when nothing can be read.
+		const listener = AppState.addEventListener('change', () => void session.restore())
+		return () => listener.remove()
+	}, [session, state.status])
 	useEffect(() => (state.status === 'signedIn' ? keepFresh(state.account) : undefined), [state])
 	return (
 		<SessionContext value={useMemo(() => ({ session, state }), [session, state])}>

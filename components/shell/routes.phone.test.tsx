@@ -1,0 +1,113 @@
+// Every file in app/, opened by its link under the real root layout, with a full journal.
+import { readdirSync } from 'node:fs'
+import { act, renderRouter, screen } from 'expo-router/testing-library'
+import { AppState } from 'react-native'
+import { session } from '@/lib/app-session'
+import { device } from '@/lib/device'
+import { recorderOf } from '@/lib/trips/app-recorder'
+import { leaveSignedIn } from '@/lib/trips/testing/fixes'
+import { ids } from '@/testing/full-journal'
+
+jest.mock('@/lib/api', () => {
+	const real = jest.requireActual('@/lib/api')
+	async function answer({ url }, schema) {
+		const reply = require('@/testing/full-journal').replyTo(url)
+		if (!reply) throw new real.Unreachable(url)
+		return schema.parse(reply)
+	}
+	return { ...real, createApi: () => answer }
+})
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('react-native-maps', () => ({
+	__esModule: true,
+	default: 'MapView',
+	Marker: 'Marker',
+	Polyline: 'Polyline',
+}))
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+jest.mock(
+	'../../node_modules/expo-location/build/ExpoLocation',
+	() => require('@/lib/trips/testing/native-location').location,
+)
+
+/** What fills a route's parameter, by the folder that it is in. */
+const PARAMETERS = {
+	ancestors: ids.ancestor,
+	breeders: 'birch-hill',
+	entries: ids.vaccine,
+	groups: ids.group,
+	invite: ids.share,
+	join: 'ACDEFG',
+	litters: ids.litter,
+	matings: ids.mating,
+	media: ids.document,
+	messages: ids.conversation,
+	pet: ids.dam,
+	pets: ids.dam,
+	photo: ids.message,
+	reminders: ids.reminder,
+	reservations: ids.reservation,
+	trips: ids.trip,
+}
+const QUERY = `?petId=${ids.puppy}&slug=birch-hill&token=secret`
+const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
+	.filter((file) => /\.tsx$/.test(file) && !file.includes('_layout'))
+	.sort()
+
+const linkTo = (file) =>
+	`/${file}`
+		.replace(/\/\(tabs\)|(\/index)?\.tsx$/g, '')
+		.replace(/(\w+)\/\[\w+]/, (_, folder) => `${folder}/${PARAMETERS[folder]}`) || '/'
+
+/** Text that a phone would not draw, since it is in no Text. */
+const strayText = (node) =>
+	typeof node === 'string'
+		? [node]
+		: /Text/.test(node.type)
+			? []
+			: (Array.isArray(node) ? node : (node.children ?? [])).flatMap(strayText)
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500))
+
+let complaints
+beforeEach(async () => {
+	jest.useFakeTimers()
+	complaints = []
+	for (const level of ['error', 'warn'] as const)
+		jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')))
+	await leaveSignedIn(device, ids.me)
+})
+afterEach(async () => {
+	screen.unmount()
+	await session.signOut()
+})
+
+test.each(ROUTES)('%s draws with no error, warning or stray text', async (file) => {
+	const account = await session.restore()
+	await account.sync.now()
+	if (file === 'trips/live.tsx') await recorderOf(account).start([ids.dam])
+	if (file === 'sign-in.tsx') await session.signOut()
+	renderRouter('./app', { initialUrl: linkTo(file) + QUERY })
+	await settle()
+	await settle()
+
+	expect(complaints).toEqual([])
+	expect(strayText(screen.toJSON())).toEqual([])
+	expect(screen.queryByText(/Something went wrong|is not here|is gone|could not be/)).toBeNull()
+	expect(!!screen.queryByText('Page not found')).toBe(file === '+not-found.tsx')
+	expect(screen.getAllByRole('button').length).toBeGreaterThan(0)
+})
+
+test('a journal that was locked at launch opens when the app comes on screen', async () => {
+	const listen = jest.spyOn(AppState, 'addEventListener')
+	jest.spyOn(device.keychain, 'current').mockRejectedValueOnce(new Error('Locked'))
+	session.state.set({ status: 'opening' })
+	renderRouter('./app', { initialUrl: '/pets' })
+	await settle()
+	expect(screen.getByText('Your journal could not be opened')).toBeVisible()
+	act(() => listen.mock.lastCall[1]('active'))
+	await settle()
+	await settle()
+	expect(screen.getByText('Luna')).toBeVisible()
+})

@@ -1,0 +1,283 @@
+// A server's replies to a breeder on Plus who also walks a dog: a record of every kind.
+import { addDays, localDateOf, mondayOf } from '@pet-journal/core/dates'
+import { changesSchema } from '@pet-journal/core/sync/changes'
+
+const NAMES = [
+	'me',
+	'friend',
+	'dam',
+	'sire',
+	'puppy',
+	'vaccine',
+	'weight',
+	'reminder',
+	'trip',
+	'group',
+	'ancestor',
+	'mating',
+	'litter',
+	'photo',
+	'document',
+	'share',
+	'conversation',
+	'message',
+	'reservation',
+] as const
+export const ids = Object.fromEntries(
+	NAMES.map((name, index) => [name, `${10 + index}000000-0000-4000-8000-000000000000`]),
+) as Record<(typeof NAMES)[number], string>
+
+const today = localDateOf(new Date())
+const createdAt = new Date(Date.now() - 3_600_000).toISOString()
+const unset = (...fields: string[]) => Object.fromEntries(fields.map((field) => [field, null]))
+const parents = { damId: ids.dam, sireId: ids.sire }
+
+const pet = (id, name, sex) => ({
+	...unset('breed', 'chipNo', 'photoKey', 'sireId', 'damId', 'litterId'),
+	id,
+	name,
+	sex,
+	ownerId: ids.me,
+	species: 'dog',
+	birthDate: addDays(today, -900),
+	archived: false,
+	sold: false,
+	role: 'owner',
+	readOnly: false,
+	createdAt,
+})
+const entry = (id, type, title) => ({
+	...unset('clinic', 'batch', 'weightKg', 'nextDue', 'interval', 'notes', 'createdByName'),
+	id,
+	type,
+	title,
+	petId: ids.dam,
+	date: today,
+	createdBy: ids.me,
+	createdAt,
+})
+const media = (id, kind, mime) => ({
+	id,
+	kind,
+	mime,
+	petId: ids.dam,
+	storageKey: id,
+	sizeBytes: 4,
+	title: `A ${kind}`,
+	createdBy: ids.me,
+	createdAt,
+})
+
+const profile = {
+	id: ids.me,
+	userId: ids.me,
+	kennelName: 'Birch Hill',
+	species: ['dog'],
+	description: '',
+	region: '',
+	photoKeys: [],
+	published: true,
+	suspended: false,
+	slug: 'birch-hill',
+}
+const puppy = { ...pet(ids.puppy, 'Puppy 1', 'unknown'), ...parents, litterId: ids.litter }
+const share = {
+	...unset('inviteeId', 'inviteeName', 'acceptedEmail', 'expiresAt', 'endsAt'),
+	id: ids.share,
+	petId: ids.dam,
+	petName: 'Luna',
+	species: 'dog',
+	ownerName: 'Sam',
+	incoming: false,
+	inviteeEmail: 'vet@example.com',
+	undeliverable: false,
+	role: 'viewer',
+	status: 'invited',
+	alerts: false,
+	createdAt,
+}
+const trip = {
+	id: ids.trip,
+	userId: ids.me,
+	petIds: [ids.dam],
+	startedAt: createdAt,
+	endedAt: new Date(Date.parse(createdAt) + 600_000).toISOString(),
+	timeZone: 'UTC',
+	distanceM: 1112,
+	durationS: 600,
+	week: mondayOf(today),
+	flag: null,
+}
+const dueDate = addDays(today, 10)
+
+const everything = changesSchema.parse({
+	reset: true,
+	gone: {},
+	cursor: '1',
+	more: false,
+	changed: {
+		users: [
+			{
+				id: ids.me,
+				authId: 'email',
+				name: 'Sam',
+				email: 'sam@example.com',
+				tier: 'plus',
+				plusUntil: '2199-01-01T00:00:00Z',
+				breederMode: true,
+				createdAt,
+				deletionRequestedAt: null,
+			},
+		],
+		pets: [
+			{ ...pet(ids.dam, 'Luna', 'female'), photoKey: ids.photo, sireId: ids.ancestor },
+			pet(ids.sire, 'Rex', 'male'),
+			puppy,
+		],
+		entries: [
+			{ ...entry(ids.vaccine, 'vaccine', 'Rabies'), nextDue: dueDate },
+			{ ...entry(ids.weight, 'weight', 'Weight'), weightKg: 12.5 },
+		],
+		reminders: [
+			{
+				...unset('snoozedFrom', 'closedByEntryId', 'doneAt', 'doneBy', 'doneByName'),
+				id: ids.reminder,
+				petId: ids.dam,
+				userId: ids.me,
+				createdBy: ids.me,
+				title: 'Rabies',
+				dueDate,
+				dueTime: '09:00',
+				repeat: 'none',
+				every: 1,
+				seriesStart: dueDate,
+				untouchedCopy: false,
+				sourceEntryId: ids.vaccine,
+				status: 'pending',
+			},
+		],
+		trips: [trip],
+		groups: [
+			{
+				id: ids.group,
+				name: 'Park crew',
+				code: 'ACDEFG',
+				memberIds: [ids.me, ids.friend],
+				ownerId: ids.me,
+				goalM: 10_000,
+			},
+		],
+		breederProfiles: [profile],
+		ancestors: [
+			{
+				...unset('regNo', 'sireId', 'damId'),
+				id: ids.ancestor,
+				ownerId: ids.me,
+				name: 'Duke',
+				sex: 'male',
+				createdAt,
+			},
+		],
+		matings: [
+			{
+				...parents,
+				id: ids.mating,
+				breederId: ids.me,
+				date: addDays(today, -63),
+				notes: null,
+				createdAt,
+			},
+		],
+		litters: [
+			{
+				...parents,
+				id: ids.litter,
+				breederId: ids.me,
+				matingId: ids.mating,
+				matingDate: addDays(today, -63),
+				birthDate: today,
+				count: 1,
+				offspringIds: [ids.puppy],
+				keptIds: [],
+				createdAt,
+			},
+		],
+		media: [
+			media(ids.photo, 'photo', 'image/jpeg'),
+			media(ids.document, 'document', 'application/pdf'),
+		],
+		shares: [share],
+		conversations: [
+			{
+				id: ids.conversation,
+				memberIds: [ids.me, ids.friend],
+				title: 'Alex',
+				slug: profile.slug,
+				reservationId: ids.reservation,
+				lastAt: createdAt,
+				unread: 0,
+				blocked: false,
+				blockedByOther: false,
+			},
+		],
+		messages: [
+			{
+				id: ids.message,
+				conversationId: ids.conversation,
+				senderId: ids.friend,
+				text: '',
+				photoKey: ids.photo,
+				sentAt: createdAt,
+				readAt: createdAt,
+			},
+		],
+		reservations: [
+			{
+				id: ids.reservation,
+				breederId: ids.me,
+				buyerId: ids.friend,
+				petId: ids.puppy,
+				status: 'accepted',
+				deposit: null,
+				createdAt,
+				petName: 'Puppy 1',
+				species: 'dog',
+				kennelName: 'Birch Hill',
+				buyerName: 'Alex',
+				conversationId: ids.conversation,
+				buyerPetId: null,
+			},
+		],
+	},
+})
+
+const path = Array.from({ length: 11 }, (_, minute) => ({
+	lat: 50 + minute / 1000,
+	lng: 10,
+	t: new Date(Date.parse(createdAt) + minute * 60_000).toISOString(),
+}))
+const walkers = [ids.me, ids.friend].map((userId, index) => ({
+	userId,
+	name: ['Sam', 'Alex'][index],
+	rank: index + 1,
+	distanceM: index ? 0 : 1112,
+	trips: 1 - index,
+	flagged: 0,
+	days: [index ? 0 : 1112, 0, 0, 0, 0, 0, 0],
+	weeksWon: index,
+	wonLastWeek: !!index,
+}))
+
+const REPLIES: [RegExp, unknown][] = [
+	[/^\/auth\/renew/, { token: 'token', deviceKey: 'key', user: everything.changed.users[0] }],
+	[/^\/changes/, everything],
+	[/^\/trips\//, { ...trip, path }],
+	[/leaderboard$/, { week: trip.week, rows: walkers }],
+	[/history$/, { week: trip.week, firstWeek: addDays(trip.week, -7), members: walkers }],
+	[/^\/groups\/invitation/, { name: 'Dog school', members: 3, groupId: null }],
+	[/^\/shares\//, { invite: share }],
+	[/^\/breeders\//, { ...profile, offspring: [puppy] }],
+	[/^\/media\//, Uint8Array.of(0xff, 0xd8, 0xff, 0xe0).buffer],
+]
+
+export const replyTo = (url: string) => REPLIES.find(([pattern]) => pattern.test(url))?.[1]
