@@ -59,7 +59,7 @@ export function Choices<T>(props: ChoiceProps<T> & { scroll?: boolean }): ReactN
 		<View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapping]}>
 			{options.map((option) => (
 				<Chip
-					key={JSON.stringify(option.value)}
+					key={JSON.stringify(option.value ?? null)}
 					role="radio"
 					label={option.label}
 					emoji={option.emoji}
@@ -93,7 +93,7 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
 				const selected = option.value === value
 				return (
 					<Tappable
-						key={JSON.stringify(option.value)}
+						key={JSON.stringify(option.value ?? null)}
 						role="radio"
 						aria-checked={selected}
 						onPress={() => onChange(option.value)}
