@@ -19,6 +19,7 @@ jest.mock('@/lib/api', () => {
 })
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('expo-intent-launcher', () => ({}))
 jest.mock('react-native-maps', () => ({
 	__esModule: true,
 	default: 'MapView',
