@@ -74,7 +74,8 @@ test.each(Object.keys(ROUTE_ACCESS))('%s', { timeout: 240_000 }, async (name) =>
 			}
 		}
 		// A used-up record or limit would turn the remaining variants away at the door.
-		if (wrote || status === 429) {
+		const isSpent = wrote && !(/^(PATCH|PUT)/.test(name) && (await good.send({})).status < 300)
+		if (isSpent || status === 429) {
 			good = await goodRequest(api, name)
 			variants = [...variantsOf(operation, good)]
 		}

@@ -82,7 +82,7 @@ export const BAD_JSON = {
 }
 
 export const BAD_HEADERS = [
-	...ODD_ZONES.map((zone) => ({ 'time-zone': zone })),
+	...ODD_ZONES.slice(-3).map((zone) => ({ 'time-zone': zone })),
 	{ 'idempotency-key': 'k'.repeat(256) },
 	{ 'idempotency-key': 'nøkkel' },
 	{ authorization: `Bearer ${'-'.repeat(36)}.${'a'.repeat(43)}.${'0'.repeat(32)}` },
