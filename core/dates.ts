@@ -1,5 +1,8 @@
 // Arithmetic on calendar dates. It runs on UTC days, which are all 24 hours long, so no zone,
 // clock change or skipped day can disturb it. Only the `local…` functions read the device's zone.
+import { UTCDateMini } from '@date-fns/utc/date/mini'
+import { addMonths as monthsAfter } from 'date-fns/addMonths'
+import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import type { CalendarDate } from './fields'
 
 const DAY_MS = 86_400_000
@@ -21,11 +24,8 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
 	dateAt(midnightOf(date) + days * DAY_MS)
 
 /** A day that the month lacks becomes its last: 31 January and a month is 28 February. */
-export function addMonths(date: CalendarDate, months: number): CalendarDate {
-	const [year, month, day] = partsOf(date)
-	const lastDay = Date.UTC(year, month + months + 1, 0)
-	return dateAt(Math.min(Date.UTC(year, month + months, day), lastDay))
-}
+export const addMonths = (date: CalendarDate, months: number): CalendarDate =>
+	dateAt(monthsAfter(new UTCDateMini(midnightOf(date)), months).getTime())
 
 export interface Interval {
 	count: number
@@ -64,7 +64,7 @@ export function intervalBetween(from: CalendarDate, to: CalendarDate): Interval 
 
 /** The Monday that starts the date's week, and names it. */
 export const mondayOf = (date: CalendarDate): CalendarDate =>
-	addDays(date, -((new Date(midnightOf(date)).getUTCDay() + 6) % 7))
+	dateAt(startOfISOWeek(new UTCDateMini(midnightOf(date))).getTime())
 
 /** The latest date that is today somewhere. Anything after it is in the future for everyone. */
 export const latestDateOnEarth = (now: Date): CalendarDate =>

@@ -71,3 +71,17 @@ export const email = z
 	.toLowerCase()
 	.max(254, 'That email address is too long.')
 	.regex(ADDRESS, 'Enter an email address, like name@example.com.')
+
+/** Asking Intl costs more than a whole request, so zones that passed are remembered. */
+const knownZones = new Set(['utc'])
+
+export function isTimeZone(name: string): boolean {
+	if (knownZones.has(name.toLowerCase())) return true
+	try {
+		new Intl.DateTimeFormat('en', { timeZone: name })
+	} catch {
+		return false
+	}
+	knownZones.add(name.toLowerCase())
+	return true
+}

@@ -1,7 +1,7 @@
 // What a trip and its fixes look like on the wire, and their limits.
 import { z } from 'zod'
 import { Refusal } from '../errors'
-import { calendarDate, id, instant } from '../fields'
+import { calendarDate, id, instant, isTimeZone } from '../fields'
 
 const DAY_MS = 86_400_000
 export const MAX_TRIP_MS = DAY_MS
@@ -69,14 +69,6 @@ export type Trip = z.infer<typeof tripSchema>
 export const tripWithPathSchema = tripSchema.extend({ path: z.array(pathPointSchema) })
 export type TripWithPath = z.infer<typeof tripWithPathSchema>
 
-const isTimeZone = (timeZone: string): boolean => {
-	try {
-		return Boolean(new Intl.DateTimeFormat('en', { timeZone }))
-	} catch {
-		return false
-	}
-}
-
 // May be empty: a walk is kept even when its pet was deleted on the way.
 const petIds = z
 	.array(id, 'Choose the pets that came along.')
@@ -113,13 +105,11 @@ export const newTripSchema = z
 		else if (movesInNoTime(path))
 			refuse('path', 'All the points have the same time. Give each the time when it was reached.')
 	})
-export type NewTrip = z.infer<typeof newTripSchema>
 
 /** A later start or an earlier end trims the trip. */
 export const tripPatchSchema = z
 	.object({ startedAt: tripTime, endedAt: tripTime, petIds })
 	.partial()
-export type TripPatch = z.infer<typeof tripPatchSchema>
 
 /** A phone's clock can be wrong, so only a start more than a day ahead counts as future. */
 export function refuseFutureStart(startedAt: Moment, now: Date | Moment): void {

@@ -141,8 +141,9 @@ describeApi('the database', (api) => {
 		await expect(ann.query(sql`select from tokens`)).rejects.toThrow('permission denied')
 	})
 
-	test('a read is one round trip, and a keyed save two', async () => {
+	test('a read is one round trip, and a keyed entry with its reminder two', async () => {
 		const ann = await api.signIn()
+		const pet = await ann.addPet()
 		await ann.refresh()
 		const { driver } = api.app.services
 		const { connect } = driver
@@ -154,7 +155,8 @@ describeApi('the database', (api) => {
 		onTestFinished(() => spy.mockRestore())
 		await ann.refresh()
 		expect(trips).toBe(1)
-		await ok(ann.post('/pets', { name: 'Luna', species: 'dog' }, { 'idempotency-key': 'one' }))
+		const dose = { type: 'vaccine', title: 'Rabies', date: '2025-01-10', nextDue: '2026-01-10' }
+		await ok(ann.post(`/pets/${pet.id}/entries`, dose, { 'idempotency-key': 'one' }))
 		expect(trips).toBe(3)
 	})
 

@@ -1,19 +1,6 @@
 // Reads the Time-Zone header.
 import { Refusal } from '@pet-journal/core/errors'
-
-/** Asking Intl costs more than a whole request, so zones that passed are remembered. */
-const knownZones = new Set(['utc'])
-
-export function isTimeZone(name: string): boolean {
-	if (knownZones.has(name.toLowerCase())) return true
-	try {
-		new Intl.DateTimeFormat('en', { timeZone: name })
-	} catch {
-		return false
-	}
-	knownZones.add(name.toLowerCase())
-	return true
-}
+import { isTimeZone } from '@pet-journal/core/fields'
 
 export function readTimeZone(header: string | string[] | undefined): string {
 	if (!header) return 'UTC'
