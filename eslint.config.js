@@ -129,7 +129,7 @@ module.exports = defineConfig([
 				{
 					patterns: [
 						{
-							regex: String.raw`^(?!\.|(zod|date-fns|@date-fns/utc|uuid|@pet-journal/core)(/|$))`,
+							regex: String.raw`^(?!\.|(zod|date-fns|uuid|@pet-journal/core)(/|$))`,
 							message: PURE,
 						},
 						{ group: ['date-fns'], importNames: CLOCK_READERS, message: PURE },

@@ -1,7 +1,6 @@
 // Arithmetic on calendar dates. It runs on UTC days, which are all 24 hours long, so no zone,
 // clock change or skipped day can disturb it. Only the `local…` functions read the device's zone.
-import { UTCDateMini } from '@date-fns/utc/date/mini'
-import { addMonths as monthsAfter } from 'date-fns/addMonths'
+import { formatISO } from 'date-fns/formatISO'
 import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import type { CalendarDate } from './fields'
 
@@ -24,8 +23,11 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
 	dateAt(midnightOf(date) + days * DAY_MS)
 
 /** A day that the month lacks becomes its last: 31 January and a month is 28 February. */
-export const addMonths = (date: CalendarDate, months: number): CalendarDate =>
-	dateAt(monthsAfter(new UTCDateMini(midnightOf(date)), months).getTime())
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+	const [year, month, day] = partsOf(date)
+	const lastDay = Date.UTC(year, month + months + 1, 0)
+	return dateAt(Math.min(Date.UTC(year, month + months, day), lastDay))
+}
 
 export interface Interval {
 	count: number
@@ -62,9 +64,9 @@ export function intervalBetween(from: CalendarDate, to: CalendarDate): Interval 
 	return days % 7 ? { count: days, unit: 'day' } : { count: days / 7, unit: 'week' }
 }
 
-/** The Monday that starts the date's week, and names it. */
+/** The Monday that starts the date's week, and names it. Noon is on that date in any zone. */
 export const mondayOf = (date: CalendarDate): CalendarDate =>
-	dateAt(startOfISOWeek(new UTCDateMini(midnightOf(date))).getTime())
+	formatISO(startOfISOWeek(`${date}T12:00`), { representation: 'date' })
 
 /** The latest date that is today somewhere. Anything after it is in the future for everyone. */
 export const latestDateOnEarth = (now: Date): CalendarDate =>

@@ -169,6 +169,9 @@ test('a long thread opens at its end; an unsent message is retried; a block and 
 	await look(page, 'messages-not-sent')
 	// The app would also retry by itself. With its timers stopped, only the tap can send it.
 	await page.clock.pauseAt(Date.now() + 60_000)
+	let lastAttempt = Date.now()
+	page.on('request', () => (lastAttempt = Date.now()))
+	await expect.poll(() => Date.now() - lastAttempt).toBeGreaterThan(1500)
 	await goOnline()
 	await retry.click()
 	await expect(shown(page, /· Sent/)).toBeVisible()
