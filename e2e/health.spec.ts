@@ -111,7 +111,7 @@ test('status at a glance, the timeline and the weight chart', async ({ newPerson
 })
 
 test('an edit moves the reminder, and a delete can be undone', async ({ newPerson }) => {
-	const { page, tap, field, shown, pending, stored } = await openPet(newPerson, {
+	const { page, tap, shown, pending, stored } = await openPet(newPerson, {
 		entries: JOURNAL.slice(0, 1),
 	})
 	await tap(/^Rabies 2 Nov 2024/)

@@ -64,12 +64,10 @@ const details = params(
 
 export const insertReminder = statement(
 	'reminders.insert',
-	build
-		.insert(reminders)
-		.values({
-			...details,
-			...params('id', 'petId', 'userId', 'createdBy', 'sealed', 'sourceEntryId'),
-		}),
+	build.insert(reminders).values({
+		...details,
+		...params('id', 'petId', 'userId', 'createdBy', 'sealed', 'sourceEntryId'),
+	}),
 )
 
 export const updateReminderRow = statement(
