@@ -24,6 +24,9 @@ export default defineConfig({
 					name: 'api',
 					include: WITH_DATABASE,
 					exclude: [OPERATING, '**/node_modules/**'],
+					// Loading the server and compiling PGlite again for each file took a third of the run.
+					isolate: false,
+					restoreMocks: true,
 					globalSetup: 'server/testing/global-setup.ts',
 					testTimeout: 60_000,
 					hookTimeout: 120_000,

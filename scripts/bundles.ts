@@ -88,8 +88,10 @@ export async function buildWeb(label?: string): Promise<void> {
 
 /** Proves that the app bundles for a phone, which catches imports that only the web accepts. */
 export function exportPhoneBundle(platform: 'ios' | 'android', label: string): Promise<void> {
-	// Hermes ships no compiler for Arm Linux.
-	const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []
+	// Compiling one shows that Hermes takes the syntax. It ships no compiler for Arm Linux.
+	const compiles =
+		platform === 'android' && (process.platform !== 'linux' || process.arch === 'x64')
+	const bytecode = compiles ? [] : ['--no-bytecode', '--no-minify']
 	return inScratchFolder((folder) =>
 		run('expo', ['export', '--platform', platform, '--output-dir', folder, ...bytecode], {
 			env: EXPO_ENV,
