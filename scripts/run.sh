@@ -16,6 +16,4 @@ if ! cmp -s package-lock.json "$stamp"; then
 fi
 
 export EXPO_NO_TELEMETRY=1 PATH="$PWD/node_modules/.bin:$PATH"
-# Left to raise this threshold itself, glibc keeps hundreds of megabytes after a few large images.
-export MALLOC_MMAP_THRESHOLD_="${MALLOC_MMAP_THRESHOLD_:-131072}"
 exec node --import tsx --import ./scripts/end-with-parent.mjs "$@"

@@ -4,5 +4,7 @@ import { NODE_ARGS, run, runScript } from './processes'
 
 runScript(async () => {
 	await buildWeb()
-	await run(process.execPath, [...NODE_ARGS, 'server/main.ts'])
+	// Left to raise this threshold itself, glibc keeps hundreds of megabytes after a few large images.
+	const env = { MALLOC_MMAP_THRESHOLD_: process.env.MALLOC_MMAP_THRESHOLD_ ?? '131072' }
+	await run(process.execPath, [...NODE_ARGS, 'server/main.ts'], { env })
 })
