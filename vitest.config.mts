@@ -24,7 +24,7 @@ export default defineConfig({
 					name: 'api',
 					include: WITH_DATABASE,
 					exclude: [OPERATING, '**/node_modules/**'],
-					// Loading the server and compiling PGlite again for each file took a third of the run.
+					// Otherwise each file loads the server and compiles PGlite again.
 					isolate: false,
 					restoreMocks: true,
 					globalSetup: 'server/testing/global-setup.ts',
