@@ -21,6 +21,7 @@ test('a person sees what was seeded, also without the server', async ({ newPerso
 test('an account outlives a killed server', async ({ server, newAccount }) => {
 	const { api } = await newAccount()
 	const pet = await api.post('/pets', { name: 'Bruno', species: 'dog' })
+	await api.post(`/pets/${pet.id}/shares`, { inviteeEmail: 'vet@example.com', role: 'viewer' })
 	await server.crashAndRestart()
 	expect(await api.get(`/pets/${pet.id}`)).toEqual(pet)
 })

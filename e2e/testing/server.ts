@@ -43,6 +43,8 @@ export async function startServer(
 	}
 
 	async function launch(PORT: string) {
+		// An invite link left from before would pass for the new server's address.
+		unread.length = 0
 		child = spawn(process.execPath, nodeArgs, {
 			cwd: ROOT,
 			env: { PORT, DATA_DIR: dataDir, TRUST_PROXY: '127.0.0.1', ...settings } as any,
