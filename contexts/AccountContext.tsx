@@ -9,7 +9,7 @@ import {
 	useSyncExternalStore,
 } from 'react'
 import { AppState } from 'react-native'
-import { keepFresh } from '@/lib/keep-fresh'
+import { keepFinishingSignOuts, keepFresh } from '@/lib/keep-fresh'
 import type { Account, Session, SessionState } from '@/lib/session'
 
 interface SessionValue {
@@ -29,6 +29,7 @@ export function AccountProvider({
 }): ReactElement {
 	const state = useSyncExternalStore(session.state.subscribe, session.state.get)
 	useEffect(() => void session.restore(), [session])
+	useEffect(() => keepFinishingSignOuts(session), [session])
 	useEffect(() => {
 		if (state.status !== 'unreadable') return
 		// iOS may start the app unseen before the phone's first unlock, when nothing can be read.

@@ -135,7 +135,7 @@ test('an invite link, and the owner’s tools', async ({ newPerson }) => {
 	const ana = await newPerson({ name: 'Ana', device: { locale: 'en-US' } })
 	const sam = await newPerson({ name: 'Sam', now: new Date() })
 	const group = await familyOf(ana)
-	await sam.open(`/join/${group.code}`)
+	await sam.open(`/join/#${group.code}`)
 	await shown(sam.page, 'You are invited to join 1 walker')
 	await tap(sam.page, 'Join group')
 	await expect(rows(sam.page)).toHaveCount(2)
@@ -161,7 +161,7 @@ test('an invite link, and the owner’s tools', async ({ newPerson }) => {
 	await shown(page, changed.code)
 	await halfAMinute(sam.page)
 	await shown(sam.page, 'This group is not here')
-	await sam.open(`/join/${group.code}`)
+	await sam.open(`/join/#${group.code}`)
 	await shown(sam.page, /No group has that code/)
 
 	await tap(page, 'Delete group')

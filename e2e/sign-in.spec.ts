@@ -120,15 +120,19 @@ test('a link to a tab is carried through Sign-in', async ({ server, newAccount, 
 	await expect(page).toHaveURL('/app/messages')
 })
 
+async function bearerOf(page) {
+	const refresh = page.waitForRequest('**/changes*')
+	await page.reload()
+	return (await (await refresh).allHeaders()).authorization
+}
+
 test('a 401 leads to Sign-in, and unsent work is sent afterwards', async ({
 	server,
 	newPerson,
 }) => {
 	const { page, api, email, loseServer, goOnline } = await newPerson(withLuna)
 	// Ending the phone's own session from outside is what a revoked device meets.
-	const refresh = page.waitForRequest('**/changes*')
-	await page.reload()
-	const { authorization } = await (await refresh).allHeaders()
+	const authorization = await bearerOf(page)
 	await page.getByRole('button', { name: 'Luna' }).click()
 	await loseServer()
 	await page.getByRole('button', { name: /^Archive/ }).click()
@@ -147,6 +151,7 @@ test('signing out asks about unsent work, and the next account sees none of it',
 	newPerson,
 }) => {
 	const { page, api, loseServer, goOnline } = await newPerson(withLuna)
+	const authorization = await bearerOf(page)
 	await page.getByRole('button', { name: 'Luna' }).click()
 	await loseServer()
 	await page.getByRole('button', { name: /^Archive/ }).click()
@@ -160,7 +165,12 @@ test('signing out asks about unsent work, and the next account sees none of it',
 	await button(page, 'Sign out anyway').click()
 	await expect(emailField(page)).toBeVisible()
 
+	const oldSession = async () =>
+		(await fetch(`${server.url}/me`, { headers: { authorization } })).status
+	expect(await oldSession()).toBe(200)
 	await goOnline()
+	await page.reload()
+	await expect.poll(oldSession).toBe(401)
 	await signIn(page, server, newEmail())
 	await expect(page.getByText('Add your first pet')).toBeVisible()
 	await expect(page.getByText('Luna')).toHaveCount(0)

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { TestApi } from '@pet-journal/server/testing/harness'
+import { DATABASES, TestApi } from '@pet-journal/server/testing/harness'
 import { beforeAll, expect, test } from 'vitest'
 import { Unreachable } from './api'
 import { openPhone } from './testing/phone'
 
-const api = new TestApi('embedded')
+const api = new TestApi(DATABASES[0])
 beforeAll(async () => (await api.start()).stop)
 
 async function phoneWithPet() {

@@ -1,10 +1,26 @@
 // Decides when to sync: at launch, after a write, on return, on reconnect, and now and then.
 import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
-import type { Account } from './session'
+import type { Account, Session } from './session'
 
 const INTERVAL_MS = 30_000
 const FIRST_RETRY_MS = 2_000
+
+function onReturnOrReconnect(job: () => void): () => void {
+	const network = addNetworkStateListener(job)
+	const foreground = AppState.addEventListener('change', (state) => state === 'active' && job())
+	return () => {
+		network.remove()
+		foreground.remove()
+	}
+}
+
+/** Runs whoever is signed in, or nobody. Returns the function that stops it. */
+export function keepFinishingSignOuts(session: Session): () => void {
+	const finish = (): void => void session.finishSignOuts()
+	const stops = [onReturnOrReconnect(finish), session.state.subscribe(finish)]
+	return () => stops.forEach((stop) => stop())
+}
 
 /** Returns the function that stops it. */
 export function keepFresh({ journal, sync }: Account): () => void {
@@ -27,8 +43,7 @@ export function keepFresh({ journal, sync }: Account): () => void {
 		if (latest && latest !== newest) syncNow()
 		newest = latest
 	})
-	const network = addNetworkStateListener(syncNow)
-	const foreground = AppState.addEventListener('change', (state) => state === 'active' && syncNow())
+	const stopListening = onReturnOrReconnect(syncNow)
 	// After the first screen has been drawn, since a sync starts by reading the rest of the cache.
 	const frame = requestAnimationFrame(() => (timer = setTimeout(syncNow)))
 
@@ -37,7 +52,6 @@ export function keepFresh({ journal, sync }: Account): () => void {
 		clearTimeout(timer)
 		stopScheduling()
 		stopWatchingQueue()
-		network.remove()
-		foreground.remove()
+		stopListening()
 	}
 }

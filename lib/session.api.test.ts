@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { DATABASES, TestApi } from '@pet-journal/server/testing/harness'
+import { DATABASES, outcome, TestApi } from '@pet-journal/server/testing/harness'
 import { beforeAll, describe, expect, test } from 'vitest'
 import { anyReply } from './api'
+import { recordFile } from './journal/record-files'
 import { DeviceFull } from './vault'
 import { openPhone } from './testing/phone'
 
@@ -228,17 +229,61 @@ describe('sessions', () => {
 		expect(second.list('pets')).toHaveLength(1)
 	})
 
-	test('sign-out clears the device and revokes its key', async () => {
-		const { first } = await household()
-		const { deviceKey, userId } = await first.device.keychain.current()
+	test('a 401 erases what the server has, and keeps the files of unsent work', async () => {
+		const { email, first, pet } = await household()
+		const milo = newPet('Milo')
+		const [downloaded, unsent] = [pet, milo].map(({ id }) => recordFile('pets', id, 'x'))
+		await first.account.vault.files.write({ [downloaded]: Uint8Array.of(1) })
+		await first.write('addPet', milo, { [unsent]: Uint8Array.of(2) })
+		await first.write('addEntry', { ...newVaccine(pet.id), title: 'Tetanus' })
+		await first.account.api({ method: 'POST', url: '/auth/sign-out' }, anyReply)
+		await first.sync()
+		const kept = () => [...first.device.stored.keys()].map((name) => name.split('/')[2]).sort()
+		await expect.poll(kept).toEqual(['queue.1', 'queue.2', unsent])
+
+		await first.signIn(email)
+		await first.sync()
+		expect(first.queue()).toEqual({ waiting: [], refused: [] })
+		expect(['pets', 'entries'].map((kind) => first.list(kind).length)).toEqual([2, 2])
+	})
+
+	const renewal = (deviceKey) => outcome(api.signedOut.post('/auth/renew', { deviceKey }))
+
+	test.each([false, true])(
+		'sign-out clears the device and revokes its key (full: %s)',
+		async (full) => {
+			const { first } = await household()
+			const { deviceKey, userId } = await first.device.keychain.current()
+			first.device.full = full
+			await first.session.signOut()
+			expect([first.device.stored.size, await first.device.keychain.find(userId)]).toEqual([
+				0,
+				undefined,
+			])
+			await expect.poll(() => renewal(deviceKey)).toBe('401 signed_out')
+		},
+	)
+
+	test('an offline sign-out ends the session once the server can be reached', async () => {
+		const { first, second } = await household()
+		// As 1.0.0 stored them.
+		const { signOutKey, ...credentials } = await first.device.keychain.current()
+		await first.device.keychain.signIn(credentials)
+		await first.restart()
+		await first.sync()
+
+		first.link.online = false
 		await first.session.signOut()
-		expect([first.device.stored.size, await first.device.keychain.find(userId)]).toEqual([
-			0,
-			undefined,
-		])
-		const renew = { method: 'POST', url: '/auth/renew', data: { deviceKey } }
-		await expect
-			.poll(() => first.session.publicApi(renew, anyReply).catch(({ code }) => code))
-			.toBe('signed_out')
+		await first.restart()
+		await first.session.finishSignOuts()
+		expect(await first.device.signOuts.all()).toEqual([signOutKey])
+		expect(await renewal(credentials.deviceKey)).toBe('200')
+
+		first.link.online = true
+		await first.session.finishSignOuts()
+		expect(await renewal(credentials.deviceKey)).toBe('401 signed_out')
+		expect(await first.device.signOuts.all()).toEqual([])
+		await second.sync()
+		expect(second.account).toBeDefined()
 	})
 })

@@ -4,6 +4,7 @@ import { CONFIRMATION } from '@pet-journal/core/privacy/schema'
 import { anyReply, type Api, createApi, Unreachable } from './api'
 import type { Credentials, Device } from './device/types'
 import { Journal } from './journal/journal'
+import { keepOnlyUnsent } from './journal/keep-unsent'
 import { Sync } from './journal/sync'
 import { Signal } from './signal'
 import { signedInApi } from './signed-in-api'
@@ -22,7 +23,7 @@ export interface Account {
 export type SessionState =
 	| { status: 'opening' }
 	| { status: 'signedIn'; account: Account }
-	/** `expired` when the server ended the session. Unsent work is kept for that account. */
+	/** `expired` when the server ended the session. Only unsent work is kept for that account. */
 	| { status: 'signedOut'; expired?: boolean; deleted?: boolean }
 	/** Another browser tab took over, or the device's storage could not be read. `restore` retries. */
 	| { status: 'otherTab' | 'unreadable' }
@@ -84,6 +85,7 @@ export class Session {
 			const credentials = {
 				userId: signedIn.user.id,
 				deviceKey: signedIn.deviceKey,
+				signOutKey: signedIn.signOutKey,
 				storeId: earlier?.storeId ?? newId(),
 				storeKey: earlier?.storeKey ?? (await newKey()),
 				lasting,
@@ -98,10 +100,20 @@ export class Session {
 		return this.inTurn(async () => {
 			const { account } = this
 			if (!account) return
-			// If this does not arrive, the device key is unusable anyway: its only copy goes below.
-			account.api({ method: 'POST', url: '/auth/sign-out' }, anyReply).catch(() => undefined)
+			const signOutKey = (await this.device.keychain.find(account.userId))?.signOutKey
+			if (signOutKey) {
+				// A full device must still sign out. It then has only the one try below.
+				await this.device.signOuts.add(signOutKey).catch(() => undefined)
+				void this.revoke(signOutKey)
+			}
 			await this.erase(account.userId, { status: 'signedOut' })
 		})
+	}
+
+	/** Tells the server of the sign-outs that did not reach it. Never rejects. */
+	async finishSignOuts(): Promise<void> {
+		const keys = await this.device.signOuts.all().catch(() => [])
+		await Promise.all(keys.map((key) => this.revoke(key)))
 	}
 
 	/** Deletes the account on the server, and only then erases it from this device. Never queued. */
@@ -120,6 +132,13 @@ export class Session {
 		})
 	}
 
+	/** After a failure the key stays, for `finishSignOuts`. */
+	private revoke(signOutKey: string): Promise<void> {
+		return this.publicApi({ method: 'POST', url: '/auth/revoke', data: { signOutKey } }, anyReply)
+			.then(() => this.device.signOuts.remove(signOutKey))
+			.catch(() => undefined)
+	}
+
 	private async erase(userId: string, next: SessionState): Promise<void> {
 		await this.device.keychain.suspend()
 		await this.device.keychain.erase(userId)
@@ -136,14 +155,25 @@ export class Session {
 			if (this.perhapsDeleted === userId) return this.erase(userId, DELETED)
 			await this.device.keychain.suspend()
 			this.leave({ status: 'signedOut', expired: true })
+			await keepOnlyUnsent(new Vault(store, cipher))
 		})
+		const onRenewed = ({ signOutKey }: SignedIn): void => {
+			if (signOutKey === credentials.signOutKey) return
+			whileOpen(() => this.device.keychain.signIn({ ...credentials, signOutKey }))()
+		}
 
 		const store = await this.device.openStore(credentials, onTakenOver)
-		const vault = new Vault(store, await this.device.cipherFor(storeKey))
+		const cipher = await this.device.cipherFor(storeKey)
+		const vault = new Vault(store, cipher)
 		const journal = new Journal(userId, vault, this.device)
 		await journal.open()
 		if (fresh) await journal.keep('users', fresh.user)
-		const api = signedInApi(this.publicApi, { deviceKey, token: fresh?.token, onSignedOut })
+		const api = signedInApi(this.publicApi, {
+			deviceKey,
+			token: fresh?.token,
+			onRenewed,
+			onSignedOut,
+		})
 		const sync = new Sync(journal, vault.files, api)
 		this.leave({ status: 'signedIn', account: { userId, journal, sync, api, vault } })
 		this.eraseStore = store.erase

@@ -1,19 +1,23 @@
 // Adds the session token to calls. The token lives only here, in memory; the device key renews it.
-import { signedInSchema } from '@pet-journal/core/accounts/schema'
+import { type SignedIn, signedInSchema } from '@pet-journal/core/accounts/schema'
 import { type Api, isRefusal } from './api'
 
 interface Options {
 	deviceKey: string
 	token?: string
+	onRenewed(renewed: SignedIn): void
 	onSignedOut(): void
 }
 
-export function signedInApi(api: Api, { deviceKey, token, onSignedOut }: Options): Api {
+export function signedInApi(api: Api, { deviceKey, token, onRenewed, onSignedOut }: Options): Api {
 	let renewal: Promise<string> | undefined
 
 	function renew(): Promise<string> {
 		renewal ??= api({ method: 'POST', url: '/auth/renew', data: { deviceKey } }, signedInSchema)
-			.then((renewed) => (token = renewed.token))
+			.then((renewed) => {
+				onRenewed(renewed)
+				return (token = renewed.token)
+			})
 			.catch((error: unknown) => {
 				if (isRefusal(error, 'signed_out')) onSignedOut()
 				throw error

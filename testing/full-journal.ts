@@ -269,7 +269,10 @@ const walkers = [ids.me, ids.friend].map((userId, index) => ({
 }))
 
 const REPLIES: [RegExp, unknown][] = [
-	[/^\/auth\/renew/, { token: 'token', deviceKey: 'key', user: everything.changed.users[0] }],
+	[
+		/^\/auth\/renew/,
+		{ token: 'token', deviceKey: 'key', signOutKey: 'out', user: everything.changed.users[0] },
+	],
 	[/^\/changes/, everything],
 	[/^\/trips\//, { ...trip, path }],
 	[/leaderboard$/, { week: trip.week, rows: walkers }],

@@ -6,7 +6,8 @@ import { API_URL } from '@/constants/api-url'
 import { makeStyles } from '@/hooks/usePalette'
 import { radius, space } from '@/styles'
 
-const inviteLink = (code: string): string => `${API_URL}/app/join/${code}`
+// A fragment never reaches a server or its proxy's log. Phones claim links that start with `join/`.
+const inviteLink = (code: string): string => `${API_URL}/app/join/#${code}`
 
 function sendInvite({ name, code }: Group): Promise<unknown> {
 	if (!CAN_SHARE) return copyText(inviteLink(code), 'Invite link copied')

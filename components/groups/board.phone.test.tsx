@@ -79,7 +79,7 @@ test('an invite goes to the system’s share sheet, with the code and the link',
 	render(<InviteCard group={{ name: 'Park', code: 'AC3D4E', memberIds: [] }} />)
 	await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send invite' })))
 	expect(share.mock.calls[0][0].message).toMatch(
-		/Park.*AC3D4E.* https:\/\/pets\.example\/app\/join\/AC3D4E$/,
+		/Park.*AC3D4E.* https:\/\/pets\.example\/app\/join\/#AC3D4E$/,
 	)
 })
 

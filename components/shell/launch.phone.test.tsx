@@ -15,7 +15,8 @@ jest.mock('@/lib/api', () => {
 		deletionRequestedAt: null,
 	}
 	const answer = async ({ url }) => {
-		if (url.startsWith('/auth/')) return { token: 'token', deviceKey: 'key', user }
+		if (url.startsWith('/auth/'))
+			return { token: 'token', deviceKey: 'key', signOutKey: 'out', user }
 		throw new real.Unreachable(undefined)
 	}
 	return { ...real, createApi: () => answer }

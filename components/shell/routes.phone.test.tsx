@@ -2,6 +2,7 @@
 import { readdirSync } from 'node:fs'
 import { act, renderRouter, screen } from 'expo-router/testing-library'
 import { AppState } from 'react-native'
+import { redirectSystemPath } from '@/app/+native-intent'
 import { session } from '@/lib/app-session'
 import { device } from '@/lib/device'
 import { recorderOf } from '@/lib/trips/app-recorder'
@@ -40,7 +41,6 @@ const PARAMETERS = {
 	entries: ids.vaccine,
 	groups: ids.group,
 	invite: ids.share,
-	join: 'ACDEFG',
 	litters: ids.litter,
 	matings: ids.mating,
 	media: ids.document,
@@ -102,6 +102,14 @@ test.each(ROUTES)('%s draws with no error, warning or stray text', async (file) 
 	).toBeNull()
 	expect(!!screen.queryByText('Page not found')).toBe(file === '+not-found.tsx')
 	expect(screen.getAllByRole('button').length).toBeGreaterThan(0)
+})
+
+test('a group’s link brings its code to the form', async () => {
+	await session.restore()
+	const initialUrl = redirectSystemPath({ path: 'https://pets.example/app/join/#ACDEFG' })
+	renderRouter('./app', { initialUrl })
+	await settle()
+	expect(screen.getByLabelText('Group code')).toHaveDisplayValue('ACDEFG')
 })
 
 test('a journal that was locked at launch opens when the app comes on screen', async () => {

@@ -39,8 +39,12 @@ export const codeVerifySchema = z.object({
 export const signedInSchema = z.object({
 	token: z.string(),
 	deviceKey: z.string(),
+	/** Ends this session and can do nothing else, so a device may keep it after signing out. */
+	signOutKey: z.string(),
 	user: userSchema,
 })
 export type SignedIn = z.infer<typeof signedInSchema>
 
 export const renewSchema = z.object({ deviceKey: z.string('Send the device key.').max(200) })
+
+export const revokeSchema = z.object({ signOutKey: z.string('Send the sign-out key.').max(200) })

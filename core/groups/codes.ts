@@ -19,5 +19,5 @@ const SHAPE = 'A group code has six letters and digits.'
 export const typedCode = z
 	.string(SHAPE)
 	.max(500, SHAPE)
-	.overwrite((typed) => bareCode(/\/join\/(\w{6})\b/.exec(typed)?.[1] ?? typed).toUpperCase())
+	.overwrite((typed) => bareCode(/\/join[/#]+(\w{6})\b/.exec(typed)?.[1] ?? typed).toUpperCase())
 	.regex(/^[A-Z0-9]{6}$/, SHAPE)

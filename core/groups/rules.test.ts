@@ -34,7 +34,7 @@ describe('codes', () => {
 		'ac3-d4e',
 		'AC3 D4E',
 		'ＡＣ３Ｄ４Ｅ',
-		'Join us: https://pets.example/app/join/AC3D4E.',
+		'Join us: https://pets.example/app/join/#AC3D4E.',
 	])('%j is AC3D4E', (typed) => expect(typedCode.parse(typed)).toBe('AC3D4E'))
 
 	test.each(['', 'AC3D4', 'AC3D4EF', 'AC3D4!'])('%j is refused', (typed) =>

@@ -12,7 +12,7 @@ async function refresh(): Promise<BackgroundTaskResult> {
 	const account = await session.restore()
 	// Topped up first, in case the system's patience ends while the network is slow.
 	await alerts.check()
-	await account?.sync.now()
+	await Promise.all([account?.sync.now(), session.finishSignOuts()])
 	await alerts.check()
 	return account?.sync.state.get().trouble
 		? BackgroundTaskResult.Failed

@@ -4,12 +4,14 @@ import { getCalendars } from 'expo-localization'
 import { cipherFor, newKey } from './cipher'
 import { keychain } from './keychain'
 import { plainCopy } from './plain-copies'
+import { signOuts } from './sign-outs'
 import { openStore } from './store'
 import type { Device } from './types'
 import { followZone } from './zone'
 
 export const device: Device = {
 	keychain,
+	signOuts,
 	openStore,
 	newKey,
 	cipherFor,

@@ -23,6 +23,8 @@ export interface Cipher {
 export interface Credentials {
 	userId: string
 	deviceKey: string
+	/** Credentials stored by 1.0.0 get it with their next token. */
+	signOutKey?: string
 	storeId: string
 	storeKey: string
 	/** False on the web without "Keep me signed in": they then last only for the tab. */
@@ -37,6 +39,12 @@ export interface Keychain {
 	/** Leaves the credentials in place, so that the account's unsent work can be opened again. */
 	suspend(): Promise<void>
 	erase(userId: string): Promise<void>
+}
+
+export interface SignOuts {
+	all(): Promise<string[]>
+	add(signOutKey: string): Promise<void>
+	remove(signOutKey: string): Promise<void>
 }
 
 export interface PlainFile {
@@ -54,6 +62,7 @@ export interface PlainCopy {
 
 export interface Device {
 	keychain: Keychain
+	signOuts: SignOuts
 	/** `onLost` is called when another browser tab takes the store over. */
 	openStore(credentials: Credentials, onLost: () => void): Promise<Store>
 	newKey(): Promise<string>

@@ -21,6 +21,12 @@ function pieceOf<K extends Kind>(kind: K, record: Records[K]): string {
 	return `cache.${stage}.${kind}.${parseInt(record.id.slice(0, 2), 16) % PIECES[stage]}`
 }
 
+/** The position goes first, so that the next refresh is a full one even after a crash in between. */
+export async function eraseCache(values: Vault['values']): Promise<void> {
+	await values.remove([POSITION])
+	await values.remove(await values.names('cache.'))
+}
+
 export class Cache {
 	readonly tables = new Tables()
 	position: Position = {}

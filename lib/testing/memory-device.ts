@@ -7,6 +7,7 @@ import { plainCopy } from '../device/plain-copies.web'
 export function memoryDevice() {
 	const stored = new Map()
 	const secrets = new Map()
+	const signOutKeys = new Set()
 	let signedIn
 
 	const shelf = (prefix) => ({
@@ -35,6 +36,14 @@ export function memoryDevice() {
 			},
 			suspend: async () => void (signedIn = undefined),
 			erase: async (userId) => void secrets.delete(userId),
+		},
+		signOuts: {
+			all: async () => [...signOutKeys],
+			async add(key) {
+				if (device.full) throw new Error('No space left')
+				signOutKeys.add(key)
+			},
+			remove: async (key) => void signOutKeys.delete(key),
 		},
 		async openStore({ storeId }) {
 			const whole = shelf(`${storeId}/`)

@@ -112,6 +112,24 @@ describeApi(
 			expect((await ok(tablet.get('/pets'))).items).toEqual([])
 		})
 
+		test('a sign-out key ends its own session, and opens nothing', async () => {
+			const phone = await api.signIn()
+			const tablet = await api.signIn({ email: phone.email })
+			const revoke = (signOutKey) => outcome(api.signedOut.post('/auth/revoke', { signOutKey }))
+			const { signOutKey } = await ok(renew(phone.deviceKey))
+			expect(signOutKey).toBe(phone.signOutKey)
+			expect(await outcome(renew(signOutKey))).toBe('401 signed_out')
+			expect(await outcome(api.signedOut.get('/me', bearer(signOutKey)))).toBe('401 signed_out')
+
+			const forged = tablet.signOutKey.split('.')[0] + signOutKey.slice(36)
+			for (const key of [signOutKey, signOutKey, forged, 'é'.repeat(69)]) {
+				expect(await revoke(key)).toBe('204')
+			}
+			expect(await outcome(phone.get('/me'))).toBe('401 signed_out')
+			expect(await outcome(renew(phone.deviceKey))).toBe('401 signed_out')
+			await ok(tablet.get('/me'))
+		})
+
 		test('a token cannot be turned into another user’s', async () => {
 			const [ann, bo] = [await api.signIn(), await api.signIn()]
 			for (const token of [ann.token.replace(ann.id, bo.id), ann.deviceKey, '']) {

@@ -3,6 +3,7 @@ import {
 	codeRequestSchema,
 	codeVerifySchema,
 	renewSchema,
+	revokeSchema,
 	signedInSchema,
 	userPatchSchema,
 	userSchema,
@@ -13,8 +14,9 @@ import { transact } from '../db/transaction'
 import { bearerOf, publicRoute, route } from '../http/route'
 import { requirePlus } from '../plans/limits'
 import { sendCode, signInWithCode } from './email-codes'
-import { endSession, renewSession } from './sessions'
+import { deleteSession, endSession, renewSession } from './sessions'
 import { users } from './tables'
+import { readSignOutKey } from './tokens'
 import { loadUser, toUser } from './users'
 
 export const accountRoutes = [
@@ -48,6 +50,16 @@ export const accountRoutes = [
 		url: '/auth/sign-out',
 		summary: 'Revoke this device’s key and tokens',
 		handle: async ({ tx, request }) => tx.defer(endSession, bearerOf(request)),
+	}),
+	publicRoute({
+		method: 'POST',
+		url: '/auth/revoke',
+		summary: 'End a session with its sign-out key',
+		body: revokeSchema,
+		async handle({ services: { driver, vault }, body }) {
+			const id = readSignOutKey(vault, body.signOutKey)
+			if (id) await transact(driver, (tx) => tx.run(deleteSession, { id }))
+		},
 	}),
 	route({
 		method: 'GET',

@@ -8,7 +8,7 @@ import { build, param, params, privilegedStatement, statement } from '../db/stat
 import type { Tx } from '../db/transaction'
 import { signedOut } from '../http/errors'
 import { sessions, tokens } from './tables'
-import { mintToken, randomSecret } from './tokens'
+import { mintToken, randomSecret, signOutKeyOf } from './tokens'
 import { loadUser } from './users'
 
 const SESSION_END = sql`now() + interval '1 year'`
@@ -67,6 +67,11 @@ export const endSession = privilegedStatement(
 	),
 )
 
+export const deleteSession = statement(
+	'sessions.delete',
+	build.delete(sessions).where(eq(sessions.id, param('id'))),
+)
+
 async function issueToken(
 	tx: Tx,
 	vault: Vault,
@@ -75,7 +80,8 @@ async function issueToken(
 ): Promise<SignedIn> {
 	const { token, tokenHash } = mintToken(vault, userId)
 	tx.defer(insertToken, { hash: tokenHash, sessionId: id })
-	return { token, deviceKey, user: await loadUser({ tx, vault, userId }) }
+	const user = await loadUser({ tx, vault, userId })
+	return { token, deviceKey, signOutKey: signOutKeyOf(vault, id), user }
 }
 
 export function startSession(tx: Tx, vault: Vault, userId: string): Promise<SignedIn> {

@@ -26,3 +26,15 @@ export function readBearer(vault: Vault, authorization = ''): Bearer | undefined
 	const genuine = timingSafeEqual(Buffer.from(signature), Buffer.from(match[3]!))
 	return genuine ? { userId: match[2]!, tokenHash } : undefined
 }
+
+/** `sessionId.signature`. Nothing is stored for it. */
+export const signOutKeyOf = (vault: Vault, sessionId: string): string =>
+	`${sessionId}.${vault.hash('sign-out', sessionId).toString('hex', 0, 16)}`
+
+/** The id of the session that a genuine key ends. */
+export function readSignOutKey(vault: Vault, key: string): string | undefined {
+	const sessionId = /^([\w-]{36})\.\w{32}$/.exec(key)?.[1]
+	const genuine =
+		sessionId && timingSafeEqual(Buffer.from(signOutKeyOf(vault, sessionId)), Buffer.from(key))
+	return genuine ? sessionId : undefined
+}

@@ -95,6 +95,7 @@ export const ROUTE_ACCESS: Record<string, Row> = {
 	'POST /auth/email/request': [PUBLIC, sending({ email: 'ann@example.com' })],
 	'POST /auth/email/verify': [PUBLIC, sending({ email: 'ann@example.com', code: '000000' })],
 	'POST /auth/renew': [PUBLIC, ({ actor }) => ({ body: { deviceKey: actor.deviceKey } })],
+	'POST /auth/revoke': [PUBLIC, ({ actor }) => ({ body: { signOutKey: actor.signOutKey } })],
 	'POST /auth/sign-out': [SIGNED_IN],
 	'GET /me': [SIGNED_IN],
 	// The zip is compressed, so privacy/export.test.ts is what looks inside it.

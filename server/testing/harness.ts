@@ -35,6 +35,7 @@ export type TestUser = Client & {
 	email: string
 	token: string
 	deviceKey: string
+	signOutKey: string
 	user: User
 	/** Runs SQL under the restricted role, as this user. */
 	query(query: SQLWrapper): Promise<any[]>
