@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm'
 import fastify, { type FastifyInstance } from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
 import { z } from 'zod'
+import manifest from '../package.json'
 import { Vault } from './crypto/vault'
 import { checkInstallation } from './db/installation'
 import { migrate } from './db/migrate'
@@ -131,7 +132,7 @@ export async function createApp({
 			openapi: '3.1.0',
 			info: {
 				title: 'Pet Journal',
-				version: '1.0.0',
+				version: manifest.version,
 				description:
 					'A signed-in request may carry a Time-Zone header, and a write an Idempotency-Key.',
 			},

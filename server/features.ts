@@ -47,7 +47,6 @@ const SYNCED_KINDS = [
 	syncedConversations,
 	syncedMessages,
 	syncedReservations,
-	// Add kinds above this line.
 ]
 
 export const ROUTES: Route[] = [
@@ -68,5 +67,4 @@ export const ROUTES: Route[] = [
 	...privacyRoutes(SYNCED_KINDS),
 	...messageRoutes,
 	...reservationRoutes,
-	// Add routes above this line.
 ]

@@ -7,15 +7,13 @@ import {
 	type Ancestor,
 	type Mating,
 } from '@pet-journal/core/breeders/schema'
-import { id, instant } from '@pet-journal/core/fields'
 import type { SyncedRecords } from '@pet-journal/core/sync/changes'
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
-import { NIL } from 'uuid'
-import { z } from 'zod'
+import type { z } from 'zod'
 import { build, param, params, statement, type Statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route, type Route } from '../http/route'
 import { requirePlus } from '../plans/limits'
 import { CALLER_ID, changedSince, syncedKind, type Kind } from '../sync/kind'
@@ -43,8 +41,6 @@ interface Records<N extends Name> extends Mapping<N> {
 		patch(caller: Caller, before: SyncedRecords[N], patch: Patch): Promise<SyncedRecords[N]>
 	}): Route[]
 }
-
-const sortKey = z.tuple([instant, id])
 
 function recordsOf<N extends Name>(name: N, one: string, mapping: Mapping<N>): Records<N> {
 	const { schema, toRecord, toValues } = mapping
@@ -111,17 +107,7 @@ function recordsOf<N extends Name>(name: N, one: string, mapping: Mapping<N>): R
 				summary: `The caller’s ${name}, oldest record first`,
 				query: pageQuery,
 				reply: pageSchema(schema),
-				async handle(caller) {
-					const { after, limit } = caller.query
-					const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
-					const rows = await caller.tx.run(selectPage, { createdAt, id, limit: limit + 1 })
-					return toPage(
-						rows,
-						limit,
-						(row) => [row.createdAt, row.id],
-						(row) => toRecord(caller, row),
-					)
-				},
+				handle: (caller) => listPage(caller, selectPage, oldestFirst('createdAt'), toRecord),
 			}),
 			route({
 				method: 'POST',

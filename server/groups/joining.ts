@@ -10,10 +10,10 @@ import {
 	type NewGroup,
 } from '@pet-journal/core/groups/schema'
 import { eq, sql } from 'drizzle-orm'
+import { weekIn } from '../calendar'
 import { build, param, params, privilegedStatement, statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { weekIn } from '../trips/calendar'
 import { loadGroup } from './queries'
 import { groups } from './tables'
 

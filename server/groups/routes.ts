@@ -1,7 +1,7 @@
 // Groups and their weekly boards.
 import { mondayOf } from '@pet-journal/core/dates'
 import { Refusal } from '@pet-journal/core/errors'
-import { calendarDate, type CalendarDate, id, instant } from '@pet-journal/core/fields'
+import { calendarDate, type CalendarDate, id } from '@pet-journal/core/fields'
 import {
 	type Board,
 	boardSchema,
@@ -13,15 +13,14 @@ import {
 	joinSchema,
 	newGroupSchema,
 } from '@pet-journal/core/groups/schema'
-import { NIL } from 'uuid'
 import { z } from 'zod'
+import { weekIn } from '../calendar'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
 import { alreadyJson } from '../http/json-text'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import type { Throttle } from '../http/throttle'
-import { weekIn } from '../trips/calendar'
 import { drawCode, foundGroup, joinGroup, readInvitation } from './joining'
 import {
 	deleteGroup,
@@ -43,8 +42,6 @@ const WRONG_CODES: Throttle = {
 	windowS: 15 * 60,
 	failuresOnly: true,
 }
-
-const sortKey = z.tuple([instant, id])
 
 /** Any date in the week. Left out or empty, it is this week in the caller's zone. */
 const weekQuery = z.object({ week: calendarDate.or(z.literal('')).optional() })
@@ -76,17 +73,7 @@ export const groupRoutes = [
 		summary: 'The caller’s groups, oldest first',
 		query: pageQuery,
 		reply: pageSchema(groupSchema),
-		async handle(caller) {
-			const { after, limit } = caller.query
-			const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
-			const rows = await caller.tx.run(selectGroups, { createdAt, id, limit: limit + 1 })
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.createdAt, row.id],
-				(row) => toGroup(caller, row),
-			)
-		},
+		handle: (caller) => listPage(caller, selectGroups, oldestFirst('createdAt'), toGroup),
 	}),
 	route({
 		method: 'POST',

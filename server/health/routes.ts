@@ -1,6 +1,6 @@
 // Health entries. Each write also makes, moves, closes or reopens the pet's reminders.
 import { randomUUID } from 'node:crypto'
-import { calendarDate, id, instant } from '@pet-journal/core/fields'
+import { calendarDate } from '@pet-journal/core/fields'
 import {
 	createEntry,
 	deleteEntry,
@@ -16,10 +16,9 @@ import {
 	newEntrySchema,
 	type HealthEntry,
 } from '@pet-journal/core/health/schema'
-import { NIL } from 'uuid'
 import { z } from 'zod'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, type Order, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
 import { Excerpt } from './excerpt'
@@ -27,7 +26,10 @@ import { selectEntries, selectEntry, toEntry } from './queries'
 import { entries } from './tables'
 import { keepDeleted, takeDeleted } from './undo'
 
-const sortKey = z.tuple([calendarDate, instant, id])
+const BY_DATE: Order<'date' | 'createdAt' | 'id'> = {
+	date: [calendarDate, 'infinity'],
+	...latestFirst('createdAt'),
+}
 
 async function openOwnEntry(excerpt: Excerpt, id: string): Promise<HealthEntry> {
 	const [, entry] = await Promise.all([excerpt.open('entry', id), excerpt.readEntry(id)])
@@ -45,24 +47,11 @@ export const entryRoutes = [
 		query: pageQuery,
 		reply: pageSchema(entrySchema),
 		async handle(caller) {
-			const { after, limit } = caller.query
 			const petId = caller.params.id
-			const [date, createdAt, id] = readAfter(after, sortKey) ?? ['infinity', 'infinity', NIL]
-			const rows = await caller.tx.run(selectEntries, {
-				petId,
-				date,
-				createdAt,
-				id,
-				limit: limit + 1,
-			})
+			const page = await listPage(caller, selectEntries, BY_DATE, toEntry, { petId })
 			// Any row at all shows that the policies let the caller in.
-			if (rows.length === 0) await requirePet(caller, petId, 'read')
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.date, row.createdAt, row.id],
-				(row) => toEntry(caller, row),
-			)
+			if (page.items.length === 0) await requirePet(caller, petId, 'read')
+			return page
 		},
 	}),
 	route({

@@ -1,7 +1,11 @@
 // Lists are `{ items, next }`. `next` holds the sort key of the last item, so a page costs the
 // same wherever it is, and rows written meanwhile shift nothing.
 import { Refusal } from '@pet-journal/core/errors'
+import { id, instant } from '@pet-journal/core/fields'
+import { NIL } from 'uuid'
 import { z } from 'zod'
+import type { Statement, Values } from '../db/statement'
+import type { Caller } from './caller'
 
 const LIMIT_MESSAGE = 'The limit must be a whole number from 1 to 1,000.'
 
@@ -20,14 +24,26 @@ export type Page<Item> = { items: Item[]; next: string | null }
 export const pageSchema = <Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> =>
 	z.object({ items: z.array(item), next: z.string().nullable() })
 
-/** The sort key in `?after=`, or undefined on the first page. */
-export function readAfter<Key>(
-	after: string | undefined,
-	keySchema: z.ZodType<Key>,
-): Key | undefined {
-	if (!after) return undefined
-	const key = keySchema.safeParse(Buffer.from(after, 'base64url').toString().split(' '))
-	if (key.success) return key.data
+/** The fields that a list is sorted by, each with its schema and a value from before the first row. */
+export type Order<Field extends string> = Record<Field, [schema: z.ZodType<string>, start: string]>
+
+const byMoment =
+	(start: string) =>
+	<Field extends string>(field: Field): Order<Field | 'id'> =>
+		({ [field]: [instant, start], id: [id, NIL] }) as Order<Field | 'id'>
+
+export const oldestFirst = byMoment('-infinity')
+export const latestFirst = byMoment('infinity')
+
+/** The sort key in `?after=`, or the order's start on the first page. */
+function readAfter(after: string | undefined, order: Order<string>): Values {
+	const parts = after && Buffer.from(after, 'base64url').toString().split(' ')
+	const key = Object.entries(order).map(([field, [schema, start]], index) => [
+		field,
+		parts ? schema.safeParse(parts[index]).data : start,
+	])
+	if (!parts || (parts.length === key.length && key.every(([, value]) => value)))
+		return Object.fromEntries(key)
 	throw new Refusal('invalid', 'Pass the `next` of the previous page as `after`.', 'after')
 }
 
@@ -43,4 +59,27 @@ export function toPage<Row, Item>(
 		items: rows.slice(0, limit).map(toItem),
 		next: last ? Buffer.from(keyOf(last).join(' ')).toString('base64url') : null,
 	}
+}
+
+/** Runs `select` with `values`, `limit`, and the key to go on from under its fields' names. */
+export async function listPage<Field extends string, Row extends Record<Field, string>, Item>(
+	caller: Caller & { query: z.infer<typeof pageQuery> },
+	select: Statement<Row>,
+	order: Order<Field>,
+	toItem: (caller: Caller, row: Row) => Item,
+	values?: Values,
+): Promise<Page<Item>> {
+	const { after, limit } = caller.query
+	const rows = await caller.tx.run(select, {
+		...values,
+		...readAfter(after, order),
+		limit: limit + 1,
+	})
+	const fields = Object.keys(order) as Field[]
+	return toPage(
+		rows,
+		limit,
+		(row) => fields.map((field) => row[field]),
+		(row) => toItem(caller, row),
+	)
 }

@@ -1,18 +1,13 @@
 // Photos and documents.
 import { Refusal } from '@pet-journal/core/errors'
-import { id, instant } from '@pet-journal/core/fields'
 import { mediaItemSchema } from '@pet-journal/core/media/schema'
-import { NIL } from 'uuid'
-import { z } from 'zod'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { lockPet, requirePet } from '../pets/access'
 import { downloadRoute, keyParams } from './download'
 import { deleteMedia, selectMedia, selectPetMedia, toMediaItem } from './queries'
 import { uploadRoute } from './upload'
-
-const sortKey = z.tuple([instant, id])
 
 export const mediaRoutes = [
 	uploadRoute,
@@ -26,19 +21,12 @@ export const mediaRoutes = [
 		query: pageQuery,
 		reply: pageSchema(mediaItemSchema),
 		async handle(caller) {
-			const { after, limit } = caller.query
 			const petId = caller.params.id
-			const [createdAt, id] = readAfter(after, sortKey) ?? ['infinity', NIL]
-			const [, rows] = await Promise.all([
+			const [, page] = await Promise.all([
 				requirePet(caller, petId, 'read'),
-				caller.tx.run(selectPetMedia, { petId, createdAt, id, limit: limit + 1 }),
+				listPage(caller, selectPetMedia, latestFirst('createdAt'), toMediaItem, { petId }),
 			])
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.createdAt, row.id],
-				(row) => toMediaItem(caller, row),
-			)
+			return page
 		},
 	}),
 	route({

@@ -1,6 +1,6 @@
 // Conversations between a breeder and a buyer.
 import { randomUUID } from 'node:crypto'
-import { id, instant } from '@pet-journal/core/fields'
+import { instant } from '@pet-journal/core/fields'
 import { createMessage } from '@pet-journal/core/messages/rules'
 import {
 	conversationPatchSchema,
@@ -10,10 +10,9 @@ import {
 	newMessageSchema,
 	reportSchema,
 } from '@pet-journal/core/messages/schema'
-import { NIL } from 'uuid'
 import { z } from 'zod'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, type Order, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { loadReservation } from '../reservations/queries'
 import { findKennel } from './kennels'
@@ -34,8 +33,8 @@ import {
 import { fileReport } from './reports'
 import { conversations, messages } from './tables'
 
-const conversationKey = z.tuple([instant, id])
-const messageKey = z.tuple([instant])
+/** No two messages of a conversation have the same `sentAt`. */
+const AS_SENT: Order<'sentAt'> = { sentAt: [instant, '-infinity'] }
 
 export const messageRoutes = [
 	route({
@@ -44,17 +43,8 @@ export const messageRoutes = [
 		summary: 'The caller’s conversations, latest first',
 		query: pageQuery,
 		reply: pageSchema(conversationSchema),
-		async handle(caller) {
-			const { after, limit } = caller.query
-			const [lastAt, id] = readAfter(after, conversationKey) ?? ['infinity', NIL]
-			const rows = await caller.tx.run(selectConversations, { lastAt, id, limit: limit + 1 })
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.lastAt, row.id],
-				(row) => toConversation(caller, row),
-			)
-		},
+		handle: (caller) =>
+			listPage(caller, selectConversations, latestFirst('lastAt'), toConversation),
 	}),
 	route({
 		method: 'POST',
@@ -106,19 +96,12 @@ export const messageRoutes = [
 		query: pageQuery,
 		reply: pageSchema(messageSchema),
 		async handle(caller) {
-			const { after, limit } = caller.query
 			const conversationId = caller.params.id
-			const [sentAt] = readAfter(after, messageKey) ?? ['-infinity']
-			const [, rows] = await Promise.all([
+			const [, page] = await Promise.all([
 				loadConversation(caller, conversationId),
-				caller.tx.run(selectMessages, { conversationId, sentAt, limit: limit + 1 }),
+				listPage(caller, selectMessages, AS_SENT, toMessage, { conversationId }),
 			])
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.sentAt],
-				(row) => toMessage(caller, row),
-			)
+			return page
 		},
 	}),
 	route({

@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto'
 import { latestDateOnEarth } from '@pet-journal/core/dates'
 import { Refusal } from '@pet-journal/core/errors'
-import { id, instant } from '@pet-journal/core/fields'
 import { createPet, patchPet } from '@pet-journal/core/pets/rules'
 import {
 	newPetSchema,
@@ -10,11 +9,9 @@ import {
 	petSchema,
 	type PetPatch,
 } from '@pet-journal/core/pets/schema'
-import { NIL } from 'uuid'
-import { z } from 'zod'
 import { holdFamilyRules, lockFamily } from '../breeders/family'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { holdLimit } from '../plans/limits'
 import { requirePetPhoto } from '../media/queries'
@@ -31,8 +28,6 @@ import {
 } from './queries'
 import { pets } from './tables'
 
-const sortKey = z.tuple([instant, id])
-
 function checkBirthDate({ birthDate }: PetPatch, now: Date): void {
 	if (birthDate && birthDate > latestDateOnEarth(now)) {
 		throw new Refusal('invalid', 'The birth date cannot be in the future.', 'birthDate')
@@ -46,17 +41,7 @@ export const petRoutes = [
 		summary: 'Owned and shared pets, oldest record first',
 		query: pageQuery,
 		reply: pageSchema(petSchema),
-		async handle(caller) {
-			const { after, limit } = caller.query
-			const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
-			const rows = await caller.tx.run(selectPets, { createdAt, id, limit: limit + 1 })
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.createdAt, row.id],
-				(row) => toPet(caller, row),
-			)
-		},
+		handle: (caller) => listPage(caller, selectPets, oldestFirst('createdAt'), toPet),
 	}),
 	route({
 		method: 'POST',

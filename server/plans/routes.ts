@@ -1,7 +1,6 @@
 // The caller's entitlements, and the test purchase.
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '@pet-journal/core/errors'
-import { id, instant } from '@pet-journal/core/fields'
 import {
 	entitlementSchema,
 	purchaseSchema,
@@ -11,12 +10,10 @@ import {
 } from '@pet-journal/core/plans/schema'
 import { addMonths } from 'date-fns/addMonths'
 import { desc, eq, sql } from 'drizzle-orm'
-import { MAX } from 'uuid'
-import { z } from 'zod'
 import { build, param, params, privilegedStatement, statement } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import type { Services } from '../services'
 import { entitlements } from './tables'
@@ -56,8 +53,6 @@ async function loadEntitlement({ tx }: Caller, id: string): Promise<Entitlement>
 	return row
 }
 
-const sortKey = z.tuple([instant, id])
-
 export const planRoutes = [
 	route({
 		method: 'GET',
@@ -65,16 +60,8 @@ export const planRoutes = [
 		summary: 'The caller’s purchases and grants, latest expiry first',
 		query: pageQuery,
 		reply: pageSchema(entitlementSchema),
-		async handle({ tx, query: { after, limit } }) {
-			const [expiresAt, id] = readAfter(after, sortKey) ?? ['infinity', MAX]
-			const rows = await tx.run(selectPage, { expiresAt, id, limit: limit + 1 })
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.expiresAt, row.id],
-				(row) => row,
-			)
-		},
+		handle: (caller) =>
+			listPage(caller, selectPage, latestFirst('expiresAt'), (_caller, row) => row),
 	}),
 	route({
 		method: 'POST',

@@ -1,12 +1,12 @@
 // Taking one's data away, and deleting it.
 import { deletionSchema, exportNameOn, ZIP_TYPE } from '@pet-journal/core/privacy/schema'
+import { dayIn } from '../calendar'
 import { asCaller } from '../http/caller'
 import { bearerOf, requireBearer, route, type Route } from '../http/route'
 import { throttled, type Throttle } from '../http/throttle'
 import { readTimeZone } from '../http/time-zone'
 import { BYTES_REPLY } from '../media/download'
 import type { Kind } from '../sync/kind'
-import { dayIn } from '../trips/calendar'
 import { detachAccount } from './detach'
 import { exportEntries, type Read } from './export'
 import { zipOf } from './zip'

@@ -20,19 +20,26 @@ import {
 	type Reminder,
 } from '@pet-journal/core/reminders/schema'
 import { NIL } from 'uuid'
-import { z } from 'zod'
+import { dayIn, wallClockAt } from '../calendar'
 import { Excerpt } from '../health/excerpt'
 import { entries } from '../health/tables'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { listPage, type Order, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
-import { selectReminder, selectReminders, toReminder } from './queries'
+import { type ReminderRow, selectReminder, selectReminders, toReminder } from './queries'
 import { reminders } from './tables'
-import { readDueAt, wallClockAt, withDueAt, zonedReminderSchema } from './zoned'
+import { readDueAt, withDueAt, type ZonedReminder, zonedReminderSchema } from './zoned'
 
-const sortKey = z.tuple([calendarDate, clockTime, id])
+const BY_DUE: Order<'dueDate' | 'dueTime' | 'id'> = {
+	dueDate: [calendarDate, '-infinity'],
+	dueTime: [clockTime, ''],
+	id: [id, NIL],
+}
+
+const toZonedReminder = (caller: Caller, row: ReminderRow): ZonedReminder =>
+	withDueAt(toReminder(caller, row), caller.timeZone)
 
 async function openReminder(caller: Caller, id: string, alsoId?: string): Promise<Excerpt> {
 	const excerpt = new Excerpt(caller)
@@ -61,19 +68,13 @@ export const reminderRoutes = [
 		query: pageQuery.extend({ status: reminderStatus.optional(), petId: id.optional() }),
 		reply: pageSchema(zonedReminderSchema),
 		async handle(caller) {
-			const { after, limit, status, petId } = caller.query
-			const [dueDate, dueTime, id] = readAfter(after, sortKey) ?? ['-infinity', '', NIL]
+			const { status, petId } = caller.query
 			const statuses = status ? [status] : reminderStatus.options
-			const [, rows] = await Promise.all([
+			const [, page] = await Promise.all([
 				petId && requirePet(caller, petId, 'read'),
-				caller.tx.run(selectReminders, { petId, statuses, dueDate, dueTime, id, limit: limit + 1 }),
+				listPage(caller, selectReminders, BY_DUE, toZonedReminder, { petId, statuses }),
 			])
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.dueDate, row.dueTime, row.id],
-				(row) => withDueAt(toReminder(caller, row), caller.timeZone),
-			)
+			return page
 		},
 	}),
 	route({
@@ -104,7 +105,7 @@ export const reminderRoutes = [
 		async handle(caller) {
 			const [row] = await caller.tx.run(selectReminder, caller.params)
 			if (!row) throw noAccess()
-			return withDueAt(toReminder(caller, row), caller.timeZone)
+			return toZonedReminder(caller, row)
 		},
 	}),
 	route({
@@ -169,7 +170,7 @@ export const reminderRoutes = [
 			const { params, body, timeZone, now } = caller
 			const excerpt = await openReminder(caller, params.id)
 			const reminder = excerpt.reminder(params.id)
-			const date = body.date ?? wallClockAt(now.toISOString(), timeZone).date
+			const date = body.date ?? dayIn(timeZone, now)
 			const [source] = await Promise.all([
 				excerpt.readEntry(reminder.sourceEntryId),
 				body.id && excerpt.readEntry(body.id),

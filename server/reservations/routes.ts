@@ -1,6 +1,5 @@
 // Reservations, from a buyer's request to the sale.
 import { randomUUID } from 'node:crypto'
-import { id, instant } from '@pet-journal/core/fields'
 import { requireUnblocked } from '@pet-journal/core/messages/rules'
 import { declining, patchReservation, requireSellable } from '@pet-journal/core/reservations/rules'
 import {
@@ -11,11 +10,9 @@ import {
 	reservationSchema,
 	transferSchema,
 } from '@pet-journal/core/reservations/schema'
-import { NIL } from 'uuid'
-import { z } from 'zod'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { findOffspring } from '../messages/kennels'
 import { linkReservation, openConversation } from '../messages/opening'
@@ -34,8 +31,6 @@ import {
 } from './queries'
 import { reservations } from './tables'
 import { transferPet } from './transfer'
-
-const sortKey = z.tuple([instant, id])
 
 async function changeReservation(
 	caller: Caller,
@@ -57,17 +52,8 @@ export const reservationRoutes = [
 		summary: 'The caller’s reservations as breeder and as buyer, newest first',
 		query: pageQuery,
 		reply: pageSchema(reservationSchema),
-		async handle(caller) {
-			const { after, limit } = caller.query
-			const [createdAt, id] = readAfter(after, sortKey) ?? ['infinity', NIL]
-			const rows = await caller.tx.run(selectReservations, { createdAt, id, limit: limit + 1 })
-			return toPage(
-				rows,
-				limit,
-				(row) => [row.createdAt, row.id],
-				(row) => toReservation(caller, row),
-			)
-		},
+		handle: (caller) =>
+			listPage(caller, selectReservations, latestFirst('createdAt'), toReservation),
 	}),
 	route({
 		method: 'POST',

@@ -1,6 +1,5 @@
 // Sharing a pet: invites, the inbox, and changing or ending access.
 import { Refusal } from '@pet-journal/core/errors'
-import { id, instant } from '@pet-journal/core/fields'
 import { patchShare } from '@pet-journal/core/shares/rules'
 import {
 	acceptanceSchema,
@@ -13,10 +12,9 @@ import {
 	sharePatchSchema,
 	shareSchema,
 } from '@pet-journal/core/shares/schema'
-import { NIL } from 'uuid'
 import { z } from 'zod'
 import type { Caller } from '../http/caller'
-import { type Page, pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route, type Route } from '../http/route'
 import { requirePet } from '../pets/access'
 import { shares } from '../pets/tables'
@@ -34,30 +32,12 @@ import {
 	updateTerms,
 } from './queries'
 
-const sortKey = z.tuple([instant, id])
-
 const ONLY_REVOKED =
 	'The only status that can be set is revoked. Accept an invite to make it active.'
 
 function endShare({ tx }: Caller, share: Share): Share {
 	tx.defer(share.incoming ? giveUpShare : revokeShare, share)
 	return { ...share, status: 'revoked' }
-}
-
-async function listShares(
-	caller: Caller & { query: z.infer<typeof pageQuery> },
-	select: typeof selectInbox,
-	petId?: string,
-): Promise<Page<Share>> {
-	const { after, limit } = caller.query
-	const [createdAt, id] = readAfter(after, sortKey) ?? ['-infinity', NIL]
-	const rows = await caller.tx.run(select, { petId, createdAt, id, limit: limit + 1 })
-	return toPage(
-		rows,
-		limit,
-		(row) => [row.createdAt, row.id],
-		(row) => toShare(caller, row),
-	)
 }
 
 /** The reply does not wait for the mail server. */
@@ -80,7 +60,7 @@ export const shareRoutes = [
 			const petId = caller.params.id
 			const [, page] = await Promise.all([
 				requirePet(caller, petId, 'own'),
-				listShares(caller, selectPetShares, petId),
+				listPage(caller, selectPetShares, oldestFirst('createdAt'), toShare, { petId }),
 			])
 			return page
 		},
@@ -111,7 +91,7 @@ export const shareRoutes = [
 		summary: 'The inbox: invites to the caller and the shares that they hold, oldest first',
 		query: pageQuery,
 		reply: pageSchema(shareSchema),
-		handle: (caller) => listShares(caller, selectInbox),
+		handle: (caller) => listPage(caller, selectInbox, oldestFirst('createdAt'), toShare),
 	}),
 	route({
 		method: 'GET',

@@ -4,10 +4,10 @@ import type { MeasuredTrip } from '@pet-journal/core/trips/measure'
 import { MAX_TRIP_MS, type PathPoint, type Trip } from '@pet-journal/core/trips/schema'
 import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
+import { dayIn } from '../calendar'
 import { build, param, params, statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { CALLER_ID, changedForMyPets, changedSince, syncedKind } from '../sync/kind'
-import { dayIn } from './calendar'
 import { tripPaths, tripPets, trips } from './tables'
 
 type TripRow = typeof trips.$inferSelect & Pick<Trip, 'petIds'>
@@ -36,7 +36,7 @@ export function toTripValues(
 	timeZone: string,
 	{ path, ...figures }: MeasuredTrip,
 ): Values {
-	const day = dayIn(timeZone, new Date(figures.startedAt))
+	const day = dayIn(timeZone, figures.startedAt)
 	const sealed = caller.vault.seal(`trip_paths:${id}`, path)
 	return {
 		...figures,

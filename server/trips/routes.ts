@@ -1,7 +1,6 @@
 // Trips: the server measures each from its fixes, and gives the path to the walker alone.
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '@pet-journal/core/errors'
-import { id, instant } from '@pet-journal/core/fields'
 import { measureTrip } from '@pet-journal/core/trips/measure'
 import {
 	MAX_TRIP_POINTS,
@@ -14,11 +13,9 @@ import {
 	tripWithPathSchema,
 } from '@pet-journal/core/trips/schema'
 import { trimTrip } from '@pet-journal/core/trips/trim'
-import { MAX } from 'uuid'
-import { z } from 'zod'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
-import { type Page, pageQuery, pageSchema, readAfter, toPage } from '../http/paging'
+import { latestFirst, listPage, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
 import {
@@ -42,8 +39,6 @@ import { trips } from './tables'
 const BYTES_PER_POINT = 256
 /** More than twice round the Earth, and far below what the column holds. */
 const MAX_DISTANCE_M = 100_000_000
-
-const sortKey = z.tuple([instant, id])
 
 /** One walker's writes take turns, so that two trips saved at once see that they overlap. */
 const lockWalker = ({ tx, userId }: Caller): void => tx.lock(`trips:${userId}`)
@@ -71,22 +66,6 @@ const pathKeptApart = {
 	restore: (caller: Caller, { id }: { id: string }): Promise<TripWithPath> => loadWhole(caller, id),
 }
 
-async function listTrips(
-	caller: Caller & { query: z.infer<typeof pageQuery> },
-	select: typeof selectOwnTrips,
-	petId?: string,
-): Promise<Page<Trip>> {
-	const { after, limit } = caller.query
-	const [startedAt, id] = readAfter(after, sortKey) ?? ['infinity', MAX]
-	const rows = await caller.tx.run(select, { petId, startedAt, id, limit: limit + 1 })
-	return toPage(
-		rows,
-		limit,
-		(row) => [row.startedAt, row.id],
-		(row) => toTrip(caller, row),
-	)
-}
-
 export const tripRoutes = [
 	route({
 		method: 'GET',
@@ -94,7 +73,7 @@ export const tripRoutes = [
 		summary: 'The caller’s own trips, newest first, without paths',
 		query: pageQuery,
 		reply: pageSchema(tripSchema),
-		handle: (caller) => listTrips(caller, selectOwnTrips),
+		handle: (caller) => listPage(caller, selectOwnTrips, latestFirst('startedAt'), toTrip),
 	}),
 	route({
 		method: 'GET',
@@ -107,7 +86,7 @@ export const tripRoutes = [
 			const petId = caller.params.id
 			const [, page] = await Promise.all([
 				requirePet(caller, petId, 'read'),
-				listTrips(caller, selectPetTrips, petId),
+				listPage(caller, selectPetTrips, latestFirst('startedAt'), toTrip, { petId }),
 			])
 			return page
 		},
