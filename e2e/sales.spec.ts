@@ -130,6 +130,7 @@ test('a visitor writes to a breeder with a photo, and sees it read and answered'
 	await button(page, 'Bea Lind: photo').click()
 	await expect(page.getByRole('img', { name: 'Photo' }).first()).toBeVisible()
 	await look(page, 'messages-photo')
+	await expect(button(page, 'Delete photo')).toHaveCount(0)
 	await button(page, 'Back').click()
 	await button(page, 'Back').click()
 	await expect(tab(page, /^Messages$/)).toBeVisible()
@@ -137,6 +138,12 @@ test('a visitor writes to a breeder with a photo, and sees it read and answered'
 	await expect(shown(buyer, 'Saturday is fine <b>🐾</b>')).toBeVisible()
 	await expect(shown(buyer, /· Read/)).toHaveCount(2)
 	await look(buyer, 'messages-thread')
+
+	await button(buyer, 'You: photo').click()
+	await button(buyer, 'Delete photo').click()
+	await button(buyer, 'Delete').click()
+	await expect(shown(buyer, 'Photo deleted')).toBeVisible()
+	await expect(button(buyer, 'You: photo')).toHaveCount(0)
 })
 
 test('a long thread opens at its end; an unsent message is retried; a block and a report hold', async ({

@@ -14,8 +14,8 @@ interface Props {
 	today: string
 }
 
-function preview({ senderId, text }: Message, userId: string): string {
-	return `${senderId === userId ? 'You: ' : ''}${text.slice(0, 120) || '📷 Photo'}`
+function preview({ senderId, text, photoKey }: Message, userId: string): string {
+	return `${senderId === userId ? 'You: ' : ''}${text.slice(0, 120) || (photoKey ? '📷 Photo' : 'Photo deleted')}`
 }
 
 function when(at: string, today: string): string {

@@ -2,18 +2,48 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { FileView } from '@/components/media/FileView'
 import { Missing } from '@/components/messages/Missing'
+import { attempt, Button, confirm, goBack, toast } from '@/components/ui'
 import { Page } from '@/components/ui/Page'
 import { BackBar } from '@/components/ui/ScreenHeader'
+import { useAccount } from '@/contexts/AccountContext'
 import { useRecord } from '@/hooks/useRecords'
+import { useWrite } from '@/hooks/useWrite'
 
 export default function MessagePhoto(): ReactNode {
 	const message = useRecord('messages', useLocalSearchParams<{ id: string }>().id)
+	const { userId, sync } = useAccount()
+	const write = useWrite()
 	if (!message?.photoKey) return <Missing what="Photo" />
+	const back = `/messages/${message.conversationId}` as const
+
+	async function remove(id: string): Promise<void> {
+		const sure = await confirm({
+			title: 'Delete this photo?',
+			message: 'It leaves the conversation for both of you, and cannot be brought back.',
+			confirmLabel: 'Delete',
+			danger: true,
+		})
+		if (!sure || !(await attempt(() => write('deleteMedia', { id })))) return
+		goBack(back)
+		await sync.now()
+		if (sync.state.get().trouble) toast('The photo goes once you are back online.')
+	}
+
+	const { photoKey, senderId } = message
+	const action = senderId === userId && (
+		<Button
+			compact
+			kind="danger"
+			label="Delete"
+			spokenLabel="Delete photo"
+			onPress={() => remove(photoKey)}
+		/>
+	)
 	return (
 		<Page title="Photo">
-			<BackBar title="Photo" back={`/messages/${message.conversationId}`} ruled={false} />
+			<BackBar title="Photo" back={back} action={action} ruled={false} />
 			<FileView
-				file={{ key: message.photoKey, under: ['messages', message.id] }}
+				file={{ key: photoKey, under: ['messages', message.id] }}
 				title="Photo"
 				mime="image/jpeg"
 			/>
