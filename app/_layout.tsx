@@ -19,6 +19,9 @@ export const ErrorBoundary = Crashed
 /** The routes that open without signing in. Any other goes through Sign-in first. */
 const PUBLIC_ROUTES = ['index', 'sign-in', 'breeders/[slug]', 'delete-account', '+not-found']
 
+/** From iOS 26 a drag to the right anywhere goes back. These need it for a slider, map or photo. */
+const DRAGGED_ROUTES = ['trips/[id]/index', 'trips/[id]/trim', 'media/[id]', 'messages/photo/[id]']
+
 void preventAutoHideAsync()
 
 export default function App(): ReactNode {
@@ -35,7 +38,10 @@ export default function App(): ReactNode {
 						<TripWatch />
 					</WhileSignedIn>
 					<Stack
-						screenOptions={{ headerShown: false }}
+						screenOptions={({ route }) => ({
+							headerShown: false,
+							...(DRAGGED_ROUTES.includes(route.name) && { fullScreenGestureEnabled: false }),
+						})}
 						screenLayout={({ route, children }) => (
 							<Gate open={PUBLIC_ROUTES.includes(route.name)}>{children}</Gate>
 						)}

@@ -5,7 +5,7 @@ import { Offer } from '@/components/plans/Offer'
 import { RestoreButton } from '@/components/plans/RestoreButton'
 import { useBilling } from '@/components/plans/useBilling'
 import { termOf } from '@/components/plans/words'
-import { Banner, Button, Column, goBack, Screen, useSheetsAside } from '@/components/ui'
+import { Banner, Button, Column, goBack, Screen } from '@/components/ui'
 import { useTier } from '@/hooks/usePlan'
 import { useMe } from '@/hooks/useRecords'
 import { useSignal } from '@/hooks/useSignal'
@@ -19,7 +19,6 @@ export default function Upgrade(): ReactNode {
 	const reason = useSignal(limitMet)?.message
 	const held = useQueue().refused.some(({ refusal }) => refusal?.code === 'upgrade_required')
 	const plus = tier === 'plus'
-	useSheetsAside()
 
 	return (
 		<Screen

@@ -126,7 +126,7 @@ async function bearerOf(page) {
 	return (await (await refresh).allHeaders()).authorization
 }
 
-test('a 401 leads to Sign-in, and unsent work is sent afterwards', async ({
+test('a 401 leads to Sign-in, and unsent work and typing are there afterwards', async ({
 	server,
 	newPerson,
 }) => {
@@ -135,15 +135,21 @@ test('a 401 leads to Sign-in, and unsent work is sent afterwards', async ({
 	const authorization = await bearerOf(page)
 	await page.getByRole('button', { name: 'Luna' }).click()
 	await loseServer()
-	await page.getByRole('button', { name: /^Archive/ }).click()
+	await button(page, 'Edit pet').click()
+	await page.getByRole('textbox', { name: 'Name' }).fill('Lumi')
+	await button(page, 'Save').click()
 	await expect(page.getByText('Offline – changes will sync')).toBeVisible()
+	await button(page, 'Add health entry').click()
+	await page.getByRole('textbox', { name: 'Title' }).fill('Kennel cough')
 	await fetch(`${server.url}/auth/sign-out`, { method: 'POST', headers: { authorization } })
 	await goOnline()
 
 	await expect(page.getByText('Your session has ended')).toBeVisible()
 	await signIn(page, server, email)
-	await expect(page.getByRole('heading', { name: 'Luna', level: 1 })).toBeVisible()
-	await expect.poll(() => petsOf(api)).toMatchObject([{ archived: true }])
+	await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Kennel cough')
+	await expect.poll(() => petsOf(api)).toMatchObject([{ name: 'Lumi' }])
+	await button(page, 'Save').click()
+	await expect(page.getByRole('heading', { name: 'Lumi', level: 1 })).toBeVisible()
 })
 
 test('signing out asks about unsent work, and the next account sees none of it', async ({

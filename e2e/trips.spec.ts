@@ -37,6 +37,11 @@ test('Location denied', async ({ newPerson }) => {
 	await context.grantPermissions(['geolocation'])
 	await tap(page, 'Try again')
 	await shown(page, 'Who is coming?')
+
+	// The sheet belongs to the Trips tab, so it does not stay above another screen.
+	await page.goBack()
+	await expect(page.getByRole('heading', { name: 'Pets' })).toBeVisible()
+	await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
 test('a trip under 100 m is discarded with a notice', async ({ newPerson }) => {
@@ -45,6 +50,12 @@ test('a trip under 100 m is discarded with a notice', async ({ newPerson }) => {
 	await replayFixes(page, straightWalk(90))
 	await tap(page, 'Stop')
 	await shown(page, /^Too short to save/)
+
+	await expect(async () => {
+		const notice = await page.getByText(/^Too short to save/).boundingBox()
+		const start = await page.getByRole('button', { name: 'Start trip' }).boundingBox()
+		expect(notice.y + notice.height).toBeLessThan(start.y)
+	}).toPass({ timeout: 3000 })
 	await shown(page, 'No trips yet')
 	await onServer(api).toEqual([])
 })

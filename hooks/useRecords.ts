@@ -1,5 +1,5 @@
 import type { User } from '@pet-journal/core/accounts/schema'
-import { useSyncExternalStore } from 'react'
+import { useState, useSyncExternalStore } from 'react'
 import { useAccount } from '@/contexts/AccountContext'
 import type { Kind, Records } from '@/lib/journal/kinds'
 import { useSignal } from './useSignal'
@@ -13,6 +13,13 @@ export function useRecords<K extends Kind>(kind: K, parentId?: string): readonly
 export function useRecord<K extends Kind>(kind: K, id?: string | null): Records[K] | undefined {
 	const { records, revision } = useAccount().journal
 	return useSyncExternalStore(revision.subscribe, () => (id ? records.get(kind, id) : undefined))
+}
+
+/** Goes on giving a record that has gone, so that a form about it keeps what was typed. */
+export function useLastSeen<Seen>(current: Seen | undefined): Seen | undefined {
+	const [lastSeen, setLastSeen] = useState(current)
+	if (current && current !== lastSeen) setLastSeen(current)
+	return current ?? lastSeen
 }
 
 /** Undefined only while a damaged cache is being fetched again. */

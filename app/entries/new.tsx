@@ -1,8 +1,9 @@
 import { ENTRY_TYPES } from '@pet-journal/core/health/schema'
-import { Redirect, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { EntryForm } from '@/components/health/form/EntryForm'
 import { WithPet } from '@/components/pets/WithPet'
+import { IfAllowed } from '@/components/shell/IfAllowed'
 import { useRecord } from '@/hooks/useRecords'
 
 export default function NewEntry(): ReactNode {
@@ -11,13 +12,11 @@ export default function NewEntry(): ReactNode {
 	const like = useRecord('entries', params.like)
 	return (
 		<WithPet id={params.petId}>
-			{(pet) =>
-				pet.readOnly ? (
-					<Redirect href={`/pets/${pet.id}`} />
-				) : (
+			{(pet) => (
+				<IfAllowed allowed={!pet.readOnly} otherwise={`/pets/${pet.id}`}>
 					<EntryForm pet={pet} type={type} like={like} />
-				)
-			}
+				</IfAllowed>
+			)}
 		</WithPet>
 	)
 }

@@ -1,9 +1,8 @@
-import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useEnsureName } from '@/components/account/NamePrompt'
-import { GroupForm } from '@/components/groups/GroupForm'
+import { GroupFields, useGroupForm } from '@/components/groups/GroupForm'
 import { NAME_REASON, WhatMembersSee } from '@/components/groups/WhatMembersSee'
-import { Screen } from '@/components/ui'
+import { FormScreen } from '@/components/ui'
 import { useAccount } from '@/contexts/AccountContext'
 import { newId } from '@/hooks/useWrite'
 import { createGroup } from '@/lib/groups/requests'
@@ -13,17 +12,22 @@ export default function NewGroup(): ReactNode {
 	const ensureName = useEnsureName()
 	// One id for every try, so that a lost reply makes no second group.
 	const [id] = useState(newId)
+	const { form, changesIn } = useGroupForm()
 	return (
-		<Screen title="New group" subtitle="You get a code to hand round" back="/groups">
-			<GroupForm
-				saveLabel="Create group"
-				onSave={async ({ name = '', goalM }) => {
-					if (!(await ensureName(NAME_REASON))) return
-					await createGroup(account, { id, name, goalM })
-					router.replace(`/groups/${id}`)
-				}}
-			/>
+		<FormScreen
+			title="New group"
+			subtitle="You get a code to hand round"
+			back="/groups"
+			form={form}
+			saveLabel="Create group"
+			save={async (typed) => {
+				if (!(await ensureName(NAME_REASON))) return false
+				await createGroup(account, { id, name: typed.name, goalM: changesIn(typed).goalM })
+			}}
+			onward={`/groups/${id}`}
+		>
+			<GroupFields control={form.control} autoFocus />
 			<WhatMembersSee />
-		</Screen>
+		</FormScreen>
 	)
 }

@@ -8,5 +8,13 @@ export default function ConversationRoute(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>()
 	const conversation = useRecord('conversations', id)
 	if (!conversation) return <Missing what="Conversation" />
-	return <Thread key={id} conversation={conversation} title={conversation.title} open={() => id} />
+	return (
+		<Thread
+			key={id}
+			to={id}
+			conversation={conversation}
+			title={conversation.title}
+			open={() => id}
+		/>
+	)
 }

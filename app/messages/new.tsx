@@ -25,5 +25,5 @@ export default function WriteToBreeder(): ReactNode {
 		return id
 	}
 
-	return <Thread conversation={conversation} title={title} open={open} />
+	return <Thread to={slug} conversation={conversation} title={title} open={open} />
 }

@@ -1,6 +1,15 @@
 import { userPatchSchema } from '@pet-journal/core/accounts/schema'
+import { usePathname } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
-import { Button, FormError, Sheet, Text, TextField, useSchemaForm } from '@/components/ui'
+import {
+	Button,
+	FormError,
+	Sheet,
+	Text,
+	TextField,
+	useFormDraft,
+	useSchemaForm,
+} from '@/components/ui'
 import { useMe } from '@/hooks/useRecords'
 import { useSignal } from '@/hooks/useSignal'
 import { useWrite } from '@/hooks/useWrite'
@@ -31,7 +40,9 @@ export function useEnsureName(): (reason: string) => Promise<boolean> {
 
 export function NamePrompt(): ReactNode {
 	const { reason, resolve } = useSignal(asked)
-	useEffect(() => () => finish(false), [])
+	// It belongs to the screen that asked, and goes when another opens.
+	const path = usePathname()
+	useEffect(() => () => finish(false), [path])
 	return (
 		<Sheet open={!!resolve} title="Your name" onClose={() => finish(false)}>
 			<Text tone="quiet">{reason}</Text>
@@ -42,10 +53,13 @@ export function NamePrompt(): ReactNode {
 
 function NameForm(): ReactNode {
 	const write = useWrite()
-	const { control, formState, submit } = useSchemaForm(nameSchema, { name: useMe()?.name ?? '' })
+	const form = useSchemaForm(nameSchema, { name: useMe()?.name ?? '' })
+	const { control, formState, submit } = form
+	const dropDraft = useFormDraft('Name', form)
 	const save = (): Promise<void> =>
 		submit(async (patch) => {
 			await write('editProfile', patch)
+			dropDraft()
 			finish(true)
 		})
 	return (

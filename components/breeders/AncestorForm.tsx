@@ -7,10 +7,10 @@ import {
 import { type ReactNode, useState } from 'react'
 import type { Control } from 'react-hook-form'
 import { SEX_WORDS } from '@/lib/pet-words'
-import { ChoiceField, RowGroup, TextField, useSchemaForm } from '@/components/ui'
+import { ChoiceField, FormScreen, RowGroup, TextField, useSchemaForm } from '@/components/ui'
 import { useWrite } from '@/hooks/useWrite'
 import { changedFields } from '@/lib/changed-fields'
-import { BreedingForm } from './BreedingForm'
+import { PlusNotice } from './PlusNotice'
 import { DeleteRow } from './WithBreedingRecord'
 
 const SEX_OPTIONS = PARENT_SEXES.map((value) => ({ value, label: SEX_WORDS[value] }))
@@ -36,18 +36,20 @@ export function AncestorForm({ ancestor }: { ancestor: Ancestor }): ReactNode {
 	const { id, name, sex, regNo } = opened
 	const form = useSchemaForm(newAncestorSchema, { name, sex, regNo: regNo ?? '' })
 	return (
-		<BreedingForm
+		<FormScreen
 			title="External ancestor"
 			subtitle="In your pedigrees, but not your pet"
 			back="/breeding/pedigrees"
 			form={form}
+			editing={id}
 			save={(typed) => write('editAncestor', { id, patch: changedFields(opened, typed) })}
 		>
+			<PlusNotice />
 			<AncestorFields control={form.control} />
 			<ChoiceField control={form.control} name="sex" label="Sex" options={SEX_OPTIONS} segmented />
 			<RowGroup>
 				<DeleteRow kind="ancestors" id={id} />
 			</RowGroup>
-		</BreedingForm>
+		</FormScreen>
 	)
 }

@@ -4,23 +4,25 @@ import {
 	MAX_LITTER,
 	newLitterSchema,
 } from '@pet-journal/core/breeders/schema'
-import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { z } from 'zod'
-import { DateField, TextField, useSchemaForm } from '@/components/ui'
+import {
+	DateField,
+	FormScreen,
+	notInFuture,
+	TextField,
+	typedNumber,
+	useSchemaForm,
+} from '@/components/ui'
 import { useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { changedFields } from '@/lib/changed-fields'
-import { BreedingForm } from './BreedingForm'
-import { NOT_IN_FUTURE, PairFields } from './PairFields'
+import { PairFields } from './PairFields'
+import { PlusNotice } from './PlusNotice'
 
 const { birthDate, count } = newLitterSchema.shape
 const formSchema = newLitterSchema.extend({
-	birthDate: birthDate.refine(...NOT_IN_FUTURE),
-	count: z
-		.string()
-		.transform((typed) => Number(typed.normalize('NFKC')))
-		.pipe(count),
+	birthDate: birthDate.refine(notInFuture, 'A birth date cannot be in the future.'),
+	count: typedNumber.pipe(count),
 })
 
 /** Registers a litter, perhaps of a recorded mating, or corrects the one given. */
@@ -38,18 +40,20 @@ export function LitterForm({ litter, mating }: { litter?: Litter; mating?: Matin
 	})
 	const { control } = form
 	return (
-		<BreedingForm
+		<FormScreen
 			title={opened ? 'Edit litter' : 'New litter'}
 			subtitle={opened ? 'A correction reaches its young' : 'Each of the young becomes a pet'}
 			back={opened ? `/breeding/litters/${id}` : '/breeding/litters'}
 			form={form}
+			editing={opened?.id}
 			save={(typed) =>
 				opened
 					? write('editLitter', { id, patch: changedFields(opened, typed) })
 					: write('addLitter', { ...typed, id })
 			}
-			onward={opened ? undefined : () => router.replace(`/breeding/litters/${id}`)}
+			onward={opened ? undefined : `/breeding/litters/${id}`}
 		>
+			<PlusNotice />
 			<PairFields control={control} ownDam />
 			<DateField control={control} name="matingDate" label="Mating date" max={today} optional />
 			<DateField control={control} name="birthDate" label="Birth date" max={today} />
@@ -62,6 +66,6 @@ export function LitterForm({ litter, mating }: { litter?: Litter; mating?: Matin
 					keypad="digits"
 				/>
 			)}
-		</BreedingForm>
+		</FormScreen>
 	)
 }

@@ -1,17 +1,25 @@
 import { type Mating, newMatingSchema } from '@pet-journal/core/breeders/schema'
 import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
-import { DateField, Row, RowGroup, TextField, useSchemaForm } from '@/components/ui'
+import {
+	DateField,
+	FormScreen,
+	notInFuture,
+	Row,
+	RowGroup,
+	TextField,
+	useSchemaForm,
+} from '@/components/ui'
 import { useRecords } from '@/hooks/useRecords'
 import { useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { changedFields } from '@/lib/changed-fields'
-import { BreedingForm } from './BreedingForm'
-import { NOT_IN_FUTURE, PairFields } from './PairFields'
+import { PairFields } from './PairFields'
+import { PlusNotice } from './PlusNotice'
 import { DeleteRow } from './WithBreedingRecord'
 
 const formSchema = newMatingSchema.extend({
-	date: newMatingSchema.shape.date.refine(...NOT_IN_FUTURE),
+	date: newMatingSchema.shape.date.refine(notInFuture, 'This date cannot be in the future.'),
 })
 
 /** Records a mating, or edits the one given. */
@@ -27,16 +35,18 @@ export function MatingForm({ mating }: { mating?: Mating }): ReactNode {
 		notes: opened?.notes ?? '',
 	})
 	return (
-		<BreedingForm
+		<FormScreen
 			title={opened ? 'Mating' : 'New mating'}
 			back="/breeding/matings"
 			form={form}
+			editing={opened?.id}
 			save={(typed) =>
 				opened
 					? write('editMating', { id: opened.id, patch: changedFields(opened, typed) })
 					: write('addMating', { ...typed, id: newId() })
 			}
 		>
+			<PlusNotice />
 			<PairFields control={form.control} />
 			<DateField control={form.control} name="date" label="Date" max={today} />
 			<TextField control={form.control} name="notes" label="Notes" multiline optional />
@@ -56,6 +66,6 @@ export function MatingForm({ mating }: { mating?: Mating }): ReactNode {
 					<DeleteRow kind="matings" id={opened.id} />
 				</RowGroup>
 			)}
-		</BreedingForm>
+		</FormScreen>
 	)
 }

@@ -3,7 +3,15 @@ import { newAncestorSchema } from '@pet-journal/core/breeders/schema'
 import type { Species } from '@pet-journal/core/pets/schema'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { Button, FormError, Row, SearchBox, Text, useSchemaForm } from '@/components/ui'
+import {
+	Button,
+	FormError,
+	Row,
+	SearchBox,
+	Text,
+	useFormDraft,
+	useSchemaForm,
+} from '@/components/ui'
 import { useFindRelative, useRelatives } from '@/hooks/useBreeding'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { AncestorFields } from './AncestorForm'
@@ -76,11 +84,14 @@ function NewAncestor(props: {
 }): ReactNode {
 	const { name, sex, onAdded } = props
 	const write = useWrite()
-	const { control, formState, submit } = useSchemaForm(newAncestorSchema, { name, sex, regNo: '' })
+	const form = useSchemaForm(newAncestorSchema, { name, sex, regNo: '' })
+	const { control, formState, submit } = form
+	const dropDraft = useFormDraft(`New ${sex} ancestor`, form)
 	const add = (): Promise<void> =>
 		submit(async (typed) => {
 			const id = newId()
 			await write('addAncestor', { ...typed, id })
+			dropDraft()
 			await onAdded(id)
 		})
 	return (

@@ -1,7 +1,7 @@
 import { PARENT_ROLES } from '@pet-journal/core/breeders/family'
 import { type ReactNode, useState } from 'react'
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form'
-import { Keyboard, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Field, Icon, InputBox, Sheet, Tappable, Text } from '@/components/ui'
 import { useFindRelative } from '@/hooks/useBreeding'
 import { space } from '@/styles'
@@ -27,10 +27,7 @@ export function ParentPicker<Typed extends FieldValues, Saved>({
 				<Tappable
 					aria-label={chosen ? `${label}: ${chosen.name}` : prompt}
 					style={styles.choice}
-					onPress={() => {
-						Keyboard.dismiss()
-						setOpen(true)
-					}}
+					onPress={() => setOpen(true)}
 				>
 					<Text tone={chosen ? undefined : 'quiet'} style={styles.name}>
 						{chosen?.name ?? prompt}

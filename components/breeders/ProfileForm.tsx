@@ -3,9 +3,18 @@ import { SPECIES } from '@pet-journal/core/pets/schema'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { SPECIES_WORDS } from '@/lib/pet-words'
-import { Card, Chip, Field, Inline, TextField, Toggle, useSchemaForm } from '@/components/ui'
+import {
+	Card,
+	Chip,
+	Field,
+	FormScreen,
+	Inline,
+	TextField,
+	Toggle,
+	useSchemaForm,
+} from '@/components/ui'
 import { useWrite } from '@/hooks/useWrite'
-import { BreedingForm } from './BreedingForm'
+import { PlusNotice } from './PlusNotice'
 import { ProfilePhotos, usePhotoDraft } from './ProfilePhotos'
 
 export function ProfileForm({ profile }: { profile?: BreederProfile }): ReactNode {
@@ -23,7 +32,7 @@ export function ProfileForm({ profile }: { profile?: BreederProfile }): ReactNod
 	const published = useController({ control, name: 'published' }).field
 
 	return (
-		<BreedingForm
+		<FormScreen
 			title="Public profile"
 			subtitle="What buyers see of your kennel"
 			back="/breeding"
@@ -34,6 +43,7 @@ export function ProfileForm({ profile }: { profile?: BreederProfile }): ReactNod
 				await photos.save()
 			}}
 		>
+			<PlusNotice />
 			<TextField control={control} name="kennelName" label="Kennel name" keypad="name" />
 			<Field label="Species" optional>
 				<Inline wrap gap="sm" role="group" aria-label="Species">
@@ -68,6 +78,6 @@ export function ProfileForm({ profile }: { profile?: BreederProfile }): ReactNod
 					onChange={published.onChange}
 				/>
 			</Card>
-		</BreedingForm>
+		</FormScreen>
 	)
 }

@@ -1,8 +1,17 @@
 import { type Group, type GroupPatch, newGroupSchema } from '@pet-journal/core/groups/schema'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import type { Control } from 'react-hook-form'
 import { z } from 'zod'
-import { Button, FormError, TextField, useSchemaForm } from '@/components/ui'
+import {
+	Button,
+	FormError,
+	type SchemaForm,
+	TextField,
+	useFormDraft,
+	useSchemaForm,
+} from '@/components/ui'
 import { usePreferences } from '@/contexts/PreferencesContext'
+import { useWrite } from '@/hooks/useWrite'
 import { METRES } from '@/lib/trips/figures'
 
 const formSchema = z.object({
@@ -14,48 +23,63 @@ const formSchema = z.object({
 		.refine((typed) => !(Number(typed) > 50_000), 'A goal can be at most 50,000.'),
 })
 
-interface Props {
-	group?: Group
-	saveLabel: string
-	/** Gets only the fields that differ from `group`. */
-	onSave: (changes: GroupPatch) => Promise<void>
+type Typed = z.infer<typeof formSchema>
+
+interface GroupForm {
+	form: SchemaForm<Typed, Typed>
+	/** Only what the user changed, with the goal in metres. */
+	changesIn(typed: Typed): GroupPatch
 }
 
-export function GroupForm({ group, saveLabel, onSave }: Props): ReactNode {
-	const { distanceUnit } = usePreferences()
-	const unitM = METRES[distanceUnit]
-	const shownGoal = group?.goalM ? String(Math.max(1, Math.round(group.goalM / unitM))) : ''
-	const { control, formState, submit } = useSchemaForm(formSchema, {
+export function useGroupForm(group?: Group): GroupForm {
+	const unitM = METRES[usePreferences().distanceUnit]
+	const [opened] = useState({
 		name: group?.name ?? '',
-		goal: shownGoal,
+		goal: group?.goalM ? String(Math.max(1, Math.round(group.goalM / unitM))) : '',
 	})
-	const save = (): Promise<void> =>
-		submit(({ name, goal }) =>
-			onSave({
-				...(name !== group?.name && { name }),
-				...(goal !== shownGoal && { goalM: goal ? Math.round(Number(goal) * unitM) : null }),
-			}),
-		)
+	return {
+		form: useSchemaForm(formSchema, opened),
+		changesIn: ({ name, goal }) => ({
+			...(name !== opened.name && { name }),
+			...(goal !== opened.goal && { goalM: goal ? Math.round(Number(goal) * unitM) : null }),
+		}),
+	}
+}
+
+export function GroupFields(props: { control: Control<Typed>; autoFocus?: boolean }): ReactNode {
 	return (
 		<>
+			<TextField {...props} name="name" label="Group name" keypad="name" />
 			<TextField
-				control={control}
-				name="name"
-				label="Group name"
-				keypad="name"
-				autoFocus={!group}
-			/>
-			<TextField
-				control={control}
+				control={props.control}
 				name="goal"
 				label="Weekly goal"
 				hint="How far everyone will go together."
 				optional
 				keypad="digits"
-				unit={distanceUnit}
+				unit={usePreferences().distanceUnit}
 			/>
-			<FormError control={control} />
-			<Button label={saveLabel} busy={formState.isSubmitting} onPress={save} />
+		</>
+	)
+}
+
+/** For a sheet. */
+export function EditGroup({ group, onDone }: { group: Group; onDone: () => void }): ReactNode {
+	const write = useWrite()
+	const { form, changesIn } = useGroupForm(group)
+	const dropDraft = useFormDraft(`Group ${group.id}`, form)
+	const save = (): Promise<void> =>
+		form.submit(async (typed) => {
+			const patch = changesIn(typed)
+			if (Object.keys(patch).length > 0) await write('editGroup', { id: group.id, patch })
+			dropDraft()
+			onDone()
+		})
+	return (
+		<>
+			<GroupFields control={form.control} />
+			<FormError control={form.control} />
+			<Button label="Save" busy={form.formState.isSubmitting} onPress={save} />
 		</>
 	)
 }

@@ -20,7 +20,7 @@ import { useGroupHistory } from '@/hooks/useGroups'
 import { useWrite } from '@/hooks/useWrite'
 import { replaceCode } from '@/lib/groups/requests'
 import { space } from '@/styles'
-import { GroupForm } from './GroupForm'
+import { EditGroup } from './GroupForm'
 import { InviteCard } from './InviteCard'
 
 /** Runs `change` if the user confirms, and resolves to whether it worked. */
@@ -123,14 +123,7 @@ export function SettingsScreen({ group }: { group: Group }): ReactNode {
 			</RowGroup>
 			{members && <Section title="Members" />}
 			<Sheet open={editing} title="Name and goal" onClose={() => setEditing(false)}>
-				<GroupForm
-					group={group}
-					saveLabel="Save"
-					onSave={async (patch) => {
-						if (Object.keys(patch).length > 0) await write('editGroup', { id, patch })
-						setEditing(false)
-					}}
-				/>
+				<EditGroup group={group} onDone={() => setEditing(false)} />
 			</Sheet>
 		</ListScreen>
 	)

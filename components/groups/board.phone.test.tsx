@@ -13,7 +13,11 @@ import { ordinal } from './words'
 
 jest.mock('@/lib/keep-fresh', () => ({ keepFresh: () => undefined }))
 jest.mock('@/constants/api-url', () => ({ API_URL: 'https://pets.example' }))
-jest.mock('expo-router', () => ({ router: {}, useFocusEffect: () => undefined }))
+jest.mock('expo-router', () => ({
+	router: {},
+	useIsFocused: () => true,
+	useFocusEffect: () => undefined,
+}))
 jest.mock('@/components/trips/StartTrip', () => ({ StartTrip: () => null }))
 jest.mock('@/hooks/useRecorder', () => ({ useIsOnTrip: () => false }))
 

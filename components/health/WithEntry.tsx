@@ -1,10 +1,10 @@
 import type { HealthEntry } from '@pet-journal/core/health/schema'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import { useLocalSearchParams } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { WithPet } from '@/components/pets/WithPet'
 import { NotHere } from '@/components/shell/NotHere'
-import { useRecord } from '@/hooks/useRecords'
+import { useLastSeen, useRecord } from '@/hooks/useRecords'
 
 interface Props {
 	/** Goes on showing the screen if the entry is deleted while it is open. */
@@ -15,9 +15,8 @@ interface Props {
 /** For a screen about the entry that the route names: draws it, or says that it is gone. */
 export function WithEntry({ outlast, children }: Props): ReactNode {
 	const current = useRecord('entries', useLocalSearchParams<{ id: string }>().id)
-	const [lastSeen, setLastSeen] = useState(current)
-	if (current && current !== lastSeen) setLastSeen(current)
-	const entry = current ?? (outlast ? lastSeen : undefined)
+	const lastSeen = useLastSeen(current)
+	const entry = outlast ? lastSeen : current
 	if (entry) return <WithPet id={entry.petId}>{(pet) => children(entry, pet)}</WithPet>
 	return <NotHere what="Entry" list={['/pets', 'pets']} />
 }

@@ -1,9 +1,19 @@
 import { type NewMessage, newMessageSchema } from '@pet-journal/core/messages/schema'
-import { type ReactNode, useState } from 'react'
-import { Keyboard, Platform } from 'react-native'
+import { type ReactNode, useRef, useState } from 'react'
+import { Platform } from 'react-native'
 import { useEnsureName } from '@/components/account/NamePrompt'
 import { PickFileSheet } from '@/components/media/PickFileSheet'
-import { Column, IconButton, Inline, Input, messageOf, Text, useLeaveGuard } from '@/components/ui'
+import {
+	Column,
+	IconButton,
+	Inline,
+	Input,
+	messageOf,
+	Text,
+	useDraft,
+	useLeaveGuard,
+} from '@/components/ui'
+import { useSpokenAlert } from '@/components/ui/useSpokenAlert'
 import { useUpload } from '@/hooks/useMedia'
 import { newId, useWrite } from '@/hooks/useWrite'
 import type { PickedFile } from '@/lib/media/types'
@@ -16,12 +26,16 @@ const GROWING = {
 }
 
 interface Props {
+	/** The conversation's id or the breeder's slug, which names the draft. */
+	to: string
+	/** Nothing can be sent, so it shows only while it holds text. */
+	blocked: boolean
 	/** Gives the conversation's id, and opens the conversation if this is its first message. */
 	conversation: () => string | Promise<string>
 	onSent: () => void
 }
 
-export function Composer({ conversation, onSent }: Props): ReactNode {
+export function Composer({ to, blocked, conversation, onSent }: Props): ReactNode {
 	const write = useWrite()
 	const upload = useUpload()
 	const ensureName = useEnsureName()
@@ -30,7 +44,11 @@ export function Composer({ conversation, onSent }: Props): ReactNode {
 	const [busy, setBusy] = useState(false)
 	const [picking, setPicking] = useState(false)
 	const typed = !!text.trim()
-	useLeaveGuard(typed)
+	const sending = useRef(false)
+	const dropDraft = useDraft(`Message ${to}`, () => (typed ? text : undefined), setText)
+	useLeaveGuard(typed, dropDraft)
+	useSpokenAlert(problem)
+	if (blocked && !typed) return null
 
 	const named = (): Promise<boolean> => ensureName('The person you write to sees this name.')
 
@@ -42,7 +60,9 @@ export function Composer({ conversation, onSent }: Props): ReactNode {
 	async function sendText(): Promise<void> {
 		const { data, error } = newMessageSchema.safeParse({ text })
 		setProblem(error?.issues[0]?.message)
-		if (!data || !(await named())) return
+		if (!data || !(await named()) || sending.current) return
+		// A second tap can come before the button is drawn disabled.
+		sending.current = true
 		setBusy(true)
 		try {
 			await send(await conversation(), data)
@@ -51,6 +71,7 @@ export function Composer({ conversation, onSent }: Props): ReactNode {
 		} catch (failure) {
 			setProblem(messageOf(failure))
 		}
+		sending.current = false
 		setBusy(false)
 	}
 
@@ -59,20 +80,23 @@ export function Composer({ conversation, onSent }: Props): ReactNode {
 		await send(conversationId, { photoKey: await upload({ conversationId, kind: 'photo' }, file) })
 	}
 
-	async function pick(): Promise<void> {
-		Keyboard.dismiss()
-		setPicking(await named())
-	}
+	const pick = async (): Promise<void> => setPicking(await named())
 
 	return (
 		<Column gap="sm">
 			{problem && (
-				<Text role="alert" variant="label" tone="danger">
+				<Text role="alert" aria-live="polite" variant="label" tone="danger">
 					{problem}
 				</Text>
 			)}
 			<Inline gap="sm" style={{ alignItems: 'flex-end' }}>
-				<IconButton icon="photo" kind="quiet" label="Send a photo" onPress={pick} />
+				<IconButton
+					icon="photo"
+					kind="quiet"
+					label="Send a photo"
+					disabled={blocked}
+					onPress={pick}
+				/>
 				<Column grow>
 					<Input
 						multiline
@@ -88,7 +112,7 @@ export function Composer({ conversation, onSent }: Props): ReactNode {
 					icon="send"
 					kind="primary"
 					label="Send"
-					disabled={!typed || busy}
+					disabled={!typed || busy || blocked}
 					onPress={sendText}
 				/>
 			</Inline>

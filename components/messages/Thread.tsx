@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import { type ReactNode, useRef } from 'react'
 import { FlatList, Platform, StyleSheet, View } from 'react-native'
 import { StatusPill } from '@/components/reservations/StatusPill'
-import { attempt, Banner, Row, Text } from '@/components/ui'
+import { attempt, Banner, Column, Row, Text } from '@/components/ui'
 import { useOpenThread, useThread } from '@/hooks/useMessages'
 import { useRecord } from '@/hooks/useRecords'
 import { useToday } from '@/hooks/useToday'
@@ -18,12 +18,14 @@ import { ThreadMenu } from './ThreadMenu'
 interface Props {
 	/** Undefined until the first message to a breeder has opened it. */
 	conversation?: Conversation
+	/** What the route names: the conversation's id, or the breeder's slug. */
+	to: string
 	title: string
 	/** Gives the conversation's id, and opens the conversation if there is none yet. */
 	open: () => string | Promise<string>
 }
 
-export function Thread({ conversation, title, open }: Props): ReactNode {
+export function Thread({ conversation, to, title, open }: Props): ReactNode {
 	const id = conversation?.id ?? ''
 	const lines = useThread(id)
 	const today = useToday()
@@ -52,18 +54,21 @@ export function Thread({ conversation, title, open }: Props): ReactNode {
 				)
 			}
 			footer={
-				blocked ? (
-					<Banner
-						tone="neutral"
-						message={blocked}
-						action={conversation.blocked ? { label: 'Unblock', onPress: unblock } : undefined}
-					/>
-				) : (
+				<Column gap="sm">
+					{blocked && (
+						<Banner
+							tone="neutral"
+							message={blocked}
+							action={conversation.blocked ? { label: 'Unblock', onPress: unblock } : undefined}
+						/>
+					)}
 					<Composer
+						to={to}
+						blocked={!!blocked}
 						conversation={open}
 						onSent={() => list.current?.scrollToOffset({ offset: 0 })}
 					/>
-				)
+				</Column>
 			}
 		>
 			{lines.length === 0 ? (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { goBack, IconButton, Inline, Text } from '@/components/ui'
+import { usePinnedBar } from '@/components/ui/foreground'
 import { BesideKeyboard, Page } from '@/components/ui/Page'
 import { makeStyles } from '@/hooks/usePalette'
 import { centredColumn, space } from '@/styles'
@@ -33,7 +34,7 @@ export function ThreadFrame({ title, action, notice, children, footer }: Props):
 			</View>
 			<BesideKeyboard inset={bottom}>
 				<View style={styles.fill}>{children}</View>
-				<View style={[styles.bottom, { paddingBottom: bottom }]}>
+				<View onLayout={usePinnedBar()} style={[styles.bottom, { paddingBottom: bottom }]}>
 					<View style={styles.footer}>{footer}</View>
 				</View>
 			</BesideKeyboard>

@@ -1,6 +1,6 @@
 import { type Conversation, reportSchema } from '@pet-journal/core/messages/schema'
 import { type ReactNode, useState } from 'react'
-import { Keyboard, View } from 'react-native'
+import { View } from 'react-native'
 import {
 	attempt,
 	Button,
@@ -11,6 +11,7 @@ import {
 	Text,
 	TextField,
 	toast,
+	useFormDraft,
 	useSchemaForm,
 } from '@/components/ui'
 import { useWrite } from '@/hooks/useWrite'
@@ -21,10 +22,11 @@ export function ThreadMenu({ conversation }: { conversation: Conversation }): Re
 	const write = useWrite()
 	const [open, setOpen] = useState(false)
 	const [reporting, setReporting] = useState(false)
-	const { control, formState, reset, submit } = useSchemaForm(reportSchema, { reason: '' })
+	const form = useSchemaForm(reportSchema, { reason: '' })
+	const { control, formState, reset, submit } = form
+	useFormDraft(`Report ${conversationId}`, form)
 
 	function show(): void {
-		Keyboard.dismiss()
 		setReporting(false)
 		setOpen(true)
 	}

@@ -10,6 +10,7 @@ import { Thread } from './Thread'
 jest.mock('@/lib/keep-fresh', () => ({ keepFresh: () => undefined }))
 jest.mock('@/components/ui/form/useLeaveGuard', () => ({ useLeaveGuard: () => undefined }))
 jest.mock('expo-router', () => ({
+	useIsFocused: () => true,
 	useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }))
 
@@ -37,7 +38,7 @@ test('a thread is read only while the app is in front, and draws its newest mess
 	render(
 		<AccountProvider session={session}>
 			<BottomSheetModalProvider>
-				<Thread conversation={conversation} title="Birch Hill" open={() => 'c'} />
+				<Thread to="c" conversation={conversation} title="Birch Hill" open={() => 'c'} />
 			</BottomSheetModalProvider>
 		</AccountProvider>,
 	)
@@ -53,8 +54,10 @@ test('a thread is read only while the app is in front, and draws its newest mess
 
 	const toEnd = jest.spyOn(FlatList.prototype, 'scrollToOffset')
 	fireEvent.changeText(screen.getByLabelText('Message'), ' Hello ')
-	await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })))
-	await screen.findByText('Hello')
+	const send = screen.getByRole('button', { name: 'Send' })
+	await act(async () => [fireEvent.press(send), fireEvent.press(send)])
+	await act(() => journal.load())
+	expect(screen.getAllByText('Hello')).toHaveLength(1)
 	expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
 	expect(toEnd).toHaveBeenCalledWith({ offset: 0 })
 })

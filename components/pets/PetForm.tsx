@@ -1,29 +1,25 @@
 import { newPetSchema, type Pet, SPECIES } from '@pet-journal/core/pets/schema'
-import { router } from 'expo-router'
 import { type ReactNode, useState } from 'react'
+import type { z } from 'zod'
 import {
 	attempt,
-	Button,
 	ChoiceField,
 	DateField,
-	FormError,
-	goBack,
-	Screen,
+	FormScreen,
+	notInFuture,
 	TextField,
-	useLeaveGuard,
 	useSchemaForm,
 } from '@/components/ui'
 import { useUpload } from '@/hooks/useMedia'
 import { useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { changedFields } from '@/lib/changed-fields'
-import { localDate } from '@/lib/format'
 import { PetPhotoField, type PhotoChange } from './PetPhotoField'
 import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from '@/lib/pet-words'
 
 const formSchema = newPetSchema.extend({
 	birthDate: newPetSchema.shape.birthDate.refine(
-		(date) => !date || date <= localDate(Date.now()),
+		notInFuture,
 		'A birth date cannot be in the future.',
 	),
 })
@@ -36,7 +32,8 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 	const write = useWrite()
 	const today = useToday()
 	const [opened] = useState(pet)
-	const { control, formState, submit } = useSchemaForm(formSchema, {
+	const [id] = useState(() => pet?.id ?? newId())
+	const form = useSchemaForm(formSchema, {
 		name: opened?.name ?? '',
 		species: opened?.species,
 		breed: opened?.breed ?? '',
@@ -44,40 +41,34 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 		birthDate: opened?.birthDate ?? null,
 		chipNo: groupChipNumber(opened?.chipNo ?? ''),
 	})
+	const { control } = form
 	const upload = useUpload()
 	const [photo, setPhoto] = useState<PhotoChange>()
-	const release = useLeaveGuard(formState.isDirty || !!photo)
 
-	async function savePhoto(id: string): Promise<void> {
+	async function savePhoto(): Promise<void> {
 		if (!photo) return
 		const photoKey = photo === 'removed' ? null : await upload({ petId: id, kind: 'photo' }, photo)
 		await write('setPetPhoto', { id, photoKey })
 	}
 
-	const save = (): Promise<void> =>
-		submit(async (typed) => {
-			const id = opened?.id ?? newId()
-			const patch = opened && changedFields(opened, typed)
-			if (!patch) await write('addPet', { ...typed, id })
-			else if (Object.keys(patch).length > 0) await write('editPet', { id, patch })
-			// A new pet is saved by now, and saving the form again would make a second.
-			await (opened ? savePhoto(id) : attempt(() => savePhoto(id)))
-			release()
-			if (opened) goBack(`/pets/${id}`)
-			else router.replace(`/pets/${id}`)
-		})
+	async function save(typed: z.output<typeof formSchema>): Promise<void> {
+		const patch = opened && changedFields(opened, typed)
+		if (!patch) await write('addPet', { ...typed, id })
+		else if (Object.keys(patch).length > 0) await write('editPet', { id, patch })
+		// A new pet is saved by now, so its form does not stay for a photo that failed.
+		await (opened ? savePhoto() : attempt(savePhoto))
+	}
 
 	return (
-		<Screen
+		<FormScreen
 			title={opened ? 'Edit pet' : 'New pet'}
 			subtitle={opened ? undefined : 'A name and a species are enough'}
-			back={opened ? `/pets/${opened.id}` : '/pets'}
-			footer={
-				<>
-					<FormError control={control} />
-					<Button label="Save" busy={formState.isSubmitting} onPress={save} />
-				</>
-			}
+			back={opened ? `/pets/${id}` : '/pets'}
+			form={form}
+			editing={opened?.id}
+			unsaved={!!photo}
+			save={save}
+			onward={opened ? undefined : `/pets/${id}`}
 		>
 			<PetPhotoField pet={pet} change={photo} onChange={setPhoto} />
 			<TextField control={control} name="name" label="Name" keypad="name" autoComplete="off" />
@@ -100,6 +91,6 @@ export function PetForm({ pet }: { pet?: Pet }): ReactNode {
 				mask={groupChipNumber}
 				optional
 			/>
-		</Screen>
+		</FormScreen>
 	)
 }

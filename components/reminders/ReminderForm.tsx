@@ -13,38 +13,35 @@ import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import {
 	Banner,
-	Button,
 	ChoiceField,
 	DateField,
-	FormError,
-	goBack,
-	Screen,
+	FormScreen,
 	TextField,
-	useLeaveGuard,
+	typedNumber,
 	useSchemaForm,
 } from '@/components/ui'
 import { useMinute, useToday } from '@/hooks/useToday'
 import { newId, useWrite } from '@/hooks/useWrite'
+import { changedFields } from '@/lib/changed-fields'
 import { petOption, REPEAT_WORDS } from './words'
 
 const { title, dueDate, dueTime, repeat, every } = newReminderSchema.shape
 
-const typedEvery = z
-	.string()
-	.transform((typed) => Number(typed.normalize('NFKC')))
-	.pipe(every.unwrap())
-
-const formSchema = z.object({
+const fieldsSchema = z.object({
 	petId: z.string('Choose a pet.'),
 	title,
 	dueDate,
 	dueTime: dueTime.unwrap(),
 	repeat: repeat.unwrap(),
-	every: typedEvery,
+	every: typedNumber.pipe(every.unwrap()),
 })
-
-const timingSchema = formSchema.omit({ petId: true, title: true })
-
+// Without a repeat, Every is hidden, so an error in it could be neither seen nor put right.
+const formSchema = z.preprocess(
+	(typed: z.input<typeof fieldsSchema>) =>
+		typed.repeat === 'none' ? { ...typed, every: '1' } : typed,
+	fieldsSchema,
+)
+const timingSchema = fieldsSchema.omit({ petId: true, title: true })
 const REPEAT_OPTIONS = REPEATS.map((value) => ({ value, label: REPEAT_WORDS[value].label }))
 
 function explainAlerts(timing: z.infer<typeof timingSchema>, now: number): string {
@@ -73,7 +70,7 @@ export function ReminderForm({ pets, petId, reminder }: Props): ReactNode {
 	const now = useMinute()
 	const [opened] = useState(reminder)
 	const only = pets.length === 1 ? pets[0] : undefined
-	const { control, formState, setValue, submit } = useSchemaForm(formSchema, {
+	const form = useSchemaForm(formSchema, {
 		petId: (only ?? pets.find(({ id }) => id === petId))?.id,
 		title: opened?.title ?? '',
 		dueDate: opened?.dueDate ?? today,
@@ -81,40 +78,24 @@ export function ReminderForm({ pets, petId, reminder }: Props): ReactNode {
 		repeat: opened?.repeat ?? 'none',
 		every: String(opened?.every ?? 1),
 	})
+	const { control } = form
 	const typed = useWatch({ control })
 	const timing = timingSchema.safeParse(typed).data
-	const release = useLeaveGuard(formState.isDirty)
-	const back = opened ? (`/reminders/${opened.id}` as const) : '/reminders'
 
-	const save = (): Promise<void> => {
-		// The field is hidden then, so an error in it could be neither seen nor put right.
-		if (typed.repeat === 'none') setValue('every', '1')
-		return submit(async (fields) => {
-			if (opened) {
-				const changed = Object.entries(fields).filter(
-					([field, value]) => value !== opened[field as keyof Reminder],
-				)
-				const patch = Object.fromEntries(changed)
-				if (changed.length > 0) await write('editReminder', { id: opened.id, patch })
-			} else {
-				await write('addReminder', { ...fields, id: newId() })
-			}
-			release()
-			goBack(back)
-		})
+	async function save(fields: z.output<typeof formSchema>): Promise<void> {
+		if (!opened) return write('addReminder', { ...fields, id: newId() })
+		const patch = changedFields(opened, fields)
+		if (Object.keys(patch).length > 0) await write('editReminder', { id: opened.id, patch })
 	}
 
 	return (
-		<Screen
+		<FormScreen
 			title={opened ? 'Edit reminder' : 'New reminder'}
 			subtitle={only && `For ${only.name}`}
-			back={back}
-			footer={
-				<>
-					<FormError control={control} />
-					<Button label="Save" busy={formState.isSubmitting} onPress={save} />
-				</>
-			}
+			back={opened ? `/reminders/${opened.id}` : '/reminders'}
+			form={form}
+			editing={opened?.id}
+			save={save}
 		>
 			{!only && (
 				<ChoiceField control={control} name="petId" label="Pet" options={pets.map(petOption)} />
@@ -140,6 +121,6 @@ export function ReminderForm({ pets, petId, reminder }: Props): ReactNode {
 				/>
 			)}
 			{timing && <Banner emoji="🔔" message={explainAlerts(timing, now)} />}
-		</Screen>
+		</FormScreen>
 	)
 }

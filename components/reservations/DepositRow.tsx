@@ -1,6 +1,14 @@
 import { type Reservation, reservationPatchSchema } from '@pet-journal/core/reservations/schema'
 import { type ReactNode, useState } from 'react'
-import { Button, FormError, Row, Sheet, TextField, useSchemaForm } from '@/components/ui'
+import {
+	Button,
+	FormError,
+	Row,
+	Sheet,
+	TextField,
+	useFormDraft,
+	useSchemaForm,
+} from '@/components/ui'
 import { useWrite } from '@/hooks/useWrite'
 
 interface Props {
@@ -11,7 +19,9 @@ interface Props {
 export function DepositRow({ reservation: { id, deposit }, editable }: Props): ReactNode {
 	const write = useWrite()
 	const [open, setOpen] = useState(false)
-	const { control, formState, reset, submit } = useSchemaForm(reservationPatchSchema, {})
+	const form = useSchemaForm(reservationPatchSchema, { deposit: deposit ?? '' })
+	const { control, formState, reset, submit } = form
+	useFormDraft(`Deposit ${id}`, form)
 
 	function edit(): void {
 		// Typing that was left unsaved is still there.

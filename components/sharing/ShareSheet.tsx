@@ -2,7 +2,16 @@ import type { Pet } from '@pet-journal/core/pets/schema'
 import { newShareSchema, type Share } from '@pet-journal/core/shares/schema'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, FormError, Row, Section, Sheet, TextField, useSchemaForm } from '@/components/ui'
+import {
+	Button,
+	FormError,
+	Row,
+	Section,
+	Sheet,
+	TextField,
+	useFormDraft,
+	useSchemaForm,
+} from '@/components/ui'
 import { newId, useWrite } from '@/hooks/useWrite'
 import { TermsFields } from './TermsFields'
 import { useEndShare } from './useEndShare'
@@ -15,15 +24,16 @@ interface Props {
 	onClose: () => void
 }
 
-/** The form is held outside the sheet, so closing it keeps what was typed. */
 export function ShareSheet({ pet, shares, open, onClose }: Props): ReactNode {
 	const write = useWrite()
 	const { revoke } = useEndShare()
-	const { control, formState, reset, submit } = useSchemaForm(newShareSchema, {
+	const form = useSchemaForm(newShareSchema, {
 		inviteeEmail: '',
 		role: 'viewer',
 		expiresAt: null,
 	})
+	const { control, formState, reset, submit } = form
+	useFormDraft(`Share ${pet.id}`, form)
 	const send = (): Promise<void> =>
 		submit(async (invite) => {
 			await write('addShare', { ...invite, id: newId(), petId: pet.id })

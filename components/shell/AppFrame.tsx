@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { clearDrafts } from '@/components/ui/form/useDraft'
 import { clearToast } from '@/components/ui/Toast'
 import { useSession } from '@/contexts/AccountContext'
 import { usePreferences } from '@/contexts/PreferencesContext'
@@ -19,10 +20,15 @@ const NAVIGATOR_COLORS = {
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
 	const { scheme } = usePreferences()
 	const { top, left, right } = useSafeAreaInsets()
-	const signedIn = useSession().state.status === 'signedIn'
+	const { state } = useSession()
+	const signedIn = state.status === 'signedIn'
+	const leftForGood = state.status === 'signedOut' && !state.expired
 
 	// A toast can name a pet and undo a change, so it goes with its account.
 	useEffect(() => (signedIn ? clearToast : undefined), [signedIn])
+	useEffect(() => {
+		if (leftForGood) clearDrafts()
+	}, [leftForGood])
 
 	const backgroundColor = PALETTES[scheme].page
 	return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Tappable, Text } from '@/components/ui'
+import { usePinnedBar } from '@/components/ui/foreground'
 import { makeStyles } from '@/hooks/usePalette'
 import { COLUMN, radius, space } from '@/styles'
 
@@ -23,7 +24,7 @@ interface Props extends BottomTabBarProps {
 export function TabBar({ tabs, children, state, navigation, insets }: Props): ReactNode {
 	const styles = useStyles()
 	return (
-		<View role="navigation">
+		<View role="navigation" onLayout={usePinnedBar()}>
 			{children}
 			<View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
 				<View role="tablist" style={styles.tabs}>

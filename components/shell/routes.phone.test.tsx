@@ -1,7 +1,8 @@
 // Every file in app/, opened by its link under the real root layout, with a full journal.
 import { readdirSync } from 'node:fs'
-import { act, renderRouter, screen } from 'expo-router/testing-library'
-import { AppState } from 'react-native'
+import { router } from 'expo-router'
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+import { AccessibilityInfo, Alert, AppState, Platform } from 'react-native'
 import { redirectSystemPath } from '@/app/+native-intent'
 import { session } from '@/lib/app-session'
 import { device } from '@/lib/device'
@@ -123,4 +124,106 @@ test('a journal that was locked at launch opens when the app comes on screen', a
 	await settle()
 	await settle()
 	expect(screen.getByText('Luna')).toBeVisible()
+})
+
+async function open(link) {
+	const account = await session.restore()
+	await account.sync.now()
+	renderRouter('./app', { initialUrl: link })
+	await settle()
+	await settle()
+	return account
+}
+async function step(action) {
+	await act(async () => void (await action()))
+	await settle()
+}
+const field = (label) => screen.getByLabelText(label)
+const type = (label, text) => step(() => fireEvent.changeText(field(label), text))
+const press = (name) => step(() => fireEvent.press(screen.getByRole('button', { name })))
+
+const endSession = () =>
+	step(() => {
+		session.account.sync.stop()
+		session.state.set({ status: 'signedOut', expired: true })
+	})
+const signInAs = (userId) =>
+	step(async () => {
+		await leaveSignedIn(device, userId)
+		await (await session.restore()).sync.now()
+	})
+
+describe('typed text', () => {
+	test.each([
+		[`/entries/new?petId=${ids.dam}`, 'Notes'],
+		[`/entries/${ids.vaccine}/edit`, 'Notes'],
+		['/pets/new', 'Breed'],
+		[`/reminders/${ids.reminder}/edit`, 'Title'],
+		['/groups/new', 'Group name'],
+		['/breeding/profile', 'Description'],
+		[`/messages/${ids.conversation}`, 'Message'],
+	])('in %s outlasts the session, and goes only after a question', async (link, label) => {
+		const alert = jest.spyOn(Alert, 'alert').mockClear()
+		await open(link)
+		await type(label, 'Left ear')
+		await endSession()
+		expect(screen.getByText(/Your session has ended/)).toBeVisible()
+		await signInAs(ids.me)
+		expect(field(label)).toHaveDisplayValue('Left ear')
+
+		await press('Back')
+		await step(() => alert.mock.lastCall[2].find(({ text }) => text === 'Discard').onPress())
+		await step(() => router.push(link))
+		expect(field(label)).not.toHaveDisplayValue('Left ear')
+	})
+
+	test('is not shown to another account, and is erased by signing out', async () => {
+		await open('/pets/new')
+		await type('Breed', 'Whippet')
+		await endSession()
+		await signInAs(ids.friend)
+		expect(field('Breed')).toHaveDisplayValue('')
+
+		await step(() => session.signOut())
+		await signInAs(ids.me)
+		await step(() => router.push('/pets/new'))
+		expect(field('Breed')).toHaveDisplayValue('')
+	})
+
+	test('stays when its pet is archived, its reminder deleted or its conversation blocked', async () => {
+		const { journal } = await open(`/reminders/${ids.reminder}/edit`)
+		await type('Title', 'Booster')
+		await step(() => journal.write('deleteReminder', { id: ids.reminder }))
+		expect(field('Title')).toHaveDisplayValue('Booster')
+
+		await step(() => router.push(`/entries/new?petId=${ids.dam}`))
+		await type('Notes', 'Left ear')
+		await step(() => journal.write('editPet', { id: ids.dam, patch: { archived: true } }))
+		expect(field('Notes')).toHaveDisplayValue('Left ear')
+
+		await step(() => router.push(`/messages/${ids.conversation}`))
+		await type('Message', 'Saturday?')
+		const conversation = journal.records.get('conversations', ids.conversation)
+		await step(() => journal.keep('conversations', { ...conversation, blockedByOther: true }))
+		expect(field('Message')).toHaveDisplayValue('Saturday?')
+		expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+	})
+})
+
+test('a drag on the trim screen moves the slider, and does not go back', async () => {
+	await open(`/trips/${ids.trip}/trim`)
+	const edgeOnly = () => screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })
+	expect(edgeOnly()).not.toEqual([])
+	await press('Back')
+	await step(() => router.replace('/pets'))
+	expect(edgeOnly()).toEqual([])
+})
+
+test('VoiceOver is told of a mistake, which TalkBack hears from its live region', async () => {
+	const speak = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear()
+	await open('/groups/new')
+	await press('Create group')
+	const { children, ...props } = screen.getByRole('alert').props
+	expect(props['aria-live']).toBe('polite')
+	expect(speak.mock.calls.map(([words]) => words)).toEqual(Platform.OS === 'ios' ? [children] : [])
 })

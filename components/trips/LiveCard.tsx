@@ -1,9 +1,9 @@
 import type { Signal } from '@pet-journal/core/trips/live'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Card, Figures, Inline, Pill, Text } from '@/components/ui'
 import { usePreferences } from '@/contexts/PreferencesContext'
-import { makeStyles, usePalette } from '@/hooks/usePalette'
+import { usePalette } from '@/hooks/usePalette'
 import { distanceIn, formatPace, formatStopwatch } from '@/lib/trips/figures'
 import type { RunningTrip } from '@/lib/trips/recorder'
 import type { TrackFigures } from '@/lib/trips/track'
@@ -24,7 +24,6 @@ interface Props {
 
 /** Large enough to read at arm's length, in glare. */
 export function LiveCard({ phase, figures }: Props): ReactNode {
-	const styles = useStyles()
 	const unit = usePreferences().distanceUnit
 	const { distanceM, durationS, paceSPerKm, signal } = figures
 	const recording = phase === 'recording'
@@ -59,7 +58,6 @@ export function LiveCard({ phase, figures }: Props): ReactNode {
 }
 
 function SignalBars({ signal }: { signal: Signal }): ReactNode {
-	const styles = useStyles()
 	const { brand, tint, tones } = usePalette()
 	const { label, bars } = SIGNALS[signal]
 	const lit = bars > 1 ? brand : tones.caution.edge
@@ -80,9 +78,9 @@ function SignalBars({ signal }: { signal: Signal }): ReactNode {
 	)
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
 	status: { justifyContent: 'space-between' },
 	distance: { fontSize: 72, lineHeight: 78, fontWeight: '800' },
 	bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
 	bar: { width: space.xs, borderRadius: 2 },
-}))
+})

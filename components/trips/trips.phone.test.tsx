@@ -13,7 +13,7 @@ import { RouteSketch } from './RouteSketch'
 import { StartTrip } from './StartTrip'
 
 jest.mock('@/lib/keep-fresh', () => ({ keepFresh: () => undefined }))
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }))
+jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }))
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }))
 jest.mock('react-native-maps', () => ({
 	__esModule: true,

@@ -4,7 +4,8 @@ import type { CalendarDate } from '@pet-journal/core/fields'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import type { SuggestedEnd } from '@pet-journal/core/trips/forgotten-stop'
 import type { Trip } from '@pet-journal/core/trips/schema'
-import { formatDate, formatTime, localTime } from '@/lib/format'
+import { weekDates } from '@/components/groups/words'
+import { formatTime, localTime } from '@/lib/format'
 import type { RunningTrip } from '@/lib/trips/recorder'
 import type { Tone } from '@/styles'
 
@@ -48,9 +49,7 @@ export function describeCompany(pets: readonly Pet[]): string | undefined {
 export function describeWeek(week: CalendarDate, thisWeek: CalendarDate): string {
 	if (week === thisWeek) return 'This week'
 	if (week === addDays(thisWeek, -7)) return 'Last week'
-	const sunday = addDays(week, 6)
-	const isThisYear = sunday.slice(0, 4) === thisWeek.slice(0, 4)
-	return `${formatDate(week, 'day')} – ${formatDate(sunday, isThisYear ? 'day' : 'date')}`
+	return weekDates(week, thisWeek)
 }
 
 /** "Morning trip" */

@@ -4,6 +4,7 @@ import { usePalette } from '@/hooks/usePalette'
 import { radius, space, type Tone } from '@/styles'
 import { type Action, Button } from './Button'
 import { Text } from './Text'
+import { useSpokenAlert } from './useSpokenAlert'
 
 interface Props {
 	message: string
@@ -16,6 +17,7 @@ interface Props {
 /** A notice in the flow of a screen. One in the danger tone is read out when it appears. */
 export function Banner({ message, title, emoji, tone = 'brand', action }: Props): ReactNode {
 	const { fill, edge } = usePalette().tones[tone]
+	useSpokenAlert(tone === 'danger' ? message : undefined)
 	return (
 		<View
 			role={tone === 'danger' ? 'alert' : undefined}

@@ -1,5 +1,6 @@
 // `Alert.alert` does nothing in a browser, so there the question is drawn.
-import type { ReactNode } from 'react'
+import { usePathname } from 'expo-router'
+import { type ReactNode, useEffect } from 'react'
 import { useSignal } from '@/hooks/useSignal'
 import { Signal } from '@/lib/signal'
 import { space } from '@/styles'
@@ -23,6 +24,9 @@ export function ask(question: Question): Promise<boolean> {
 
 export function ConfirmDialog(): ReactNode {
 	const question = useSignal(asked)
+	// The browser's Back, or the end of the session, can take away the screen that asked.
+	const path = usePathname()
+	useEffect(() => () => answer(false), [path])
 	if (!question) return null
 	const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question
 	return (

@@ -19,6 +19,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles, usePalette } from '@/hooks/usePalette'
 import { centredColumn, space } from '@/styles'
+import { usePinnedBar } from './foreground'
 import { Reveal } from './form/Field'
 import { AboveKeyboard, Page, PageScroll } from './Page'
 import { BackBar, type HeaderProps, ScreenHeader } from './ScreenHeader'
@@ -104,6 +105,8 @@ export function ListScreen<T>(props: ListProps<T>): ReactNode {
 				ListFooterComponentStyle={{ marginTop: space.lg }}
 				windowSize={7}
 				automaticallyAdjustKeyboardInsets
+				// That is for iOS alone. Android's keyboard would hide the end of a search's results.
+				keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
 				// A separator, since the list cannot measure a flex gap between the rows it leaves out.
 				ItemSeparatorComponent={Gap}
 				contentContainerStyle={[styles.content, bottomPadding]}
@@ -119,7 +122,11 @@ function Footer(props: { children: ReactNode; onHeight?: (height: number) => voi
 	const styles = useStyles()
 	const { bottom } = useSafeAreaInsets()
 	return (
-		<AboveKeyboard offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
+		<AboveKeyboard
+			onLayout={usePinnedBar()}
+			offset={{ opened: bottom }}
+			style={[styles.footer, { paddingBottom: bottom }]}
+		>
 			<View
 				style={styles.footerColumn}
 				onLayout={({ nativeEvent }) => props.onHeight?.(nativeEvent.layout.height)}

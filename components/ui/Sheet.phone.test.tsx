@@ -1,12 +1,15 @@
 import { BottomSheetModal, BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
-import { Alert, BackHandler, Keyboard } from 'react-native'
+import { Alert, BackHandler, Keyboard, StyleSheet } from 'react-native'
 import { PlatformRoot } from '@/components/shell/PlatformRoot'
 import { Button, confirm, Input, Sheet, toast } from '.'
 
 // The test renderer has no native views for the sheet to find, which it would warn about.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }))
+beforeEach(() => useIsFocused.mockReturnValue(true))
 jest.useFakeTimers()
 
 function Example({ onClose }) {
@@ -53,6 +56,26 @@ test('a toast is drawn over an open sheet', async () => {
 	act(() => toast('Link copied'))
 	const backToFront = screen.getAllByText(/New name|Link copied/)
 	expect(backToFront.map(({ props }) => props.children)).toEqual(['New name', 'Link copied'])
+})
+
+test('it steps aside for a screen that opens over its own, and is not closed by that', async () => {
+	const onClose = await openSheet()
+	const listen = jest.spyOn(BackHandler, 'addEventListener').mockClear()
+	const sheet = screen.UNSAFE_getByType(BottomSheetModal.type)
+	const toastIsHigh = () =>
+		'top' in StyleSheet.flatten(screen.UNSAFE_getByProps({ role: 'status' }).props.style)
+	expect(toastIsHigh()).toBe(true)
+
+	useIsFocused.mockReturnValue(false)
+	screen.rerender(<Example onClose={onClose} />)
+	act(() => sheet.props.onDismiss())
+	expect(toastIsHigh()).toBe(false)
+	expect(listen).not.toHaveBeenCalled()
+
+	useIsFocused.mockReturnValue(true)
+	screen.rerender(<Example onClose={onClose} />)
+	expect(toastIsHigh()).toBe(true)
+	expect(onClose).not.toHaveBeenCalled()
 })
 
 test('Close is reported once, not again when the sheet has slid away', async () => {

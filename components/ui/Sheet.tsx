@@ -10,9 +10,9 @@ import { BackHandler, Keyboard, type TextInput } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePalette } from '@/hooks/usePalette'
 import { radius } from '@/styles'
+import { useSheetShown } from './foreground'
 import { TextInputKind } from './form/Input'
 import { SheetContent, type SheetProps } from './SheetContent'
-import { useSheetShown } from './useSheetsAside'
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
 	<BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />

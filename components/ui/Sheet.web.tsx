@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
+import { useSheetShown } from './foreground'
 import { Overlay } from './Overlay'
 import { SheetContent, type SheetProps } from './SheetContent'
-import { useSheetShown } from './useSheetsAside'
 
 export function Sheet({ open, ...content }: SheetProps): ReactNode {
 	if (!useSheetShown(open)) return null

@@ -10,6 +10,7 @@ import { Signal } from '@/lib/signal'
 import { DeviceFull } from '@/lib/vault'
 import { COLUMN, radius, space } from '@/styles'
 import type { Action } from './Button'
+import { barsHeight, sheetsShown } from './foreground'
 import { AboveKeyboard } from './Page'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -41,12 +42,12 @@ export async function attempt(change: () => unknown): Promise<boolean> {
 	}
 }
 
-// High enough to clear the tab bar and a form's footer.
-const LIFT = 88
-
+/** Sits above the screen's bars or, since a sheet's buttons are down there, above the sheet. */
 export function ToastHost(): ReactNode {
 	const styles = useStyles()
-	const { bottom } = useSafeAreaInsets()
+	const { top, bottom } = useSafeAreaInsets()
+	const lift = Math.max(useSignal(barsHeight), bottom)
+	const high = useSignal(sheetsShown) > 0
 	const current = useSignal(shown)
 
 	useEffect(() => {
@@ -59,7 +60,8 @@ export function ToastHost(): ReactNode {
 		<AboveKeyboard
 			role="status"
 			offset={{ opened: bottom }}
-			style={[styles.dock, { bottom: bottom + LIFT }]}
+			enabled={!high}
+			style={[styles.dock, high ? { top: top + space.sm } : { bottom: lift + space.md }]}
 		>
 			{current && (
 				<View style={[styles.toast, !current.action && styles.passive]}>

@@ -1,23 +1,22 @@
 import { mayChange } from '@pet-journal/core/health/records'
-import { Redirect, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ReminderForm } from '@/components/reminders/ReminderForm'
 import { WithReminder } from '@/components/reminders/WithReminder'
+import { IfAllowed } from '@/components/shell/IfAllowed'
 import { useAccount } from '@/contexts/AccountContext'
-import { useRecord } from '@/hooks/useRecords'
+import { useLastSeen, useRecord } from '@/hooks/useRecords'
 
 export default function EditReminder(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>()
 	const { userId } = useAccount()
 	return (
-		<WithReminder reminder={useRecord('reminders', id)}>
-			{(reminder, pet) =>
-				mayChange(pet, userId, reminder) ? (
+		<WithReminder reminder={useLastSeen(useRecord('reminders', id))}>
+			{(reminder, pet) => (
+				<IfAllowed allowed={mayChange(pet, userId, reminder)} otherwise={`/reminders/${id}`}>
 					<ReminderForm pets={[pet]} reminder={reminder} />
-				) : (
-					<Redirect href={`/reminders/${id}`} />
-				)
-			}
+				</IfAllowed>
+			)}
 		</WithReminder>
 	)
 }

@@ -13,6 +13,7 @@ import {
 	Screen,
 	TextField,
 	toast,
+	useFormDraft,
 	useLeaveGuard,
 	useSchemaForm,
 } from '@/components/ui'
@@ -60,7 +61,8 @@ export function EntryForm({
 	)
 	const { control } = form
 	const type = useWatch({ control, name: 'type' })
-	const release = useLeaveGuard(form.formState.isDirty)
+	const dropDraft = useFormDraft(`Entry ${(entry ?? pet).id}`, form)
+	const release = useLeaveGuard(form.formState.isDirty, dropDraft)
 	const [added, setAdded] = useState(0)
 	const asks = (detail: Parameters<typeof asksFor>[0]): boolean => asksFor(detail, type, entry)
 

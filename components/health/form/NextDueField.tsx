@@ -2,7 +2,7 @@ import { addDays, addInterval, type Interval } from '@pet-journal/core/dates'
 import type { CalendarDate } from '@pet-journal/core/fields'
 import { intervalOffers } from '@pet-journal/core/health/suggestions'
 import { type ReactNode, useMemo } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useController, useWatch } from 'react-hook-form'
 import { Choices, Column, Field, Picker, Text } from '@/components/ui'
 import { useRecords } from '@/hooks/useRecords'
 import { useToday } from '@/hooks/useToday'
@@ -18,7 +18,11 @@ export function NextDueField({ form, pet }: EntryFieldProps): ReactNode {
 		control,
 		name: ['type', 'title', 'date', 'interval', 'nextDue'],
 	})
-	const error = useFormState({ control, name: 'nextDue' }).errors.nextDue?.message
+	const {
+		field: { ref },
+		fieldState,
+	} = useController({ control, name: 'nextDue' })
+	const error = fieldState.error?.message
 	const entries = useRecords('entries', pet.id)
 	const today = useToday()
 	const from = date ?? today
@@ -41,7 +45,7 @@ export function NextDueField({ form, pet }: EntryFieldProps): ReactNode {
 
 	return (
 		<Column gap="sm">
-			<Field label="Next due" optional error={error}>
+			<Field label="Next due" optional error={error} ref={ref}>
 				<Picker
 					mode="date"
 					label="Next due"

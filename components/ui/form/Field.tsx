@@ -2,6 +2,7 @@ import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useR
 import { View } from 'react-native'
 import { space } from '@/styles'
 import { Text } from '../Text'
+import { useSpokenAlert } from '../useSpokenAlert'
 
 /** Scrolls the screen to one of its views. */
 export const Reveal = createContext<((view: View) => void) | undefined>(undefined)
@@ -24,6 +25,7 @@ interface Props extends Labelled {
 export function Field({ label, hint, optional, error, ref, children }: Props): ReactNode {
 	const view = useRef<View>(null)
 	const reveal = use(Reveal)
+	useSpokenAlert(error)
 	useImperativeHandle(ref, () => ({ focus: () => view.current && reveal?.(view.current) }), [
 		reveal,
 	])

@@ -4,22 +4,30 @@ import { useRef } from 'react'
 import { confirm } from '../confirm'
 import { useBrowserGuard } from './useBrowserGuard'
 
+const QUESTION = {
+	title: 'Discard your changes?',
+	message: 'What you typed here has not been saved.',
+	confirmLabel: 'Discard',
+	cancelLabel: 'Keep editing',
+	danger: true,
+}
+
 /**
  * Asks before a screen with unsaved changes is left, by button, gesture or the system's back.
+ * `dropDraft` comes from `useDraft`, which covers the ways out that cannot wait for an answer.
  * Call what it returns once the changes are saved, just before navigating away.
  */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, dropDraft: () => void): () => void {
 	const navigation = useNavigation()
 	const released = useRef(false)
 
+	function release(): void {
+		released.current = true
+		dropDraft()
+	}
+
 	async function mayLeave(): Promise<boolean> {
-		released.current ||= await confirm({
-			title: 'Discard your changes?',
-			message: 'What you typed here has not been saved.',
-			confirmLabel: 'Discard',
-			cancelLabel: 'Keep editing',
-			danger: true,
-		})
+		if (!released.current && (await confirm(QUESTION))) release()
 		return released.current
 	}
 
@@ -28,7 +36,5 @@ export function useLeaveGuard(unsaved: boolean): () => void {
 	})
 	useBrowserGuard(unsaved, mayLeave)
 
-	return () => {
-		released.current = true
-	}
+	return release
 }

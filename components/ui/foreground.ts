@@ -1,0 +1,30 @@
+// What the screen in front holds along its bottom edge, which a toast must keep clear of.
+import { useIsFocused } from 'expo-router'
+import { useEffect, useState } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+import { Signal } from '@/lib/signal'
+
+/** Of the footer and the tab bar together, measured from the window's edge. */
+export const barsHeight = new Signal(0)
+export const sheetsShown = new Signal(0)
+
+function useShareOf(total: Signal<number>, share: number): void {
+	useEffect(() => {
+		total.set(total.get() + share)
+		return () => total.set(total.get() - share)
+	}, [total, share])
+}
+
+/** Gives the `onLayout` of a bar that is pinned below a screen's content. */
+export function usePinnedBar(): (event: LayoutChangeEvent) => void {
+	const [height, setHeight] = useState(0)
+	useShareOf(barsHeight, useIsFocused() ? height : 0)
+	return ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))
+}
+
+/** A sheet is drawn above every screen, so it steps aside while another covers its own. */
+export function useSheetShown(open: boolean): boolean {
+	const shown = useIsFocused() && open
+	useShareOf(sheetsShown, Number(shown))
+	return shown
+}
