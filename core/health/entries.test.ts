@@ -236,13 +236,14 @@ describe('Given', () => {
 	})
 
 	test.each([
-		['2027-01-05', 3, '2027-01-07'],
-		['2027-02-04', 2, '2027-03-04'],
-	])('due %s and given on two days by two phones, there are %i doses', (due, doses, next) => {
+		['2027-01-05', 1, 3, '2027-01-07'],
+		['2027-02-04', 1, 2, '2027-03-04'],
+		['2027-02-04', 28, 3, '2027-04-04'],
+	])('given on %s, and by a stale phone %i days on, makes %i doses', (due, days, doses, next) => {
 		book.add('2027-01-04', due)
 		const stale = new Notebook()
 		Object.assign(stale, { entries: book.entries, reminders: book.reminders })
-		const [{ id: reminderId }, date] = [book.only, addDays(due, 1)]
+		const [{ id: reminderId }, date] = [book.only, addDays(due, days)]
 		book.give(due)
 		const id = stale.give(date)
 		book.run((all, by) => giveDose(all, by, reminderId, { id, date }))

@@ -1,7 +1,7 @@
 // The writes on health entries, as the phone and the server both run them.
 import { latestDateOnEarth } from '../dates'
 import { Refusal } from '../errors'
-import type { Reminder } from '../reminders/schema'
+import type { Reminder, ReminderSettings } from '../reminders/schema'
 import { carriedBy, entryChanged, firstReminderOf } from './entry-reminders'
 import {
 	findById,
@@ -56,12 +56,17 @@ export function entryFrom(
 export function createEntry(
 	records: HealthRecords,
 	writer: Writer,
-	input: NewEntry & { id: string },
+	{ reminder = {}, ...input }: NewEntry & { id: string; reminder?: ReminderSettings },
 ): Outcome {
 	requireWritable(records.pet)
 	if (findById(records.entries, input.id)) return outcomeOf()
 	const entry = entryFrom(records.pet.id, writer, input)
-	return entryChanged(records, undefined, entry, firstReminderOf(records, entry))
+	return entryChanged(
+		records,
+		undefined,
+		entry,
+		firstReminderOf(records, entry, sentFields(reminder)),
+	)
 }
 
 export function updateEntry(

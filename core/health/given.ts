@@ -5,6 +5,7 @@ import { Refusal } from '../errors'
 import { calendarDate, type CalendarDate } from '../fields'
 import { doseIdOf } from '../reminders/ids'
 import type { Reminder } from '../reminders/schema'
+import { settingsOf } from '../reminders/states'
 import { entryFrom } from './entries'
 import { entryChanged, firstReminderOf } from './entry-reminders'
 import {
@@ -16,7 +17,7 @@ import {
 	type Outcome,
 	type Writer,
 } from './records'
-import type { Given, HealthEntry } from './schema'
+import type { Given, HealthEntry, NewEntry } from './schema'
 import { intervalOf, seriesKeyOf } from './series'
 
 export type GivenDose = Given & { id: string; date: CalendarDate }
@@ -26,10 +27,24 @@ export const canBeGiven = (source: HealthEntry | undefined, today: CalendarDate)
 	!!source && seriesKeyOf(source) !== null && today > source.date
 
 /**
- * The id of the dose that "Given" records on `date`, the same on every device. For a medicine
- * given weekly or more often it depends on the day too: a phone that missed Monday's dose and
- * records one on Tuesday has given a second. A pending reminder whose dose exists was reopened by
- * an edit since, so its next dose takes the next id along.
+ * Tells a later dose from the one that was due: a phone that missed Monday's pill and records one on
+ * Tuesday has given a second. Weekly or more often, each day is its own turn; otherwise a dose
+ * belongs to the nearest due date.
+ */
+function turnOf(
+	{ type, date: last, nextDue }: HealthEntry,
+	date: CalendarDate,
+): string | undefined {
+	if (!nextDue || date === nextDue) return undefined
+	const gap = daysBetween(last, nextDue)
+	if (gap <= 7 && type !== 'vetVisit') return date
+	const missed = Math.round(daysBetween(nextDue, date) / gap)
+	return missed > 0 ? `+${missed}` : undefined
+}
+
+/**
+ * The id of the dose that "Given" records on `date`, the same on every device. A pending reminder
+ * whose dose exists was reopened by an edit since, so its next dose takes the next id along.
  */
 export function givenDoseId(
 	entries: readonly HealthEntry[],
@@ -37,9 +52,7 @@ export function givenDoseId(
 	date: CalendarDate,
 ): string {
 	const source = findById(entries, reminder.sourceEntryId)
-	const isFrequent =
-		!!source?.nextDue && source.type !== 'vetVisit' && daysBetween(source.date, source.nextDue) <= 7
-	let id = doseIdOf(reminder.id, isFrequent && date !== source.nextDue ? date : undefined)
+	let id = doseIdOf(reminder.id, source && turnOf(source, date))
 	while (reminder.status === 'pending' && findById(entries, id)) id = doseIdOf(id)
 	return id
 }
@@ -49,6 +62,16 @@ export function nextDueAfter(source: HealthEntry, date: CalendarDate): CalendarD
 	const interval = intervalOf(source)
 	return (interval && calendarDate.safeParse(addInterval(date, interval)).data) ?? null
 }
+
+/** The entry that repeats `source`. */
+export const doseAfter = (source: HealthEntry, given: GivenDose): NewEntry & { id: string } => ({
+	...given,
+	type: source.type,
+	title: source.title,
+	clinic: source.clinic,
+	nextDue: given.nextDue === undefined ? nextDueAfter(source, given.date) : given.nextDue,
+	interval: intervalOf(source),
+})
 
 export function doseFor(
 	source: HealthEntry | undefined,
@@ -61,14 +84,7 @@ export function doseFor(
 	if (!canBeGiven(source, given.date)) {
 		throw new Refusal('conflict', `${source.title} is already recorded on ${source.date}.`, 'date')
 	}
-	return entryFrom(source.petId, writer, {
-		...given,
-		type: source.type,
-		title: source.title,
-		clinic: source.clinic,
-		nextDue: given.nextDue === undefined ? nextDueAfter(source, given.date) : given.nextDue,
-		interval: intervalOf(source),
-	})
+	return entryFrom(source.petId, writer, doseAfter(source, given))
 }
 
 export function giveDose(
@@ -79,12 +95,8 @@ export function giveDose(
 ): Outcome {
 	requireWritable(records.pet)
 	if (findById(records.entries, given.id)) return outcomeOf()
-	const { sourceEntryId, title, dueTime, repeat, every } = requireById(
-		records.reminders,
-		reminderId,
-		'reminder',
-	)
-	const dose = doseFor(findById(records.entries, sourceEntryId), writer, given)
-	const next = firstReminderOf(records, dose, { title, dueTime, repeat, every })
+	const reminder = requireById(records.reminders, reminderId, 'reminder')
+	const dose = doseFor(findById(records.entries, reminder.sourceEntryId), writer, given)
+	const next = firstReminderOf(records, dose, settingsOf(reminder))
 	return entryChanged(records, undefined, dose, next)
 }

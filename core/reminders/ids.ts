@@ -5,6 +5,6 @@ export const reminderIdOf = (entryId: string): string => derivedId(`reminder:${e
 
 export const nextCopyIdOf = (reminderId: string): string => derivedId(`next:${reminderId}`)
 
-/** With `day`, for a medicine whose doses on different days are different doses. */
-export const doseIdOf = (reminderId: string, day: string = ''): string =>
-	derivedId(`dose:${reminderId}${day}`)
+/** With `turn`, for a dose other than the one that was due. */
+export const doseIdOf = (reminderId: string, turn: string = ''): string =>
+	derivedId(`dose:${reminderId}${turn}`)

@@ -53,6 +53,10 @@ export const newReminderSchema = reminderFields
 	.extend({ id: id.optional(), petId: id })
 export type NewReminder = z.infer<typeof newReminderSchema>
 
+/** What a dose's reminder takes over from the one before it. */
+export const reminderSettingsSchema = reminderFields.omit({ dueDate: true }).partial()
+export type ReminderSettings = z.infer<typeof reminderSettingsSchema>
+
 const wallClockSchema = z.object({ date: calendarDate, time: clockTime })
 export type WallClock = z.infer<typeof wallClockSchema>
 

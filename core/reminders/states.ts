@@ -2,7 +2,7 @@
 import type { CalendarDate } from '../fields'
 import type { PetStanding } from '../health/records'
 import type { HealthEntry } from '../health/schema'
-import { DEFAULT_DUE_TIME, type Reminder } from './schema'
+import { DEFAULT_DUE_TIME, type Reminder, type ReminderSettings } from './schema'
 
 export const PENDING = {
 	status: 'pending',
@@ -35,6 +35,13 @@ export const freshReminder = (
 	...startingOn(fields.dueDate),
 	...PENDING,
 	...fields,
+})
+
+export const settingsOf = ({ title, dueTime, repeat, every }: Reminder): ReminderSettings => ({
+	title,
+	dueTime,
+	repeat,
+	every,
 })
 
 export const wasTicked = (reminder: Reminder): boolean =>

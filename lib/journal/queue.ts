@@ -39,8 +39,15 @@ const nameOf = (write: QueuedWrite): string => PREFIX + write.position
 export const laneOf = (write: QueuedWrite): Lane =>
 	writeNamed(write.name).upload ? 'uploads' : 'records'
 
+const idsIn = ({ args }: QueuedWrite): string[] => JSON.stringify(args).match(UUID) ?? []
+
 const mentionsAny = (write: QueuedWrite, ids: Set<string>): boolean =>
-	ids.size > 0 && (JSON.stringify(write.args).match(UUID) ?? []).some((id) => ids.has(id))
+	ids.size > 0 && idsIn(write).some((id) => ids.has(id))
+
+function needsAny(write: QueuedWrite, ids: Set<string>): boolean {
+	const spare = writeNamed(write.name).canLack?.(write.args)
+	return idsIn(write).some((id) => ids.has(id) && !spare?.includes(id))
+}
 
 export class Queue {
 	readonly state = new Signal<QueueState>({ waiting: [], refused: [] })
@@ -94,11 +101,11 @@ export class Queue {
 		this.publish(this.writes)
 	}
 
-	/** The later writes that name a record which this one would make, or which they would. */
+	/** The later writes that need a record which this one would make, or which they would. */
 	dependingOn(write: QueuedWrite): QueuedWrite[] {
 		const unmade = new Set(write.creates)
 		return this.state.get().waiting.filter((later) => {
-			if (later.position <= write.position || !mentionsAny(later, unmade)) return false
+			if (later.position <= write.position || !needsAny(later, unmade)) return false
 			for (const id of later.creates) unmade.add(id)
 			return true
 		})

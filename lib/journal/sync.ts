@@ -2,7 +2,7 @@
 import { Refusal } from '@pet-journal/core/errors'
 import { type Changes, changesSchema } from '@pet-journal/core/sync/changes'
 import type { z } from 'zod'
-import { anyReply, type Api, type ApiRequest, isPassing, isRefusal } from '../api'
+import { anyReply, type Api, type ApiRequest, isPassing } from '../api'
 import { Signal } from '../signal'
 import { coalesce } from '../turns'
 import { DeviceFull, type Vault } from '../vault'
@@ -20,6 +20,10 @@ export interface SyncState {
 
 /** By the write's key: the share sent so far, or that the last try failed. */
 export type UploadStates = Readonly<Record<string, number | 'failed'>>
+
+type SendOptions = Pick<ApiRequest, 'signal' | 'onUploadProgress'>
+
+const KEY_HEADER = 'Idempotency-Key'
 
 export class Sync {
 	readonly state: Signal<SyncState>
@@ -120,35 +124,33 @@ export class Sync {
 
 	/** Uses up an upload's key, so that it cannot arrive after its own delete. */
 	private async withdraw(key: string): Promise<void> {
-		const headers = { 'Idempotency-Key': key }
-		await this.api({ method: 'POST', url: '/withdraw', headers }, anyReply).catch((error) => {
-			// A refusal means that it has arrived, and then the delete removes it.
-			if (isPassing(error) || !(error instanceof Refusal)) throw error
-		})
+		const headers = { [KEY_HEADER]: key }
+		// A refusal means that it has arrived, and then the delete removes it.
+		await refusalOf(() => this.api({ method: 'POST', url: '/withdraw', headers }, anyReply))
 	}
 
-	private async send(
-		write: QueuedWrite,
-		options?: Pick<ApiRequest, 'signal' | 'onUploadProgress'>,
-	): Promise<void> {
-		const { request: requestOf, subject } = writeNamed(write.name)
-		let deletes = false
-		try {
-			const request = await requestOf(write.args, this.files)
-			deletes = request.method === 'DELETE'
-			const headers = {
-				...request.headers,
-				'Idempotency-Key': write.key,
-				'Time-Zone': write.context.timeZone,
-			}
-			await this.api({ ...request, ...options, headers }, anyReply)
-		} catch (error) {
-			if (isPassing(error) || !(error instanceof Refusal)) throw error
-			const gone = isRefusal(error, 'no_access')
-			if (gone && subject) await this.journal.drop(subject(write.args))
-			if (!(gone && deletes)) return this.journal.refuse(write, error)
+	private async send(write: QueuedWrite, options?: SendOptions): Promise<void> {
+		const { request: requestOf, subject, instead } = writeNamed(write.name)
+		let request: ApiRequest | undefined
+		let refusal = await refusalOf(async () => {
+			request = await requestOf(write.args, this.files)
+			await this.deliver(write, { ...request, ...options })
+		})
+		if (refusal?.code === 'no_access') {
+			if (subject) await this.journal.drop(subject(write.args))
+			const other = instead?.(write.args)
+			if (other) refusal = await refusalOf(() => this.deliver(write, other))
+			else if (request?.method === 'DELETE') refusal = undefined
 		}
-		await this.journal.accept(write)
+		// Both requests carry one key, so at most one is applied. The other finds that key used.
+		const repeated = refusal?.code === 'conflict' && refusal.field === KEY_HEADER
+		if (refusal && !repeated) await this.journal.refuse(write, refusal)
+		else await this.journal.accept(write)
+	}
+
+	private deliver({ key, context }: QueuedWrite, request: ApiRequest): Promise<unknown> {
+		const headers = { ...request.headers, [KEY_HEADER]: key, 'Time-Zone': context.timeZone }
+		return this.api({ ...request, headers }, anyReply)
 	}
 
 	/** Pages are taken in together, so that a lost connection never leaves half a journal. */
@@ -162,6 +164,17 @@ export class Sync {
 			pages.push(await this.api({ url: '/changes', params }, changesSchema))
 		} while (pages.at(-1)?.more)
 		await this.journal.absorb(since, pages, settled)
+	}
+}
+
+/** The server's last word against a request. Whatever may pass is thrown. */
+async function refusalOf(work: () => Promise<unknown>): Promise<Refusal | undefined> {
+	try {
+		await work()
+		return undefined
+	} catch (error) {
+		if (isPassing(error) || !(error instanceof Refusal)) throw error
+		return error
 	}
 }
 

@@ -72,6 +72,18 @@ test('a trip outlives a pet that was deleted before the upload', async () => {
 	expect(first.list('trips')).toMatchObject([{ petIds: [], distanceM: MEASURED.distanceM }])
 })
 
+test('a trip outlives a pet that the server refused', async () => {
+	const [first, second] = await twoPhones()
+	const pet = { id: randomUUID(), name: 'Luna', species: 'dog', birthDate: '2150-01-01' }
+	await first.write('addPet', pet)
+	await save(first, randomUUID(), [pet.id])
+	await first.sync()
+	await send(first)
+	await second.sync()
+	expect(first.queue().refused).toMatchObject([{ name: 'addPet' }])
+	expect(second.list('trips')).toMatchObject([{ petIds: [] }])
+})
+
 test('a trim made before the upload follows it, with the figures that were shown', async () => {
 	const [first, second] = await twoPhones()
 	await save(first)

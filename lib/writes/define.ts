@@ -30,6 +30,10 @@ export interface Write<Args> {
 	summary(args: Args, records: Reader): Summary
 	/** The record that the request's URL names, which is dropped if the answer is `no_access`. */
 	subject?(args: Args): RecordRef
+	/** Sent next if the answer is `no_access`, so that what was recorded outlives a helper record. */
+	instead?(args: Args): ApiRequest | undefined
+	/** Ids that it names but can do without. It is still sent if the write that made one is refused. */
+	canLack?(args: Args): string[]
 	/** An upload holds up only the writes that need it. */
 	upload?: boolean
 }

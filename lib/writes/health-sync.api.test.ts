@@ -5,13 +5,14 @@ import { doseLabel, isAnswered } from '@pet-journal/core/health/testing/oracle'
 import { wantedAlerts } from '@pet-journal/core/reminders/alerts'
 import { reminderIdOf } from '@pet-journal/core/reminders/ids'
 import { describeApi, ok } from '@pet-journal/server/testing/harness'
+import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { LocalNotifier } from '../alerts/local-notifier'
 import { reconcileAlerts } from '../alerts/reconcile'
 import { anyMove, Player } from '../testing/health-moves'
 import { openPhone } from '../testing/phone'
-import { givenArgs } from './entries'
+import { givenArgs, restoreArgs } from './entries'
 import { tickArgs } from './reminders'
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 6)
@@ -102,28 +103,115 @@ describeApi('health records on two devices', (api) => {
 		expect(phones[1].get('reminders', reminderIdOf(id)).doneByName).toBe('Ann')
 	})
 
-	test.each(['tick', 'Given'])(
-		'undoing a %s offline leaves someone else’s standing',
-		async (act) => {
-			const { pet, phones, settle } = await household(true)
-			const [owner, editor] = phones
-			const id = randomUUID()
-			const dose = { type: 'treatment', title: 'Flea', date: '2024-01-04', nextDue: '2024-02-04' }
-			await owner.write('addEntry', { ...dose, id, petId: pet.id })
-			await settle()
-			const reminder = (phone) => phone.get('reminders', reminderIdOf(id))
-			await ACTS[act](editor, reminder(editor))
-			await editor.sync()
+	test.each([
+		['tick', 'owner'],
+		['Given', 'owner'],
+		['Given', 'editor'],
+	])('undoing a %s offline as %s leaves someone else’s standing', async (act, role) => {
+		const { pet, phones, settle } = await household(true)
+		const [late, early] = role === 'owner' ? phones : phones.toReversed()
+		const id = randomUUID()
+		const dose = { type: 'treatment', title: 'Flea', date: '2024-01-04', nextDue: '2024-02-04' }
+		await phones[0].write('addEntry', { ...dose, id, petId: pet.id })
+		await settle()
+		const reminder = (phone) => phone.get('reminders', reminderIdOf(id))
+		await ACTS[act](early, reminder(early))
+		await early.sync()
 
-			await ACTS[act](owner, reminder(owner))
-			const { doneAt, closedByEntryId } = reminder(owner)
-			if (act === 'tick') await owner.write('untickReminder', { id: reminderIdOf(id), doneAt })
-			else await owner.write('deleteEntry', { id: closedByEntryId, onlyMine: true })
-			expect(reminder(owner).status).toBe('pending')
-			await settle()
-			expect(reminder(owner)).toMatchObject({ status: 'done', doneByName: 'Ben' })
-		},
-	)
+		await ACTS[act](late, reminder(late))
+		const { doneAt, closedByEntryId } = reminder(late)
+		if (act === 'tick') await late.write('untickReminder', { id: reminderIdOf(id), doneAt })
+		else await late.write('deleteEntry', { id: closedByEntryId, onlyMine: true })
+		expect(reminder(late).status).toBe('pending')
+		await settle()
+		expect(reminder(late)).toMatchObject({ status: 'done', doneBy: early.account.userId })
+		expect(late.queue().refused).toEqual([])
+	})
+
+	/** Both phones hold a monthly treatment whose reminder rings at 21:00. */
+	async function withEveningDose() {
+		const home = await household(true)
+		const [id, petId, [phone]] = [randomUUID(), home.pet.id, home.phones]
+		const dose = { type: 'treatment', title: 'Flea', date: '2024-01-04', nextDue: '2024-02-04' }
+		await phone.write('addEntry', { ...dose, id, petId, clinic: 'Elm Vets' })
+		await phone.write('editReminder', { id: reminderIdOf(id), patch: { dueTime: '21:00' } })
+		await home.settle()
+		async function give(giver, reminderId, date) {
+			const args = givenArgs(
+				giver.account.journal.records,
+				giver.get('reminders', reminderId),
+				date,
+			)
+			await giver.write('markGiven', args)
+			return args.id
+		}
+		return { ...home, id, give }
+	}
+
+	test.each([
+		['its reminder', (owner, id) => owner.delete(`/reminders/${reminderIdOf(id)}`)],
+		['the last dose', (owner, id) => owner.delete(`/entries/${id}`)],
+	])('doses given after %s was deleted elsewhere reach the journal', async (_, remove) => {
+		const { owner, phones, settle, id, give } = await withEveningDose()
+		const giver = phones[1]
+		const first = await give(giver, reminderIdOf(id), '2024-02-04')
+		const second = await give(giver, reminderIdOf(first), '2024-03-04')
+		await ok(remove(owner, id))
+		function expectBothDoses(phone) {
+			expect([first, second].map((dose) => phone.get('entries', dose))).toMatchObject([
+				{ date: '2024-02-04', title: 'Flea', clinic: 'Elm Vets', createdByName: 'Ben' },
+				{ date: '2024-03-04' },
+			])
+			expect(phone.list('reminders').filter(({ status }) => status === 'pending')).toMatchObject([
+				{ dueDate: '2024-04-04', dueTime: '21:00' },
+			])
+		}
+
+		// The news of the delete comes first, and then the reply to the dose is lost.
+		giver.link.fate = ({ method }) => (method === 'GET' ? 'deliver' : 'drop')
+		await giver.sync()
+		expectBothDoses(giver)
+		giver.link.fate = ({ url }) => (url.endsWith('/entries') ? 'loseReply' : 'deliver')
+		await giver.sync()
+		await settle()
+		phones.forEach(expectBothDoses)
+		expect(giver.queue()).toEqual({ waiting: [], refused: [] })
+	})
+
+	test('a dose is not refused along with the edit that made its reminder', async () => {
+		const { owner, phones, settle, id, give } = await withEveningDose()
+		const [phone] = phones
+		for (const nextDue of [null, '2024-02-01'])
+			await phone.write('editEntry', { id, patch: { nextDue } })
+		const dose = await give(phone, reminderIdOf(id), '2024-02-01')
+		await ok(owner.delete(`/entries/${id}`))
+		await settle()
+		expect(phone.queue().refused.map(({ name }) => name)).toEqual(['editEntry', 'editEntry'])
+		expect(phones[1].list('entries')).toMatchObject([{ id: dose }])
+	})
+
+	test('a repeated Given does not bring back a dose that was deleted since', async () => {
+		const { owner, phones, settle, id, give } = await withEveningDose()
+		const dose = await give(phones[1], reminderIdOf(id), '2024-02-04')
+		phones[1].link.fate = () => 'loseReply'
+		await phones[1].sync()
+		await ok(owner.delete(`/entries/${dose}`))
+		await settle()
+		expect(phones[1].list('entries')).toMatchObject([{ id }])
+	})
+
+	test('an undone delete outlasts the server’s copy of the entry', async () => {
+		const { phones, settle, id } = await withEveningDose()
+		const [phone] = phones
+		const deleted = restoreArgs(phone.account.journal.records, id)
+		await phone.write('deleteEntry', { id })
+		await phone.sync()
+		await phone.write('restoreEntry', deleted)
+		await api.query(sql`delete from deleted_entries where id = ${id}`)
+		await settle()
+		expect(phones[1].list('entries')).toMatchObject([{ id, clinic: 'Elm Vets' }])
+		expect(phones[1].list('reminders')).toMatchObject([{ dueDate: '2024-02-04', dueTime: '21:00' }])
+	})
 
 	const games = fc.sample(
 		fc.record({

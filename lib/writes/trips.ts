@@ -32,6 +32,7 @@ export const addTrip: Write<FinishedTrip> = {
 		return uploadRequest(trip, asJson.decode(fixes) as Fix[])
 	},
 	summary: ({ startedAt }) => ({ title: `Save the trip of ${formatMoment(startedAt)}`, typed: [] }),
+	canLack: ({ petIds }) => petIds,
 	upload: true,
 }
 

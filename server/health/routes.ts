@@ -16,6 +16,7 @@ import {
 	newEntrySchema,
 	type HealthEntry,
 } from '@pet-journal/core/health/schema'
+import { reminderSettingsSchema } from '@pet-journal/core/reminders/schema'
 import { z } from 'zod'
 import { noAccess } from '../http/errors'
 import { latestFirst, listPage, type Order, pageQuery, pageSchema } from '../http/paging'
@@ -31,10 +32,9 @@ const BY_DATE: Order<'date' | 'createdAt' | 'id'> = {
 	...latestFirst('createdAt'),
 }
 
-async function openOwnEntry(excerpt: Excerpt, id: string): Promise<HealthEntry> {
+async function openEntry(excerpt: Excerpt, id: string): Promise<HealthEntry> {
 	const [, entry] = await Promise.all([excerpt.open('entry', id), excerpt.readEntry(id)])
 	if (!entry) throw noAccess()
-	requireOwn(excerpt.records.pet, excerpt.writer, entry)
 	return entry
 }
 
@@ -59,7 +59,7 @@ export const entryRoutes = [
 		url: '/pets/:id/entries',
 		summary: 'Add a health entry; a next due date makes its reminder',
 		params: idParams,
-		body: newEntrySchema,
+		body: newEntrySchema.safeExtend({ reminder: reminderSettingsSchema.optional() }),
 		reply: entrySchema,
 		status: 201,
 		table: entries,
@@ -95,7 +95,8 @@ export const entryRoutes = [
 		table: entries,
 		async handle(caller) {
 			const excerpt = new Excerpt(caller)
-			const before = await openOwnEntry(excerpt, caller.params.id)
+			const before = await openEntry(excerpt, caller.params.id)
+			requireOwn(excerpt.records.pet, excerpt.writer, before)
 			const after = patchedEntry(before, caller.body, excerpt.writer)
 			if (
 				(['type', 'title', 'date', 'nextDue'] as const).some(
@@ -119,8 +120,9 @@ export const entryRoutes = [
 		query: z.object({ onlyMine: z.stringbool().optional() }),
 		async handle(caller) {
 			const excerpt = new Excerpt(caller)
-			const entry = await openOwnEntry(excerpt, caller.params.id)
+			const entry = await openEntry(excerpt, caller.params.id)
 			if (caller.query.onlyMine && entry.createdBy !== caller.userId) return
+			requireOwn(excerpt.records.pet, excerpt.writer, entry)
 			await excerpt.readAround(entry, 'leaving')
 			keepDeleted(caller, keepForUndo(excerpt.records, entry))
 			excerpt.apply((records, writer) => deleteEntry(records, writer, entry.id))
