@@ -5,7 +5,7 @@ import { useSignal } from './useSignal'
 
 export function useSync(): SyncState & { refresh(): Promise<void> } {
 	const { sync } = useAccount()
-	return { ...useSignal(sync.state), refresh: sync.now }
+	return { ...useSignal(sync.state), refresh: sync.retry }
 }
 
 export function useQueue(): QueueState {

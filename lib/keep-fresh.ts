@@ -6,9 +6,18 @@ import type { Account, Session } from './session'
 const INTERVAL_MS = 30_000
 const FIRST_RETRY_MS = 2_000
 
-function onReturnOrReconnect(job: () => void): () => void {
-	const network = addNetworkStateListener(job)
-	const foreground = AppState.addEventListener('change', (state) => state === 'active' && job())
+function onReturnOrReconnect(job: (reconnected: boolean) => void): () => void {
+	let connection: string | undefined
+	const network = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+		// Android also reports each change in the quality of a connection.
+		const latest = [type, isConnected, isInternetReachable].join()
+		if (latest !== connection) job(!!isConnected)
+		connection = latest
+	})
+	const foreground = AppState.addEventListener(
+		'change',
+		(state) => state === 'active' && job(false),
+	)
 	return () => {
 		network.remove()
 		foreground.remove()
@@ -43,7 +52,9 @@ export function keepFresh({ journal, sync }: Account): () => void {
 		if (latest && latest !== newest) syncNow()
 		newest = latest
 	})
-	const stopListening = onReturnOrReconnect(syncNow)
+	const stopListening = onReturnOrReconnect((reconnected) =>
+		reconnected ? void sync.retry() : syncNow(),
+	)
 	// After the first screen has been drawn, since a sync starts by reading the rest of the cache.
 	const frame = requestAnimationFrame(() => (timer = setTimeout(syncNow)))
 

@@ -37,7 +37,7 @@ export function threadLines(sources: Sources): ThreadLine[] {
 		)
 	const waiting = sends(queue.waiting)
 	const refused = sends(queue.refused)
-	// Messages keep their order, so a photo that fails holds up those after it.
+	// Messages keep their order, so a photo that fails, or a limit, holds up those after it.
 	const stuck =
 		offline || queue.waiting.some((write) => isHere(write) && uploads[write.key] === 'failed')
 
@@ -70,7 +70,7 @@ export async function retrySending(
 	{ journal, sync }: Account,
 	{ message, refused }: ThreadLine,
 ): Promise<void> {
-	if (!refused) return sync.now()
+	if (!refused) return sync.retry()
 	const upload = journal.queue.state
 		.get()
 		.refused.find(({ creates }) => creates.includes(message.photoKey ?? ''))

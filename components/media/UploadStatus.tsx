@@ -20,7 +20,7 @@ export function UploadStatus({ fileKey, title, style }: Props): ReactNode {
 			{typeof state === 'number' ? (
 				<ProgressBar label={`Uploading ${title}`} fraction={state} />
 			) : (
-				<Tappable aria-label={`Retry uploading ${title}`} onPress={() => void sync.now()}>
+				<Tappable aria-label={`Retry uploading ${title}`} onPress={() => void sync.retry()}>
 					{state === 'failed' ? <Pill tone="danger" label="↻ Retry" /> : <Pill label="Waiting" />}
 				</Tappable>
 			)}

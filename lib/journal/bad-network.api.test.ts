@@ -47,16 +47,11 @@ describeApi('a phone on a bad network', (api) => {
 		const { moves, done } = everydayMoves(phone, conversation.id)
 		await moves.addPet()
 
-		async function settle() {
-			await phone.sync()
-			await phone.account.sync.sendUploads()
-			await phone.sync()
-		}
 		async function expectWhatWasDone() {
 			phone.link.fate = () => 'deliver'
-			await settle()
+			await phone.retry()
 			await Promise.all(phone.link.late.map((deliver) => deliver()))
-			await settle()
+			await phone.retry()
 			expect(phone.queue()).toEqual({ waiting: [], refused: [] })
 			const { changed } = await user.refresh()
 			expect(linesOf((kind) => changed[kind] ?? [])).toEqual(linesOf(done))
@@ -64,7 +59,7 @@ describeApi('a phone on a bad network', (api) => {
 			const inOrder = phone.list('messages').toSorted((a, b) => a.sentAt.localeCompare(b.sentAt))
 			expect(inOrder).toMatchObject(done('messages'))
 		}
-		return { phone, moves, settle, expectWhatWasDone }
+		return { phone, moves, expectWhatWasDone }
 	}
 
 	test.for(games)('ends with exactly what its user did, game %#', async ({ fates, steps }) => {
@@ -97,11 +92,11 @@ describeApi('a phone on a bad network', (api) => {
 		['addFile', 'deleteFile'],
 		['addTrip', 'deleteTrip'],
 	])('%s that arrives after its %s makes nothing', async (add, remove) => {
-		const { phone, moves, settle, expectWhatWasDone } = await newUser()
-		await settle()
+		const { phone, moves, expectWhatWasDone } = await newUser()
+		await phone.retry()
 		await moves[add](0)
 		phone.link.fate = () => 'hold'
-		await settle()
+		await phone.retry()
 		await phone.restart()
 		await moves[remove](0)
 		await expectWhatWasDone()

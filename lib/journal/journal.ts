@@ -141,11 +141,9 @@ export class Journal {
 		write: Pick<QueuedWrite, 'name' | 'args' | 'context' | 'summary'>,
 	): Promise<void> {
 		try {
-			const shown = this.shownUploads()
+			const shown = writeNamed(write.name).dropsUploads ? this.shownUploads() : []
 			const effects = this.view.apply(write)
-			// What the user deletes before it is uploaded is never sent.
-			const left = new Set(this.shownUploads())
-			const deleted = shown.filter((upload) => !left.has(upload))
+			const deleted = shown.filter((upload) => this.isUnwanted(upload))
 			await this.queue.remove(
 				deleted.flatMap((upload) => [upload, ...this.queue.dependingOn(upload)]),
 			)
@@ -161,9 +159,19 @@ export class Journal {
 
 	/** The waiting uploads whose records are in the view. */
 	private shownUploads(): QueuedWrite[] {
-		const isShown = (id: string): boolean => KINDS.some((kind) => this.records.get(kind, id))
 		const { waiting } = this.queue.state.get()
-		return waiting.filter((write) => laneOf(write) === 'uploads' && write.creates.some(isShown))
+		return waiting.filter((write) => laneOf(write) === 'uploads' && this.isShown(write))
+	}
+
+	private isShown({ creates }: QueuedWrite): boolean {
+		return creates.some((id) => KINDS.some((kind) => this.records.get(kind, id)))
+	}
+
+	/** What the user deletes before it is uploaded is never sent, unless a buyer is to get a copy. */
+	private isUnwanted(upload: QueuedWrite): boolean {
+		const isSold = (): boolean =>
+			this.queue.dependingOn(upload).some(({ name }) => name === 'sellPet')
+		return !this.isShown(upload) && !isSold()
 	}
 
 	/** A settled write leaves the queue only once the cache that includes it is stored. */

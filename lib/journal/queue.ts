@@ -44,6 +44,9 @@ const idsIn = ({ args }: QueuedWrite): string[] => JSON.stringify(args).match(UU
 const mentionsAny = (write: QueuedWrite, ids: Set<string>): boolean =>
 	ids.size > 0 && idsIn(write).some((id) => ids.has(id))
 
+const bearsOn = (write: QueuedWrite, ids: string[]): boolean =>
+	[...idsIn(write), ...write.touches].some((id) => ids.includes(id))
+
 function needsAny(write: QueuedWrite, ids: Set<string>): boolean {
 	const spare = writeNamed(write.name).canLack?.(write.args)
 	return idsIn(write).some((id) => ids.has(id) && !spare?.includes(id))
@@ -77,16 +80,28 @@ export class Queue {
 		this.publish([...this.writes, write])
 	}
 
-	/** The first write of a lane that waits for nothing in the other lane. */
-	next(lane: Lane, passOver?: ReadonlySet<string>): QueuedWrite | undefined {
-		const unmade = new Set<string>()
+	/** The first write of a lane that depends on nothing in the other lane, or passed over in this. */
+	next(lane: Lane, passOver?: Pick<ReadonlySet<string>, 'has'>): QueuedWrite | undefined {
+		const earlier: QueuedWrite[] = []
+		/** A write that names one of these must wait. */
+		const unready = new Set<string>()
 		const heldEdits = new Set<string>()
+		let placeToCome = false
 		for (const write of this.state.get().waiting) {
+			const { closes, takesPlace } = writeNamed(write.name)
+			const closing = !!closes?.(write.args)
 			const edits = write.touches.map((id) => `${write.name} ${id}`)
-			const held = mentionsAny(write, unmade) || edits.some((edit) => heldEdits.has(edit))
-			if (!held && laneOf(write) === lane && !passOver?.has(write.key)) return write
-			for (const id of write.creates) unmade.add(id)
+			const putOff = passOver?.has(write.key) || (placeToCome && takesPlace?.(write.args))
+			const held =
+				putOff ||
+				mentionsAny(write, unready) ||
+				edits.some((edit) => heldEdits.has(edit)) ||
+				(closing && earlier.some((each) => bearsOn(each, write.touches)))
+			if (!held && laneOf(write) === lane) return write
+			earlier.push(write)
+			for (const id of putOff ? write.touches : write.creates) unready.add(id)
 			for (const edit of edits) heldEdits.add(edit)
+			placeToCome ||= closing
 		}
 		return undefined
 	}

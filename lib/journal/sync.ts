@@ -2,11 +2,12 @@
 import { Refusal } from '@pet-journal/core/errors'
 import { type Changes, changesSchema } from '@pet-journal/core/sync/changes'
 import type { z } from 'zod'
-import { anyReply, type Api, type ApiRequest, isPassing } from '../api'
+import { anyReply, type Api, type ApiRequest, isPassing, isRefusal } from '../api'
 import { Signal } from '../signal'
 import { coalesce } from '../turns'
 import { DeviceFull, type Vault } from '../vault'
 import { writeNamed } from '../writes'
+import { Backoff } from './backoff'
 import type { Journal } from './journal'
 import type { Kind, Records } from './kinds'
 import type { QueuedWrite } from './queue'
@@ -18,7 +19,7 @@ export interface SyncState {
 	syncedAt?: string
 }
 
-/** By the write's key: the share sent so far, or that the last try failed. */
+/** By the write's key: the share of an upload sent so far, or that the write was left behind. */
 export type UploadStates = Readonly<Record<string, number | 'failed'>>
 
 type SendOptions = Pick<ApiRequest, 'signal' | 'onUploadProgress'>
@@ -28,6 +29,7 @@ const KEY_HEADER = 'Idempotency-Key'
 export class Sync {
 	readonly state: Signal<SyncState>
 	readonly uploads = new Signal<UploadStates>({})
+	private readonly backoff = new Backoff()
 	private stopped = false
 	private uploading?: AbortController
 
@@ -44,11 +46,20 @@ export class Sync {
 		if (this.stopped) return
 		await this.journal.load()
 		const unsent = await troubleOf(this.sendRecords())
-		if (this.journal.queue.next('uploads')) void this.sendUploads()
+		this.startUploads()
 		const unrefreshed = await troubleOf(this.refresh())
+		// Only while the server answers, so that a day offline does not count as a day of failures.
+		if (unrefreshed !== 'offline') this.backoff.wake(Date.now())
+		this.startUploads()
 		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
 		this.state.set({ trouble: unsent ?? unrefreshed, syncedAt: this.journal.position.syncedAt })
 	})
+
+	/** As `now`, for a tap or a new connection: uploads that have failed go at once too. */
+	readonly retry = (): Promise<void> => {
+		this.backoff.wakeAll()
+		return this.now()
+	}
 
 	/** For what only the server can decide. Earlier writes go first, and the result is fetched. */
 	readonly ask: Api = async (request, reply) => {
@@ -69,14 +80,13 @@ export class Sync {
 		return record
 	}
 
-	/** Tries each waiting upload once, so that one that fails does not hold up the rest. */
+	/** Tries the uploads that are not resting. One that fails does not hold up the others. */
 	readonly sendUploads: () => Promise<void> = coalesce(async () => {
-		const tried = new Set<string>()
 		let refreshed: Promise<void> | undefined
-		for (let write; !this.stopped && (write = this.journal.queue.next('uploads', tried));) {
-			tried.add(write.key)
+		for (let write; !this.stopped && (write = this.journal.queue.next('uploads', this.backoff));) {
 			// At once, so that a write which waited for this one does not wait for the next too.
 			if (await this.upload(write)) refreshed = this.now()
+			else this.backoff.fail(write.key, Date.now())
 		}
 		await refreshed
 	})
@@ -86,22 +96,28 @@ export class Sync {
 		this.uploading?.abort()
 	}
 
+	private startUploads(): void {
+		if (this.journal.queue.next('uploads', this.backoff)) void this.sendUploads()
+	}
+
+	private show({ key }: QueuedWrite, state: UploadStates[string] | undefined): void {
+		const { [key]: before, ...others } = this.uploads.get()
+		if (state !== before)
+			this.uploads.set(state === undefined ? others : { ...others, [key]: state })
+	}
+
 	/** Whether the server answered. */
 	private async upload(write: QueuedWrite): Promise<boolean> {
 		const { queue } = this.journal
-		const show = (state?: UploadStates[string]): void => {
-			const { [write.key]: _before, ...others } = this.uploads.get()
-			this.uploads.set(state === undefined ? others : { ...others, [write.key]: state })
-		}
 		const uploading = (this.uploading = new AbortController())
 		let ended = false
-		show(0)
+		this.show(write, 0)
 		const sending = troubleOf(
 			this.send(write, {
 				signal: uploading.signal,
-				onUploadProgress({ progress = 0 }) {
+				onUploadProgress: ({ progress = 0 }) => {
 					// Axios holds some reports back, so one can come after the end.
-					if (!ended) show(progress)
+					if (!ended) this.show(write, progress)
 				},
 			}),
 		)
@@ -111,14 +127,26 @@ export class Sync {
 		const trouble = await sending.finally(stopWatching)
 		ended = true
 		const waits = queue.all().includes(write)
-		show(trouble && waits ? 'failed' : undefined)
+		this.show(write, trouble && waits ? 'failed' : undefined)
 		return !trouble
 	}
 
 	private async sendRecords(): Promise<void> {
-		for (let write; !this.stopped && (write = this.journal.queue.next('records'));) {
+		const { queue } = this.journal
+		const slowed = new Set<string>()
+		for (let write; !this.stopped && (write = queue.next('records', slowed));) {
 			for (const key of write.withdraws ?? []) await this.withdraw(key)
-			await this.send(write)
+			try {
+				await this.send(write)
+				this.show(write, undefined)
+			} catch (error) {
+				if (!isRefusal(error, 'slow_down') || !writeNamed(write.name).ownLimit) throw error
+				for (const alike of queue.state.get().waiting) {
+					if (alike.name !== write.name) continue
+					slowed.add(alike.key)
+					this.show(alike, 'failed')
+				}
+			}
 		}
 	}
 

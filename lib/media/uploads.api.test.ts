@@ -38,12 +38,6 @@ async function phoneWithPet() {
 	}
 }
 
-async function send(phone) {
-	await phone.sync()
-	await phone.account.sync.sendUploads()
-	await phone.sync()
-}
-
 const writesOf = ({ link }) =>
 	link.requests
 		.filter((line) => !/^GET|auth/.test(line))
@@ -56,14 +50,14 @@ test('offline: a new pet and its photo outlive a restart, and arrive in order', 
 	phone.link.online = false
 	const photoKey = await add('Luna')
 	await phone.write('setPetPhoto', { id: petId, photoKey })
-	await send(phone)
+	await phone.retry()
 	await phone.restart()
 	expect(phone.get('pets', petId).photoKey).toBe(photoKey)
 	for (const stored of phone.device.stored.values())
 		expect(Buffer.from(stored).includes(PHOTO.subarray(0, 24))).toBe(false)
 
 	phone.link.online = true
-	await send(phone)
+	await phone.retry()
 	expect(writesOf(phone)).toEqual(['POST /pets', 'POST /media', 'PATCH /pets'])
 	expect((await server.get(`/pets/${petId}`)).body.photoKey).toBe(photoKey)
 	expect(phone.account.journal.queue.all()).toEqual([])
@@ -79,19 +73,83 @@ test('a failing upload is marked, and holds up only the write that needs it', as
 	const shares = []
 	uploads.subscribe(() => shares.push(...Object.values(uploads.get())))
 	phone.link.fate = ({ headers }) => (headers['idempotency-key'] === key ? 502 : 'deliver')
-	await send(phone)
+	await phone.retry()
 	await expect.poll(uploads.get).toEqual({ [key]: 'failed' })
 	expect(shares).toEqual(expect.arrayContaining([0, 1]))
 	expect(await titles()).toEqual(['Second'])
 	expect((await server.get(`/pets/${petId}`)).body).toMatchObject({ name: 'Nova', photoKey: null })
 
 	phone.link.fate = (request) => (isUpload(request) ? 'loseReply' : 'deliver')
-	await send(phone)
+	await phone.retry()
 	phone.link.fate = () => 'deliver'
-	await send(phone)
+	await phone.retry()
 	expect(await titles()).toEqual(['Second', 'Stuck'])
 	expect(uploads.get()).toEqual({})
 	expect(phone.account.journal.queue.all()).toEqual([])
+})
+
+test('an upload that keeps failing waits ever longer, unless the user asks', async () => {
+	const { phone, add, titles } = await phoneWithPet()
+	await add('Scan')
+	const start = Date.now()
+	const clock = vi.spyOn(Date, 'now')
+	onTestFinished(() => clock.mockRestore())
+	const tries = []
+	async function roundAt(minutes) {
+		clock.mockReturnValue(start + minutes * 60_000)
+		phone.link.fate = (request) => (isUpload(request) ? (tries.push(minutes), 502) : 'deliver')
+		await phone.sync()
+		await phone.account.sync.sendUploads()
+	}
+	for (const minutes of [0, 0.4, 0.5, 1, 1.5, 3, 3.5]) await roundAt(minutes)
+	expect(tries).toEqual([0, 0.5, 1.5, 3.5])
+	for (const minutes of [10, 20, 40, 80, 139, 140]) await roundAt(minutes)
+	expect(tries.slice(4)).toEqual([10, 20, 40, 80, 140])
+
+	phone.link.fate = () => 'deliver'
+	await phone.retry()
+	expect(await titles()).toEqual(['Scan'])
+})
+
+test('rounds without a connection do not lengthen an upload’s wait', async () => {
+	const { phone, add, titles } = await phoneWithPet()
+	await phone.sync()
+	await add('Scan')
+	const start = Date.now()
+	const clock = vi.spyOn(Date, 'now')
+	onTestFinished(() => clock.mockRestore())
+	for (const minutes of [0, 1, 3, 7, 7.5]) {
+		clock.mockReturnValue(start + minutes * 60_000)
+		phone.link.online = minutes > 7
+		await phone.sync()
+		await phone.account.sync.sendUploads()
+	}
+	expect(await titles()).toEqual(['Scan'])
+})
+
+test('archiving waits for the pet’s upload, and the next pet for its place in the plan', async () => {
+	const { phone, petId, add, titles } = await phoneWithPet()
+	const addPet = (name) => phone.write('addPet', { id: randomUUID(), name, species: 'cat' })
+	await addPet('Second')
+	await add('Last visit')
+	await phone.write('editPet', { id: petId, patch: { archived: true } })
+	await addPet('Third')
+	await phone.retry()
+	expect(phone.queue()).toEqual({ waiting: [], refused: [] })
+	expect([await titles(), phone.list('pets').length]).toEqual([['Last visit'], 3])
+})
+
+test('what an editor adds just before leaving still arrives', async () => {
+	const { phone, petId, titles } = await phoneWithPet()
+	await phone.sync()
+	const editor = await api.signIn()
+	await api.share(petId, editor, 'editor')
+	const vet = await openPhone(address, editor.email)
+	const file = { title: 'X-ray', bytes: PHOTO, mime: 'image/jpeg' }
+	await queueUpload(vet.account, { id: randomUUID(), petId, kind: 'document' }, file)
+	await vet.write('endShare', { id: vet.list('shares')[0].id })
+	await vet.retry()
+	expect([await titles(), vet.list('pets'), await files(vet)]).toEqual([['X-ray'], [], []])
 })
 
 test.each(['deleteMedia', 'deletePet'])(
@@ -101,7 +159,7 @@ test.each(['deleteMedia', 'deletePet'])(
 		const photoKey = await add('Blurred')
 		await phone.write('setPetPhoto', { id: petId, photoKey })
 		await phone.write(name, { id: name === 'deletePet' ? petId : photoKey })
-		await send(phone)
+		await phone.retry()
 		expect(writesOf(phone)).toEqual([
 			'POST /pets',
 			'POST /withdraw',
@@ -126,14 +184,14 @@ test('a file deleted while the server is working on it does not come back', asyn
 	const syncing = phone.sync()
 	setTimeout(release, 100)
 	await syncing
-	await send(phone)
+	await phone.retry()
 	expect([await titles(), phone.list('media')]).toEqual([[], []])
 })
 
 test('a refused upload needs attention, and keeps its bytes until it is dismissed', async () => {
 	const { phone, add } = await phoneWithPet()
 	await add('Torn', PHOTO.subarray(0, 100))
-	await send(phone)
+	await phone.retry()
 	const [refused] = phone.queue().refused
 	expect(refused).toMatchObject({
 		refusal: { code: 'unsupported_type' },
@@ -153,7 +211,7 @@ test('the 51st item of a free account is refused on the device', async () => {
 test('another device keeps what it has fetched, until the item goes', async () => {
 	const { phone, email, add } = await phoneWithPet()
 	const file = { key: await add('Luna') }
-	await send(phone)
+	await phone.retry()
 	const other = await openPhone(address, email)
 	other.link.fate = () => 200
 	await expect(readBytes(other.account, file, 'thumbnail')).rejects.toThrow(Unreachable)

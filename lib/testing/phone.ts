@@ -63,6 +63,12 @@ export async function openPhone(serverUrl, email) {
 		write: (name, args, files) => phone.account.journal.write(name, args, files),
 		queue: () => phone.account.journal.queue.state.get(),
 		sync: () => phone.account.sync.now(),
+		/** As a tap on "Retry", and then waits for the uploads and their refresh. */
+		async retry() {
+			await phone.account.sync.retry()
+			await phone.account.sync.sendUploads()
+			await phone.sync()
+		},
 		async signIn(address) {
 			await phone.session.requestCode(address)
 			await phone.session.signIn('email/verify', { email: address, code: '000000' }, true)

@@ -31,11 +31,6 @@ async function twoPhones() {
 const save = (phone, id = randomUUID(), petIds = []) =>
 	saveTrip(phone.account, { id, petIds, timeZone: 'UTC', week: '2025-01-06' }, MEASURED, FIXES)
 
-async function send(phone) {
-	await phone.account.sync.sendUploads()
-	await phone.sync()
-}
-
 const files = (phone) => phone.account.vault.files.names()
 
 test('the server stores the figures shown at Stop, and the raw fixes then leave the phone', async () => {
@@ -43,7 +38,7 @@ test('the server stores the figures shown at Stop, and the raw fixes then leave 
 	await save(first)
 	const [atStop] = first.list('trips')
 	expect(await files(first)).toHaveLength(2)
-	await send(first)
+	await first.retry()
 	await second.sync()
 	expect(second.list('trips')).toMatchObject([atStop])
 	expect(await files(first)).toEqual([expect.stringMatching(/route$/)])
@@ -54,7 +49,7 @@ test('a trip that is saved twice is one trip', async () => {
 	const id = randomUUID()
 	await save(first, id)
 	await save(first, id)
-	await send(first)
+	await first.retry()
 	await second.sync()
 	expect([second.list('trips').length, first.queue().refused]).toEqual([1, []])
 })
@@ -68,7 +63,7 @@ test('a trip outlives a pet that was deleted before the upload', async () => {
 	await second.sync()
 	await second.write('deletePet', { id: pet.id })
 	await second.sync()
-	await send(first)
+	await first.retry()
 	expect(first.list('trips')).toMatchObject([{ petIds: [], distanceM: MEASURED.distanceM }])
 })
 
@@ -78,7 +73,7 @@ test('a trip outlives a pet that the server refused', async () => {
 	await first.write('addPet', pet)
 	await save(first, randomUUID(), [pet.id])
 	await first.sync()
-	await send(first)
+	await first.retry()
 	await second.sync()
 	expect(first.queue().refused).toMatchObject([{ name: 'addPet' }])
 	expect(second.list('trips')).toMatchObject([{ petIds: [] }])
@@ -91,7 +86,7 @@ test('a trim made before the upload follows it, with the figures that were shown
 	const [trip] = first.list('trips')
 	await saveTrim(first.account, trip, cutTrip(await readRoute(first.account, trip), range))
 	const [shown] = first.list('trips')
-	await send(first)
+	await first.retry()
 	await second.sync()
 	expect(second.list('trips')).toMatchObject([shown])
 

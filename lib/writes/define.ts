@@ -36,6 +36,14 @@ export interface Write<Args> {
 	canLack?(args: Args): string[]
 	/** An upload holds up only the writes that need it. */
 	upload?: boolean
+	/** The server limits how often it is done. Told to wait, it holds up only what depends on it. */
+	ownLimit?: boolean
+	/** The server takes nothing for the pet afterwards, so earlier writes about it must go first. */
+	closes?(args: Args): boolean
+	/** It may need the place in the free plan that an earlier write which `closes` frees. */
+	takesPlace?(args: Args): boolean
+	/** An unsent upload whose record it removes is given up. */
+	dropsUploads?: boolean
 }
 
 export function mustGet<K extends Kind>(records: Reader, kind: K, id: string): Records[K] {

@@ -67,6 +67,7 @@ export const deleteMedia: Write<{ id: string }> = {
 		typed: [],
 	}),
 	subject: ({ id }) => ['media', id],
+	dropsUploads: true,
 }
 
 /** Apart from `editPet`, so that a change of name does not wait for the upload. */

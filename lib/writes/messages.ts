@@ -34,6 +34,7 @@ export const sendMessage: Write<Outgoing> = {
 		typed: typedValues({ text: input.text }),
 	}),
 	subject,
+	ownLimit: true,
 }
 
 /** `upTo` is the newest that was on screen, so one that arrives meanwhile stays unread. */

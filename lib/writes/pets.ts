@@ -14,6 +14,7 @@ export const addPet: Write<NewPet & { id: string }> = {
 	},
 	request: (input) => ({ method: 'POST', url: '/pets', data: input }),
 	summary: (input) => ({ title: `Add ${input.name}`, typed: typedValues(input) }),
+	takesPlace: () => true,
 }
 
 export const editPet: Write<{ id: string; patch: PetPatch }> = {
@@ -30,6 +31,8 @@ export const editPet: Write<{ id: string; patch: PetPatch }> = {
 		typed: typedValues(patch),
 	}),
 	subject: ({ id }) => ['pets', id],
+	closes: ({ patch }) => patch.archived === true,
+	takesPlace: ({ patch }) => patch.archived === false,
 }
 
 export const deletePet: Write<{ id: string }> = {
@@ -43,4 +46,6 @@ export const deletePet: Write<{ id: string }> = {
 		typed: [],
 	}),
 	subject: ({ id }) => ['pets', id],
+	closes: () => true,
+	dropsUploads: true,
 }

@@ -40,4 +40,5 @@ export const sellPet: Write<{ id: string } & Transfer> = {
 		const { petName, buyerName } = mustGet(records, 'reservations', id)
 		return { title: `Transfer ${petName} to ${buyerName}`, typed: [] }
 	},
+	closes: () => true,
 }

@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto'
 import { imageOf, pdfOf } from '@pet-journal/server/media/testing/uploads'
+import { vaccine } from '@pet-journal/server/privacy/testing/life'
 import { newMarket } from '@pet-journal/server/reservations/testing/sales'
 import { describeApi, ok } from '@pet-journal/server/testing/harness'
+import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { queueUpload } from '../media/stored'
 import { openConversation } from '../sales'
 import { openPhone } from '../testing/phone'
 import { retrySending, threadLines } from '../thread'
+
+/** Sets every count of attempts that the server keeps for the user. */
+function setCounts(api, user, count) {
+	const account = api.app.services.vault.hash('throttled', user.id)
+	return api.query(sql`update throttles set count = ${count} where account_hash = ${account}`)
+}
 
 describeApi('messages and sales on the device', (api) => {
 	async function talking() {
@@ -37,10 +45,6 @@ describeApi('messages and sales on the device', (api) => {
 				await queueUpload(phone.account, { id, conversationId, kind: 'photo' }, file)
 				await this.send({ photoKey: id })
 			},
-			async settle() {
-				await phone.sync()
-				await phone.account.sync.sendUploads()
-			},
 		}
 	}
 
@@ -52,11 +56,11 @@ describeApi('messages and sales on the device', (api) => {
 		await chat.send({ text: 'Our garden' })
 		expect(shown()).toEqual(['photo sending', 'Our garden sending'])
 		await phone.restart()
-		await chat.settle()
+		await phone.retry()
 		expect(shown()).toEqual(['photo notSent', 'Our garden notSent'])
 
 		phone.link.online = true
-		await chat.settle()
+		await phone.retry()
 		expect(shown()).toEqual(['photo sent', 'Our garden sent'])
 		await ok(breeder.delete(`${url}/unread`))
 		await phone.sync()
@@ -69,15 +73,58 @@ describeApi('messages and sales on the device', (api) => {
 		await chat.send({ text: 'Hello' })
 		await chat.sendPhoto()
 		await ok(breeder.patch(url, { blocked: true }))
-		await chat.settle()
+		await phone.retry()
 		expect(shown()).toEqual(['Hello notSent', 'photo notSent'])
 		await expect(retrySending(phone.account, lines()[0])).rejects.toThrow('not taking messages')
 
 		await ok(breeder.patch(url, { blocked: false }))
 		await phone.sync()
 		for (const line of lines()) await retrySending(phone.account, line)
-		await chat.settle()
+		await phone.retry()
 		expect(shown()).toEqual(['Hello sent', 'photo sent'])
+		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
+	})
+
+	test('a limit on messages holds up the conversation, and nothing else', async () => {
+		const { phone, buyer, conversationId, send, shown } = await talking()
+		await send({ text: 'One' })
+		await phone.sync()
+		await setCounts(api, buyer, 1000)
+		for (const text of ['Two', 'Three']) await send({ text })
+		await phone.write('setBlocked', { conversationId, blocked: true })
+		const petId = randomUUID()
+		await phone.write('addPet', { id: petId, name: 'Milo', species: 'cat' })
+		await phone.write('addEntry', { id: randomUUID(), petId, ...vaccine('Rabies') })
+		await phone.sync()
+		expect((await ok(buyer.get(`/pets/${petId}/entries`))).items).toHaveLength(1)
+		expect(shown()).toEqual(['One sent', 'Two notSent', 'Three notSent'])
+		expect([phone.queue().waiting.length, phone.account.sync.state.get().trouble]).toEqual([
+			3,
+			undefined,
+		])
+
+		await setCounts(api, buyer, 0)
+		await phone.sync()
+		expect(shown()).toEqual(['One sent', 'Two sent', 'Three sent'])
+		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
+		expect(phone.account.sync.uploads.get()).toEqual({})
+	})
+
+	test('a limit on invites holds up the share, and not the pet’s records', async () => {
+		const owner = await api.signIn({ plus: true, name: 'Ann' })
+		const { id: petId } = await owner.addPet()
+		const invite = () => ({ inviteeEmail: `${randomUUID()}@example.com`, role: 'viewer' })
+		await ok(owner.post(`/pets/${petId}/shares`, invite()))
+		const phone = await openPhone(await api.listen(), owner.email)
+		await setCounts(api, owner, 1000)
+		const id = randomUUID()
+		await phone.write('addShare', { id, petId, ...invite() })
+		await phone.write('endShare', { id })
+		await phone.write('addEntry', { id: randomUUID(), petId, ...vaccine('Rabies') })
+		await phone.sync()
+		expect(phone.queue().waiting.map(({ name }) => name)).toEqual(['addShare', 'endShare'])
+		await setCounts(api, owner, 0)
+		await phone.sync()
 		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
 	})
 
@@ -116,6 +163,21 @@ describeApi('messages and sales on the device', (api) => {
 		await phone.sync()
 		await phone.account.sync.sendUploads()
 		expect(sold()).toEqual([true, false])
+		expect((await buyer.refresh()).changed.media).toMatchObject([{ title: 'Contract' }])
+	})
+
+	test('deleting a sold pet’s record offline does not undo its sale', async () => {
+		const { breeder, buyer, petId, reserve } = await newMarket(api)
+		const { id } = await reserve()
+		const phone = await openPhone(await api.listen(), breeder.email)
+		const contract = { id: randomUUID(), petId, kind: 'document' }
+		const file = { title: 'Contract', mime: 'application/pdf', bytes: pdfOf() }
+		await queueUpload(phone.account, contract, file)
+		await phone.write('editReservation', { id, patch: { status: 'accepted' } })
+		await phone.write('sellPet', { id, mediaIds: [contract.id], entryIds: [] })
+		await phone.write('deletePet', { id: petId })
+		await phone.retry()
+		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
 		expect((await buyer.refresh()).changed.media).toMatchObject([{ title: 'Contract' }])
 	})
 })

@@ -15,7 +15,7 @@ const clockOf = ({ at }: WriteContext): Clock => ({
 	startOf: (date) => localMoment(date, '00:00'),
 })
 
-/** The server would say to wait, and that would hold up every write queued behind this one. */
+/** Said at once, since the server's answer would leave the invite unsent for up to an hour. */
 function checkInviteRate(records: Reader, { at }: WriteContext): void {
 	const recent = records
 		.list('shares')
@@ -44,6 +44,7 @@ export const addShare: Write<NewShare & { id: string; petId: string }> = {
 		typed: typedValues(input),
 	}),
 	subject: ({ petId }) => ['pets', petId],
+	ownLimit: true,
 }
 
 export const editShare: Write<{ id: string; patch: SharePatch }> = {
@@ -75,4 +76,5 @@ export const endShare: Write<{ id: string }> = {
 		typed: [],
 	}),
 	subject: ({ id }) => ['shares', id],
+	closes: () => true,
 }

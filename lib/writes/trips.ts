@@ -56,4 +56,5 @@ export const deleteTrip: Write<{ id: string }> = {
 		typed: [],
 	}),
 	subject: ({ id }) => ['trips', id],
+	dropsUploads: true,
 }
