@@ -10,15 +10,17 @@ import { DeviceFull, type Vault } from '../vault'
 import { type ArgsOf, type WriteName, writeNamed } from '../writes'
 import { applyChanges, dropTripsOfLostPets } from './apply-changes'
 import { Cache, type Position } from './cache'
+import { FileCache } from './file-cache'
 import { type Kind, KINDS, type RecordRef, type Records } from './kinds'
 import { laneOf, Queue, type QueuedWrite } from './queue'
-import { orphanedFiles } from './record-files'
+import { fetchableFiles, orphanedFiles } from './record-files'
 import type { Reader } from './tables'
 import { View } from './view'
 
 export class Journal {
 	readonly records: Reader
 	readonly queue: Queue
+	readonly files: FileCache
 	/** Goes up whenever `records` may have changed. */
 	readonly revision = new Signal(0)
 	/** False until the records that the first screen does not need have been read too. */
@@ -35,6 +37,9 @@ export class Journal {
 		this.records = this.view.tables
 		this.cache = new Cache(vault.values, this.view.markStale)
 		this.queue = new Queue(vault.values)
+		this.files = new FileCache(vault, (names) =>
+			fetchableFiles(names, this.cache.tables, this.queue.all()),
+		)
 	}
 
 	get position(): Position {
@@ -71,9 +76,15 @@ export class Journal {
 		// As it will be after a restart, so that an undefined field never blanks a stored one.
 		const stored: unknown = JSON.parse(JSON.stringify(args))
 		return this.change(async () => {
-			await this.vault.files.write(files)
-			const summary = writeNamed(name).summary(stored, this.records)
-			await this.enqueue({ name, args: stored, context, summary })
+			try {
+				await this.files.write(files)
+				const summary = writeNamed(name).summary(stored, this.records)
+				await this.enqueue({ name, args: stored, context, summary })
+			} catch (error) {
+				// They may hold the last free space.
+				await this.removeOrphanedFiles()
+				throw error
+			}
 		})
 	}
 
@@ -183,6 +194,8 @@ export class Journal {
 			await this.cache.save()
 			await this.queue.remove(settled)
 			if (changed) await this.removeOrphanedFiles()
+			// Not in turn, so that no write waits for it.
+			void this.files.tidy()
 		})
 	}
 

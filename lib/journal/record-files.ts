@@ -13,15 +13,29 @@ export const recordFile = (kind: Kind, id: string, part: string): string =>
 export const queuedFile = (id: string, part: string): string =>
 	[PREFIX, 'queued', id, part].join('.')
 
-export function orphanedFiles(
+/** Of the files that no queued or refused write may have to send, those whose record is `held`, or not. */
+function spareFiles(
 	names: string[],
 	records: Reader,
 	queued: readonly QueuedWrite[],
+	held: boolean,
 ): string[] {
-	// A queued or refused write may still have to send them.
 	const needed = new Set(queued.flatMap((write) => write.touches))
 	return names.filter((name) => {
 		const [prefix, kind, id = ''] = name.split('.')
-		return prefix === PREFIX && !needed.has(id) && !records.get(kind as Kind, id)
+		return prefix === PREFIX && !needed.has(id) && !!records.get(kind as Kind, id) === held
 	})
 }
+
+export const orphanedFiles = (
+	names: string[],
+	view: Reader,
+	queued: readonly QueuedWrite[],
+): string[] => spareFiles(names, view, queued, false)
+
+/** `cached` is the server's own state, so it can give these again. */
+export const fetchableFiles = (
+	names: string[],
+	cached: Reader,
+	queued: readonly QueuedWrite[],
+): string[] => spareFiles(names, cached, queued, true)

@@ -1,4 +1,4 @@
-// An item's bytes on this device: queued for upload, or fetched once and kept, encrypted.
+// An item's bytes on this device: queued for upload, or fetched and kept, encrypted.
 import type { MediaHome, MediaItem, MediaPart } from '@pet-journal/core/media/schema'
 import { fromByteArray } from 'base64-js'
 import pLimit from 'p-limit'
@@ -38,12 +38,12 @@ const keptAs = ({ key, under }: FileRef, part: MediaPart): string =>
 
 /** Never asks the network. */
 export async function bytesOnDevice(
-	{ vault }: Account,
+	{ journal }: Account,
 	file: FileRef,
 	part: MediaPart,
 ): Promise<Uint8Array | undefined> {
-	const kept = await vault.files.read(keptAs(file, part))
-	return kept ?? (file.under && vault.files.read(mediaFile(file.key, part)))
+	const kept = await journal.files.read(keptAs(file, part))
+	return kept ?? (file.under && journal.files.read(mediaFile(file.key, part)))
 }
 
 /** A Wi-Fi sign-in page must not be kept as somebody's photo. */
@@ -55,7 +55,7 @@ const fileReply = z
 /** A browser has six connections to a server, and a screen of photos must leave the sync some. */
 const fewAtOnce = pLimit(3)
 
-/** From this device if it has been here before, and otherwise from the server. */
+/** From this device if it is kept here, and otherwise from the server. */
 export async function readBytes(
 	account: Account,
 	file: FileRef,
@@ -67,8 +67,7 @@ export async function readBytes(
 	const bytes = await (part === 'original'
 		? account.api({ ...request, timeout: TRANSFER_TIMEOUT_MS }, fileReply)
 		: fewAtOnce(() => account.api({ ...request, url: `${request.url}/thumbnail` }, fileReply)))
-	// A full device only costs fetching it again.
-	await account.vault.files.write({ [keptAs(file, part)]: bytes }).catch(() => undefined)
+	await account.journal.files.keep(keptAs(file, part), bytes)
 	return bytes
 }
 

@@ -34,15 +34,14 @@ export async function saveTrip(
 	}
 }
 
-/** From this device if it has been here before, and otherwise from the server. */
-export async function readRoute({ vault, api }: Account, trip: Trip): Promise<StoredTrip> {
-	const kept = await vault.files.read(routeFile(trip.id))
+/** From this device if it is kept here, and otherwise from the server. */
+export async function readRoute({ journal, api }: Account, trip: Trip): Promise<StoredTrip> {
+	const kept = await journal.files.read(routeFile(trip.id))
 	const route = kept && (asJson.decode(kept) as StoredTrip)
 	// A trip only ever gets shorter, so a route kept before a trim still holds all of it.
 	if (route && covers(route, trip)) return within(route, trip)
 	const fetched = await api({ url: `/trips/${trip.id}` }, tripWithPathSchema)
-	// A full device only costs fetching it again.
-	await vault.files.write({ [routeFile(trip.id)]: asJson.encode(fetched) }).catch(() => undefined)
+	await journal.files.keep(routeFile(trip.id), asJson.encode(fetched))
 	return covers(fetched, trip) ? within(fetched, trip) : fetched
 }
 
