@@ -4,9 +4,9 @@ import {
 	breederPageSchema,
 	pedigreeSchema,
 } from '@pet-journal/core/breeders/schema'
-import { type Api, isPassing, isRefusal } from '../api'
+import type { Api } from '../api'
+import { keepFetched } from '../journal/keep-fetched'
 import type { Account } from '../session'
-import { DeviceFull } from '../vault'
 
 export const pagePath = (slug: string): string => `/breeders/${encodeURIComponent(slug)}`
 
@@ -14,14 +14,7 @@ export const fetchPage = (api: Api, slug: string): Promise<BreederPage> =>
 	api({ url: pagePath(slug) }, breederPageSchema)
 
 /** Keeps it under the pet, so that it reads offline. Resolves to whether that worked. */
-export async function fetchPedigree({ api, journal }: Account, petId: string): Promise<boolean> {
-	try {
-		const pedigree = await api({ url: `/pets/${petId}/pedigree` }, pedigreeSchema)
-		if (journal.records.get('pets', petId)) await journal.keep('pedigrees', pedigree)
-		return true
-	} catch (error) {
-		if (isRefusal(error, 'no_access')) await journal.drop(['pets', petId])
-		else if (!isPassing(error) && !(error instanceof DeviceFull)) throw error
-		return false
-	}
+export function fetchPedigree({ api, journal }: Account, petId: string): Promise<boolean> {
+	const pedigree = api({ url: `/pets/${petId}/pedigree` }, pedigreeSchema)
+	return keepFetched(journal, 'pedigrees', ['pets', petId], pedigree)
 }

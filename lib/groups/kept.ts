@@ -18,6 +18,15 @@ export interface GroupRecords {
 	boardsSeen: OfGroup & { week: CalendarDate; rows: SeenRow[] }
 }
 
+export const filedAs =
+	(id: string, groupId: string) =>
+	<Fetched>(fetched: Fetched): Fetched & OfGroup => ({
+		...fetched,
+		id,
+		groupId,
+		at: new Date().toISOString(),
+	})
+
 const RECENT_WEEKS = 4
 const A_MONDAY = '1900-01-01'
 

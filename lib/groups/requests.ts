@@ -9,11 +9,9 @@ import {
 	invitationSchema,
 	type NewGroup,
 } from '@pet-journal/core/groups/schema'
-import { isPassing, isRefusal } from '../api'
-import type { Records } from '../journal/kinds'
+import { keepFetched } from '../journal/keep-fetched'
 import type { Account } from '../session'
-import { DeviceFull } from '../vault'
-import { boardId, type GroupRecords } from './kept'
+import { boardId, filedAs } from './kept'
 
 const askFor = ({ sync }: Account, url: string, data: object): Promise<Group> =>
 	sync.askFor('groups', { method: 'POST', url, data }, groupSchema)
@@ -31,44 +29,23 @@ export const readInvitation = ({ api }: Account, code: string): Promise<Invitati
 	api({ method: 'POST', url: '/groups/invitation', data: { code } }, invitationSchema)
 
 /** Resolves to whether the device now has fresh news. A member who was removed loses the group. */
-async function keepFetched<K extends keyof GroupRecords>(
-	{ journal }: Account,
-	kind: K,
-	{ id, groupId }: { id: string; groupId: string },
-	fetching: Promise<Omit<GroupRecords[K], 'id' | 'groupId' | 'at'>>,
-): Promise<boolean> {
-	try {
-		const record = { ...(await fetching), id, groupId, at: new Date().toISOString() }
-		if (journal.records.get('groups', groupId)) await journal.keep(kind, record as Records[K])
-		return true
-	} catch (error) {
-		if (isRefusal(error, 'no_access')) await journal.drop(['groups', groupId])
-		else if (!isPassing(error) && !(error instanceof DeviceFull)) throw error
-		return false
-	}
-}
-
-export const fetchBoard = (
-	account: Account,
+export function fetchBoard(
+	{ api, journal }: Account,
 	groupId: string,
 	week: CalendarDate,
 	thisWeek: CalendarDate,
-): Promise<boolean> =>
-	keepFetched(
-		account,
-		'boards',
-		{ id: boardId(groupId, week, thisWeek), groupId },
-		account.api({ url: `/groups/${groupId}/leaderboard`, params: { week } }, boardSchema),
-	)
+): Promise<boolean> {
+	const board = api({ url: `/groups/${groupId}/leaderboard`, params: { week } }, boardSchema)
+	const id = boardId(groupId, week, thisWeek)
+	return keepFetched(journal, 'boards', ['groups', groupId], board.then(filedAs(id, groupId)))
+}
 
-export const fetchHistory = (
-	account: Account,
+export function fetchHistory(
+	{ api, journal }: Account,
 	groupId: string,
 	week: CalendarDate,
-): Promise<boolean> =>
-	keepFetched(
-		account,
-		'groupHistories',
-		{ id: groupId, groupId },
-		account.api({ url: `/groups/${groupId}/history`, params: { week } }, groupHistorySchema),
-	)
+): Promise<boolean> {
+	const history = api({ url: `/groups/${groupId}/history`, params: { week } }, groupHistorySchema)
+	const filed = history.then(filedAs(groupId, groupId))
+	return keepFetched(journal, 'groupHistories', ['groups', groupId], filed)
+}
