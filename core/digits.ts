@@ -1,12 +1,17 @@
 // Digits and codes as keyboards and clipboards give them.
 
-// The zeros of Arabic, Persian, Devanagari, Bengali and Thai, whose keypads type their own digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50]
+const DIGIT = /\p{Nd}/u
+const known = new Map<string, string>()
 
+/** Unicode puts each script's digits in a row from its zero, and some rows follow each other. */
 function westernDigit(digit: string): string {
-	const code = digit.charCodeAt(0)
-	const zero = ZEROS.find((first) => code >= first && code < first + 10)
-	return zero ? String(code - zero) : digit
+	if (known.has(digit)) return known.get(digit)!
+	const code = digit.codePointAt(0)!
+	let first = code
+	while (DIGIT.test(String.fromCodePoint(first - 1))) first--
+	const western = String((code - first) % 10)
+	known.set(digit, western)
+	return western
 }
 
 /** Pasted text often brings unseen marks of writing direction along, which go too. */

@@ -1,4 +1,5 @@
 // How a pet's details are worded and pictured.
+import { inWesternDigits } from '@pet-journal/core/digits'
 import type { CalendarDate } from '@pet-journal/core/fields'
 import type { Pet, Species } from '@pet-journal/core/pets/schema'
 import { formatWithMask } from 'react-native-mask-input'
@@ -38,4 +39,4 @@ const CHIP_MASK = [...'### ### ### ### ### ###'].map((place) => (place === '#' ?
 
 /** "985 112 003 456 789" */
 export const groupChipNumber = (typed: string): string =>
-	formatWithMask({ text: typed.normalize('NFKC').replace(/\D/g, ''), mask: CHIP_MASK }).masked
+	formatWithMask({ text: inWesternDigits(typed).replace(/\D/g, ''), mask: CHIP_MASK }).masked

@@ -1,5 +1,6 @@
 // A health entry, and what a form or a request may say about one.
 import { z } from 'zod'
+import { inWesternDigits } from '../digits'
 import { calendarDate, id, instant, optionalText, type CalendarDate } from '../fields'
 import { parseWeight } from './weight'
 
@@ -41,7 +42,7 @@ const MAY_BE_THOUSANDS = /^\s*[1-9],\d{3}(?!\d|\.)/
 const weightKg = z
 	.union([z.number(), z.string().max(40, WEIGHT_MESSAGE)], WEIGHT_MESSAGE)
 	.refine(
-		(weight) => typeof weight === 'number' || !MAY_BE_THOUSANDS.test(weight),
+		(weight) => typeof weight === 'number' || !MAY_BE_THOUSANDS.test(inWesternDigits(weight)),
 		'That weight can be read in two ways. Write it like 1.25 or 1250.',
 	)
 	.transform((weight) => (typeof weight === 'number' ? weight : parseWeight(weight, 'kg')))

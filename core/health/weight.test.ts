@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { entryPatchSchema } from './schema'
 import { inUnit, parseWeight } from './weight'
 
 test.each([
@@ -25,6 +26,22 @@ test.each([
 test.each(['', ' ', '.', 'kg', 'heavy', '-4', '4,5,6', '4 5', '1e3', '4 stone'])(
 	'%j is no weight',
 	(typed) => expect(parseWeight(typed, 'kg')).toBeUndefined(),
+)
+
+test('the digits of every script that Intl knows are read', () => {
+	for (const numberingSystem of Intl.supportedValuesOf('numberingSystem')) {
+		const typed = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false }).format(
+			1234567890,
+		)
+		if (/^\p{Nd}+$/u.test(typed)) expect(parseWeight(typed, 'kg'), numberingSystem).toBe(1234567890)
+	}
+})
+
+test.each(['1,250', '１，２５０', '١,٢٥٠'])(
+	'a request cannot send %j, which reads two ways',
+	(weightKg) => {
+		expect(entryPatchSchema.safeParse({ weightKg }).error.message).toContain('two ways')
+	},
 )
 
 test('151 lb and a budgerigar come back as they were typed', () => {
