@@ -1,6 +1,7 @@
 import { idOf, Notebook } from '@pet-journal/core/health/testing/notebook'
 import { createPet } from '@pet-journal/core/pets/rules'
 import { expect, test, vi } from 'vitest'
+import { formatDate } from '../format'
 import { Tables } from '../journal/tables'
 import { journalHtml, SECTIONS } from './journal-html'
 
@@ -70,4 +71,14 @@ test('a file that is not on the device is listed as such', async () => {
 	})
 	expect(html).toContain('X-ray</td><td>Not on this device')
 	expect(html).toContain('Here it is</td><td>Kept as a separate file')
+})
+
+test('a trip is dated by the walker’s clock, wherever the journal is printed', async () => {
+	const trip = { id: idOf('trip'), startedAt: '2030-01-01T10:30:00Z', day: '2030-01-02' }
+	const html = await htmlOf(
+		(book, records) =>
+			records.put('trips', { ...trip, petIds: [book.pet.id], distanceM: 734, durationS: 600 }),
+		{ sections: ['trips'], from: trip.day, to: trip.day },
+	)
+	expect(html).toContain(`${formatDate(trip.day)}</td><td>734 m`)
 })

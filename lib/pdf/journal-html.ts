@@ -1,6 +1,6 @@
 // A pet's journal as a printable page: a summary for the vet, then the chosen records.
-import { localDateOf } from '@pet-journal/core/dates'
 import type { CalendarDate } from '@pet-journal/core/fields'
+import { dayOf } from '@pet-journal/core/groups/board'
 import { ENTRY_TYPES, type EntryType, type HealthEntry } from '@pet-journal/core/health/schema'
 import { type SeriesStatus, seriesStatuses } from '@pet-journal/core/health/status'
 import { newest, newestFirst } from '@pet-journal/core/health/timeline'
@@ -8,7 +8,7 @@ import { weighingsOf } from '@pet-journal/core/health/weight'
 import type { MediaItem } from '@pet-journal/core/media/schema'
 import type { Pet } from '@pet-journal/core/pets/schema'
 import type { Trip } from '@pet-journal/core/trips/schema'
-import { formatAge, formatDate } from '../format'
+import { formatAge, formatDate, localDate } from '../format'
 import { ENTRY_WORDS, formatWeight, STANDING_WORDS } from '../health-words'
 import type { Reader } from '../journal/tables'
 import { groupChipNumber, SEX_WORDS, SPECIES_WORDS } from '../pet-words'
@@ -42,7 +42,6 @@ export interface PdfSources extends Pick<Preferences, 'weightUnit' | 'distanceUn
 	copyOf(item: MediaItem): Promise<{ picture?: string } | undefined>
 }
 
-const dayOf = (instant: string): CalendarDate => localDateOf(new Date(instant))
 const dateOrDash = (date: CalendarDate | null): string => (date ? formatDate(date) : '–')
 const quiet = (text: Content): Content => text && markup`<p class="quiet notes">${text}</p>`
 
@@ -104,7 +103,7 @@ function entryTable(entries: HealthEntry[], { weightUnit }: PdfSources): Markup 
 function tripTable(trips: Trip[], { distanceUnit }: PdfSources): Markup {
 	return table<Trip>(
 		[
-			{ heading: 'Date', cell: ({ startedAt }) => formatDate(dayOf(startedAt)) },
+			{ heading: 'Date', cell: (trip) => formatDate(dayOf(trip)) },
 			{ heading: 'Distance', cell: ({ distanceM }) => formatDistance(distanceM, distanceUnit) },
 			{ heading: 'Time', cell: ({ durationS }) => formatDuration(durationS) },
 		],
@@ -120,11 +119,11 @@ async function mediaList(items: MediaItem[], { copyOf }: PdfSources): Promise<Co
 		if (!copy?.picture) listed.push({ item, here: !!copy })
 		else {
 			pictured.push(markup`<figure class="${item.kind}"><img alt="" src="${copy.picture}">
-<figcaption>${item.title}${quiet(formatDate(dayOf(item.createdAt)))}</figcaption></figure>`)
+<figcaption>${item.title}${quiet(formatDate(localDate(item.createdAt)))}</figcaption></figure>`)
 		}
 	}
 	const columns: Column<(typeof listed)[number]>[] = [
-		{ heading: 'Added', width: 15, cell: ({ item }) => formatDate(dayOf(item.createdAt)) },
+		{ heading: 'Added', width: 15, cell: ({ item }) => formatDate(localDate(item.createdAt)) },
 		{ heading: 'Title', cell: ({ item }) => item.title },
 		{
 			heading: 'File',
@@ -151,12 +150,12 @@ async function sectionBody(
 	if (section === 'trips') {
 		const trips = records
 			.list('trips')
-			.filter((trip) => trip.petIds.includes(pet.id) && inRange(dayOf(trip.startedAt)))
+			.filter((trip) => trip.petIds.includes(pet.id) && inRange(dayOf(trip)))
 		return trips.length > 0 && tripTable(trips, sources)
 	}
 	const items = records
 		.list('media', pet.id)
-		.filter((item) => item.kind === section && inRange(dayOf(item.createdAt)))
+		.filter((item) => item.kind === section && inRange(localDate(item.createdAt)))
 	return items.length > 0 && mediaList(items, sources)
 }
 

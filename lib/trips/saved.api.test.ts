@@ -1,5 +1,6 @@
 // A finished trip on its way to the real server, and back to the walker's other device.
 import { randomUUID } from 'node:crypto'
+import { localMoment } from '@pet-journal/core/dates'
 import { measureTrip } from '@pet-journal/core/trips/measure'
 import { toMillis } from '@pet-journal/core/trips/schema'
 import { dogWalk, record, recordingOf, START } from '@pet-journal/core/trips/testing/walks'
@@ -98,6 +99,20 @@ test('a trim made before the upload follows it, with the figures that were shown
 	await first.write('deleteTrip', { id: trip.id })
 	await first.sync()
 	expect(await files(first)).toEqual([])
+})
+
+test('a trim that starts after midnight moves the trip to that day at once', async () => {
+	const [phone] = await twoPhones()
+	const startedAt = +localMoment('2025-01-08', '23:59')
+	const path = FIXES.map((fix) => ({ ...fix, t: fix.t - PAST + startedAt }))
+	const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone
+	const head = { id: randomUUID(), petIds: [], timeZone, week: '2025-01-06' }
+	await saveTrip(phone.account, head, measureTrip({ ...recordingOf(path), startedAt }), path)
+	await phone.retry()
+	const [trip] = phone.list('trips')
+	const route = await readRoute(phone.account, trip)
+	await saveTrim(phone.account, trip, cutTrip(route, { startedAt: startedAt + 95_000 }))
+	expect([trip.day, phone.get('trips', trip.id).day]).toEqual(['2025-01-08', '2025-01-09'])
 })
 
 test('a full device sends the trip straight to the server', async () => {

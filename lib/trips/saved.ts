@@ -1,9 +1,10 @@
 // Finished trips: queueing one, reading its route, and trimming it.
-import { localDateOf, mondayOf } from '@pet-journal/core/dates'
+import { mondayOf } from '@pet-journal/core/dates'
 import type { MeasuredTrip } from '@pet-journal/core/trips/measure'
 import { type Fix, type Trip, tripWithPathSchema } from '@pet-journal/core/trips/schema'
 import { cutTrip, type StoredTrip } from '@pet-journal/core/trips/trim'
 import { anyReply } from '../api'
+import { localDate } from '../format'
 import { recordFile } from '../journal/record-files'
 import type { Account } from '../session'
 import { asJson, DeviceFull } from '../vault'
@@ -12,7 +13,7 @@ import { type FinishedTrip, fixesFile, uploadRequest } from '../writes/trips'
 const routeFile = (id: string): string => recordFile('trips', id, 'route')
 
 /** The Monday of the week that the device's calendar shows at that moment. */
-export const weekAt = (moment: string | number): string => mondayOf(localDateOf(new Date(moment)))
+export const weekAt = (moment: string | number): string => mondayOf(localDate(moment))
 
 /** `measured` must come from `fixes`, so that the figures shown are the ones the server stores. */
 export async function saveTrip(
@@ -56,12 +57,13 @@ const within = (route: StoredTrip, trip: Trip): StoredTrip => ({
 
 export function saveTrim({ journal }: Account, trip: Trip, trimmed: MeasuredTrip): Promise<void> {
 	const { path, vehicle, ...figures } = trimmed
-	const movedWeek = weekAt(trimmed.startedAt) !== weekAt(trip.startedAt)
+	const day = localDate(trimmed.startedAt)
+	const moved = day !== localDate(trip.startedAt)
 	return journal.write('trimTrip', {
 		id: trip.id,
 		...figures,
-		// The server, which knows the trip's zone and its neighbours, has the last word on these two.
-		week: movedWeek ? weekAt(trimmed.startedAt) : trip.week,
+		// The server, which knows the trip's zone and its neighbours, has the last word on these.
+		...(moved ? { day, week: mondayOf(day) } : { week: trip.week }),
 		flag: vehicle ? 'vehicle' : trip.flag === 'overlap' ? 'overlap' : null,
 	})
 }
