@@ -4,8 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system'
 import type { Device } from './types'
 
 const OWN_FOLDER = 'plain-copies'
-/** The camera, the pickers and the converter leave what they make in these. */
-const FOLDERS = [OWN_FOLDER, 'Camera', 'ImagePicker', 'DocumentPicker', 'ImageManipulator']
+/** The camera, the pickers, the converter and the printer leave what they make in these. */
+const FOLDERS = [OWN_FOLDER, 'Camera', 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print']
 
 function remove(folder: Directory): void {
 	if (folder.exists) folder.delete()

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { aes } from '@/testing/native-crypto'
 import { DeviceFull, Vault } from '../vault'
 import { device } from '.'
@@ -32,4 +32,13 @@ test('a file that does not fit gives back the space that it took', async () => {
 	})
 	await expect(files.write({ photo: new Uint8Array(9) })).rejects.toThrow(DeviceFull)
 	expect(await files.names()).toEqual([])
+})
+
+test('a journal that was being printed when the app died goes at the next launch', async () => {
+	const folder = new Directory(Paths.cache, 'Print')
+	folder.create({ intermediates: true })
+	const printed = new File(folder, 'journal.pdf')
+	printed.write(Uint8Array.of(1))
+	await openVault()
+	expect(printed.exists).toBe(false)
 })
