@@ -44,15 +44,13 @@ export class Sync {
 	/** Sends what waits, then refreshes. Being offline is not an error: it shows in `state`. */
 	readonly now: () => Promise<void> = coalesce(async () => {
 		if (this.stopped) return
-		await this.journal.load()
-		const unsent = await troubleOf(this.sendRecords())
-		this.startUploads()
-		const unrefreshed = await troubleOf(this.refresh())
-		// Only while the server answers, so that a day offline does not count as a day of failures.
-		if (unrefreshed !== 'offline') this.backoff.wake(Date.now())
-		this.startUploads()
-		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
-		this.state.set({ trouble: unsent ?? unrefreshed, syncedAt: this.journal.position.syncedAt })
+		// A round that breaks must end in a new state too, since that is what starts the next.
+		let trouble: SyncState['trouble'] = 'offline'
+		try {
+			trouble = await this.round()
+		} finally {
+			this.state.set({ trouble, syncedAt: this.journal.position.syncedAt })
+		}
 	})
 
 	/** As `now`, for a tap or a new connection: uploads that have failed go at once too. */
@@ -94,6 +92,18 @@ export class Sync {
 	stop(): void {
 		this.stopped = true
 		this.uploading?.abort()
+	}
+
+	private async round(): Promise<SyncState['trouble']> {
+		await this.journal.load()
+		const unsent = await troubleOf(this.sendRecords())
+		this.startUploads()
+		const unrefreshed = await troubleOf(this.refresh())
+		// Only while the server answers, so that a day offline does not count as a day of failures.
+		if (unrefreshed !== 'offline') this.backoff.wake(Date.now())
+		this.startUploads()
+		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
+		return unsent ?? unrefreshed
 	}
 
 	private startUploads(): void {

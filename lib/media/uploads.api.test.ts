@@ -127,6 +127,16 @@ test('rounds without a connection do not lengthen an upload’s wait', async () 
 	expect(await titles()).toEqual(['Scan'])
 })
 
+test('a round that breaks says so, and the next one works', async () => {
+	const { phone } = await phoneWithPet()
+	const { sync, vault } = phone.account
+	vi.spyOn(vault.values, 'remove').mockRejectedValueOnce(new Error('I/O error'))
+	await expect(phone.sync()).rejects.toThrow('I/O error')
+	expect(sync.state.get().trouble).toBe('offline')
+	await phone.sync()
+	expect([sync.state.get().trouble, phone.account.journal.queue.all()]).toEqual([undefined, []])
+})
+
 test('archiving waits for the pet’s upload, and the next pet for its place in the plan', async () => {
 	const { phone, petId, add, titles } = await phoneWithPet()
 	const addPet = (name) => phone.write('addPet', { id: randomUUID(), name, species: 'cat' })
