@@ -4,8 +4,9 @@ import { localDateOf } from '@pet-journal/core/dates'
 import { doseLabel, isAnswered } from '@pet-journal/core/health/testing/oracle'
 import { wantedAlerts } from '@pet-journal/core/reminders/alerts'
 import { reminderIdOf } from '@pet-journal/core/reminders/ids'
+import { build } from '@pet-journal/server/db/statement'
+import { deletedEntries } from '@pet-journal/server/health/tables'
 import { describeApi, ok } from '@pet-journal/server/testing/harness'
-import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { LocalNotifier } from '../alerts/local-notifier'
@@ -207,7 +208,7 @@ describeApi('health records on two devices', (api) => {
 		await phone.write('deleteEntry', { id })
 		await phone.sync()
 		await phone.write('restoreEntry', deleted)
-		await api.query(sql`delete from deleted_entries where id = ${id}`)
+		await api.query(build.delete(deletedEntries))
 		await settle()
 		expect(phones[1].list('entries')).toMatchObject([{ id, clinic: 'Elm Vets' }])
 		expect(phones[1].list('reminders')).toMatchObject([{ dueDate: '2024-02-04', dueTime: '21:00' }])

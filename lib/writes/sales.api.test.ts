@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto'
+import { build } from '@pet-journal/server/db/statement'
+import { throttles } from '@pet-journal/server/http/tables'
 import { imageOf, pdfOf } from '@pet-journal/server/media/testing/uploads'
 import { vaccine } from '@pet-journal/server/privacy/testing/life'
 import { newMarket } from '@pet-journal/server/reservations/testing/sales'
 import { describeApi, ok } from '@pet-journal/server/testing/harness'
-import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { queueUpload } from '../media/stored'
 import { openConversation } from '../sales'
 import { openPhone } from '../testing/phone'
 import { retrySending, threadLines } from '../thread'
 
-/** Sets every count of attempts that the server keeps for the user. */
-function setCounts(api, user, count) {
-	const account = api.app.services.vault.hash('throttled', user.id)
-	return api.query(sql`update throttles set count = ${count} where account_hash = ${account}`)
-}
-
 describeApi('messages and sales on the device', (api) => {
+	const setAttempts = (count) => api.query(build.update(throttles).set({ count }))
+
 	async function talking() {
 		const market = await newMarket(api)
 		const phone = await openPhone(await api.listen(), market.buyer.email)
@@ -89,7 +86,7 @@ describeApi('messages and sales on the device', (api) => {
 		const { phone, buyer, conversationId, send, shown } = await talking()
 		await send({ text: 'One' })
 		await phone.sync()
-		await setCounts(api, buyer, 1000)
+		await setAttempts(1000)
 		for (const text of ['Two', 'Three']) await send({ text })
 		await phone.write('setBlocked', { conversationId, blocked: true })
 		const petId = randomUUID()
@@ -103,7 +100,7 @@ describeApi('messages and sales on the device', (api) => {
 			undefined,
 		])
 
-		await setCounts(api, buyer, 0)
+		await setAttempts(0)
 		await phone.sync()
 		expect(shown()).toEqual(['One sent', 'Two sent', 'Three sent'])
 		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
@@ -116,14 +113,14 @@ describeApi('messages and sales on the device', (api) => {
 		const invite = () => ({ inviteeEmail: `${randomUUID()}@example.com`, role: 'viewer' })
 		await ok(owner.post(`/pets/${petId}/shares`, invite()))
 		const phone = await openPhone(await api.listen(), owner.email)
-		await setCounts(api, owner, 1000)
+		await setAttempts(1000)
 		const id = randomUUID()
 		await phone.write('addShare', { id, petId, ...invite() })
 		await phone.write('endShare', { id })
 		await phone.write('addEntry', { id: randomUUID(), petId, ...vaccine('Rabies') })
 		await phone.sync()
 		expect(phone.queue().waiting.map(({ name }) => name)).toEqual(['addShare', 'endShare'])
-		await setCounts(api, owner, 0)
+		await setAttempts(0)
 		await phone.sync()
 		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
 	})
