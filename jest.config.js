@@ -12,8 +12,9 @@ const phone = (platform) => ({
 	resolver: 'react-native-worklets/jest/resolver.js',
 	moduleNameMapper: {
 		'^@/(.*)$': '<rootDir>/$1',
-		// Metro reads this package's source; its CommonJS build cannot be made into worklets.
-		'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+		// Metro reads these packages' source. Their builds would be compiled as second copies, and the
+		// sheet's cannot be made into worklets.
+		'^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src',
 	},
 	transformIgnorePatterns: [
 		untransformed.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),

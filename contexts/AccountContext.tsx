@@ -9,7 +9,8 @@ import {
 	useSyncExternalStore,
 } from 'react'
 import { AppState } from 'react-native'
-import { keepFinishingSignOuts, keepFresh } from '@/lib/keep-fresh'
+import { keepFresh } from '@/lib/keep-fresh'
+import { onReturnOrReconnect } from '@/lib/return-or-reconnect'
 import type { Account, Session, SessionState } from '@/lib/session'
 
 interface SessionValue {
@@ -29,7 +30,12 @@ export function AccountProvider({
 }): ReactElement {
 	const state = useSyncExternalStore(session.state.subscribe, session.state.get)
 	useEffect(() => void session.restore(), [session])
-	useEffect(() => keepFinishingSignOuts(session), [session])
+	useEffect(() => {
+		if (state.status === 'opening') return
+		const finish = (): void => void session.finishSignOuts()
+		finish()
+		return onReturnOrReconnect(finish)
+	}, [session, state.status])
 	useEffect(() => {
 		if (state.status !== 'unreadable') return
 		// iOS may start the app unseen before the phone's first unlock, when nothing can be read.

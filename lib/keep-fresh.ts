@@ -1,35 +1,10 @@
 // Decides when to sync: at launch, after a write, on return, on reconnect, and now and then.
-import { addNetworkStateListener } from 'expo-network'
 import { AppState } from 'react-native'
-import type { Account, Session } from './session'
+import { onReturnOrReconnect } from './return-or-reconnect'
+import type { Account } from './session'
 
 const INTERVAL_MS = 30_000
 const FIRST_RETRY_MS = 2_000
-
-function onReturnOrReconnect(job: (reconnected: boolean) => void): () => void {
-	let connection: string | undefined
-	const network = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
-		// Android also reports each change in the quality of a connection.
-		const latest = [type, isConnected, isInternetReachable].join()
-		if (latest !== connection) job(!!isConnected)
-		connection = latest
-	})
-	const foreground = AppState.addEventListener(
-		'change',
-		(state) => state === 'active' && job(false),
-	)
-	return () => {
-		network.remove()
-		foreground.remove()
-	}
-}
-
-/** Runs whoever is signed in, or nobody. Returns the function that stops it. */
-export function keepFinishingSignOuts(session: Session): () => void {
-	const finish = (): void => void session.finishSignOuts()
-	const stops = [onReturnOrReconnect(finish), session.state.subscribe(finish)]
-	return () => stops.forEach((stop) => stop())
-}
 
 /** Returns the function that stops it. */
 export function keepFresh({ journal, sync }: Account): () => void {

@@ -28,6 +28,7 @@ for (const half of [
 	}))
 }
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}))
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 )

@@ -22,7 +22,6 @@ jest.mock('@/lib/api', () => {
 	return { ...real, createApi: () => answer }
 })
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 // Outside a real build, expo-location warns on every call that it cannot work in the background.
 jest.mock('expo-location', () => ({
 	...jest.requireActual('expo-location'),

@@ -19,7 +19,6 @@ jest.mock('@/lib/api', () => {
 	}
 	return { ...real, createApi: () => answer }
 })
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }))
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
 jest.mock('expo-intent-launcher', () => ({}))
 jest.mock('react-native-maps', () => ({
@@ -105,12 +104,12 @@ test.each(ROUTES)('%s draws with no error, warning or stray text', async (file) 
 	expect(screen.getAllByRole('button').length).toBeGreaterThan(0)
 })
 
-test('a group’s link brings its code to the form', async () => {
+test('a group’s link opens its invitation', async () => {
 	await session.restore()
 	const initialUrl = redirectSystemPath({ path: 'https://pets.example/app/join/#ACDEFG' })
 	renderRouter('./app', { initialUrl })
 	await settle()
-	expect(screen.getByLabelText('Group code')).toHaveDisplayValue('ACDEFG')
+	expect(screen.getByText('You are invited to join 3 walkers')).toBeVisible()
 })
 
 test('a journal that was locked at launch opens when the app comes on screen', async () => {

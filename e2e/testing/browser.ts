@@ -4,11 +4,21 @@ import { findChromium } from '../../scripts/programs'
 
 const DAY_MS = 86_400_000
 
+const UNWANTED_FEATURES = [
+	// Each new window would start two renderers for its address bar, at a second of processor time.
+	...['WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'WebUIOmniboxPopup'],
+	// Chromium reads only the last such list, so these are repeated from Playwright's own.
+	...['AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync'],
+	...['DestroyProfileOnBrowserClose', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+	...['OptimizationHints', 'PaintHolding', 'PreconnectToSearch'],
+]
+
 export const launchOptions = (): LaunchOptions => ({
 	executablePath: findChromium(),
 	args: [
 		'--disable-background-networking',
 		'--disable-component-update',
+		`--disable-features=${UNWANTED_FEATURES}`,
 		'--disable-gpu',
 		'--disable-quic',
 		'--disable-sync',

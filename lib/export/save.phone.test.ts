@@ -28,7 +28,12 @@ function save(onProgress = () => {}) {
 	const real = createApi('https://pets.example', device)
 	const renewing = async (request, reply) =>
 		request.url === '/auth/renew' ? { token: 'new' } : real(request, reply)
-	const api = signedInApi(renewing, { deviceKey: 'key', token: 'old', onSignedOut() {} })
+	const api = signedInApi(renewing, {
+		deviceKey: 'key',
+		token: 'old',
+		onRenewed() {},
+		onSignedOut() {},
+	})
 	return saveExport(api, { name: 'data.zip', signal: new AbortController().signal, onProgress })
 }
 
