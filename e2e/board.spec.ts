@@ -174,8 +174,11 @@ test('far down a long board, one’s own standing stays in view', async ({
 	newPerson,
 	newAccount,
 }) => {
-	const me = await newPerson({ name: 'Ana' })
+	const me = await newPerson({ name: 'Anastasia Montgomery-Featherstone' })
 	const group = await familyOf(me)
+	await me.open(`/groups/${group.id}`)
+	// A long name gives way, so that the mark beside it keeps to one line.
+	expect((await me.page.getByText('(you)').boundingBox()).height).toBe(20)
 	await me.api.post('/trips', tripBody(Date.now() - HOUR_MS, 200))
 	await seedMany(59, async (number) => {
 		const { api } = await newAccount({ name: `Walker ${number}` })

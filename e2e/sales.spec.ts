@@ -1,6 +1,6 @@
 import { imageOf, pdfOf } from '@pet-journal/server/media/testing/uploads'
 import { expect, test } from './testing'
-import { dateIn } from './testing/browser'
+import { dateIn, PHONE } from './testing/browser'
 import { button } from './testing/controls'
 import { expectAccessible, photograph } from './testing/looks'
 import { newEmail, signIn } from './testing/people'
@@ -67,6 +67,12 @@ test('Sale transfer', async ({ newPerson, newPhone, server }) => {
 	await breeder.open('/breeding')
 	await tap(page, /Reservations.*1 request to answer/)
 	await look(page, 'sale-list')
+	// On a small phone the status goes below the names, which would otherwise break mid-word.
+	await page.setViewportSize({ width: 320, height: 568 })
+	await expect
+		.poll(async () => (await shown(page, 'Bea Lind').boundingBox()).width)
+		.toBeGreaterThan(120)
+	await page.setViewportSize(PHONE.viewport)
 	await tap(page, /Fern.*Bea Lind.*Requested/)
 	await button(page, 'Accept').click()
 	await tap(page, /Deposit note/)

@@ -51,7 +51,7 @@ export const MemberRow = memo(function MemberRow(props: Props): ReactNode {
 								{row.name}
 							</Text>
 							{mine && (
-								<Text variant="small" tone="quiet">
+								<Text variant="small" tone="quiet" style={styles.you}>
 									(you)
 								</Text>
 							)}
@@ -96,6 +96,7 @@ const useStyles = makeStyles((palette) => ({
 	rank: { minWidth: RANK_WIDTH, alignItems: 'center' },
 	words: { gap: 0, minWidth: 0 },
 	name: { flexShrink: 1 },
+	you: { flexShrink: 0 },
 	figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 	marks: { marginLeft: RANK_WIDTH + space.md },
 }))

@@ -13,8 +13,8 @@ export function SeriesSummary({ status }: { status: SeriesStatus }): ReactNode {
 		<Inline>
 			<EmojiCircle emoji={ENTRY_WORDS[last.type].emoji} size={40} />
 			<Column grow style={{ gap: 2 }}>
-				<Inline gap="sm">
-					<Text variant="strong" style={{ flex: 1 }}>
+				<Inline wrap gap="xs">
+					<Text variant="strong" style={{ flexGrow: 1, flexShrink: 1 }}>
 						{last.title}
 					</Text>
 					<StandingPill standing={standing} />

@@ -7,7 +7,7 @@ import { router } from 'expo-router'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { PetAvatar } from '@/components/pets/PetAvatar'
-import { Button, Card, Tappable, Text } from '@/components/ui'
+import { Button, Card, Tappable, Text, useIsNarrow } from '@/components/ui'
 import { useAccount } from '@/contexts/AccountContext'
 import { useAlertsAreOff, useComingAlerts } from '@/hooks/useAlerts'
 import { useRecord } from '@/hooks/useRecords'
@@ -97,6 +97,7 @@ interface FrameProps extends Omit<WithPet, 'today'> {
 }
 
 function Frame({ reminder, pet, children, control, note }: FrameProps): ReactNode {
+	const crowded = useIsNarrow() && !!control
 	return (
 		<Card style={styles.card}>
 			<View style={styles.line}>
@@ -104,7 +105,7 @@ function Frame({ reminder, pet, children, control, note }: FrameProps): ReactNod
 					style={[styles.line, styles.grow]}
 					onPress={() => router.push(`/reminders/${reminder.id}`)}
 				>
-					<PetAvatar pet={pet} size={44} />
+					{!crowded && <PetAvatar pet={pet} size={44} />}
 					<View style={styles.grow}>
 						<Text variant="card" numberOfLines={2}>
 							{reminder.title}

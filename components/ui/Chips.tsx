@@ -36,6 +36,7 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactNode {
 	const { label, spokenLabel, emoji, onPress, selected, role, even } = props
 	const styles = useStyles()
+	const tone = selected ? 'onAction' : undefined
 	return (
 		<Tappable
 			role={role ?? (selected === undefined ? 'button' : 'checkbox')}
@@ -44,8 +45,13 @@ export function Chip(props: ChipProps): ReactNode {
 			onPress={() => onPress()}
 			style={[styles.chip, even && styles.even, selected && styles.selected]}
 		>
-			<Text variant="label" tone={selected ? 'onAction' : undefined} numberOfLines={2}>
-				{emoji ? `${emoji}  ${label}` : label}
+			{emoji && (
+				<Text variant="label" tone={tone} style={styles.emoji}>
+					{emoji}
+				</Text>
+			)}
+			<Text variant="label" tone={tone} numberOfLines={2} style={styles.label}>
+				{label}
 			</Text>
 		</Tappable>
 	)
@@ -116,13 +122,19 @@ const useStyles = makeStyles((palette) => ({
 	inset: { paddingHorizontal: space.xl },
 	chip: {
 		maxWidth: 240,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 6,
+		paddingVertical: space.xs,
 		paddingHorizontal: space.lg,
 		borderRadius: TARGET / 2,
 		borderWidth: 1,
 		borderColor: palette.tint,
 		backgroundColor: palette.wash,
 	},
-	even: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: space.sm },
+	emoji: { flexShrink: 0 },
+	label: { flexShrink: 1 },
+	even: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.sm },
 	selected: { backgroundColor: palette.action, borderColor: palette.action },
 	track: {
 		flexDirection: 'row',

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react'
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { makeStyles } from '@/hooks/usePalette'
 import { COLUMN, radius, space } from '@/styles'
+import { ToastHost } from './Toast'
 
 interface Props {
 	label: string
 	onClose: () => void
-	/** Rests on the bottom edge of a narrow window. */
+	/** A sheet: it rests on the bottom edge of a narrow window, and draws toasts above itself. */
 	docked?: boolean
 	children: ReactNode
 }
@@ -24,6 +25,7 @@ export function Overlay({ label, onClose, docked, children }: Props): ReactNode 
 					onResponderRelease={onClose}
 				/>
 				<ScrollView style={[styles.panel, atBottom && styles.docked]}>{children}</ScrollView>
+				{docked && <ToastHost />}
 			</View>
 		</Modal>
 	)

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/styles'
 import { EmojiCircle } from './EmojiCircle'
 import { Icon } from './Icon'
 import { Inline } from './Layout'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { useIsNarrow } from './useIsNarrow'
 
 interface Props {
 	title: string
@@ -19,6 +20,9 @@ interface Props {
 	danger?: boolean
 }
 
+/** With less width than this left for the words, what trails them goes below. */
+const LEAST_WORDS = 120
+
 export function Row({
 	title,
 	detail,
@@ -28,20 +32,26 @@ export function Row({
 	onPress,
 	danger,
 }: Props): ReactNode {
+	const crowded = useIsNarrow() && !!control
+	const { fontScale } = useWindowDimensions()
 	const content = (
 		<>
-			{emoji && <EmojiCircle emoji={emoji} size={40} tone={danger ? 'danger' : undefined} />}
-			<View style={styles.words}>
-				<Text variant="strong" tone={danger ? 'danger' : undefined}>
-					{title}
-				</Text>
-				{detail ? (
-					<Text variant="small" tone="quiet">
-						{detail}
+			{emoji && !crowded && (
+				<EmojiCircle emoji={emoji} size={40} tone={danger ? 'danger' : undefined} />
+			)}
+			<Inline grow wrap gap="xs" style={styles.middle}>
+				<View style={[styles.words, { flexBasis: LEAST_WORDS * fontScale }]}>
+					<Text variant="strong" tone={danger ? 'danger' : undefined}>
+						{title}
 					</Text>
-				) : null}
-			</View>
-			{trailing}
+					{detail ? (
+						<Text variant="small" tone="quiet">
+							{detail}
+						</Text>
+					) : null}
+				</View>
+				{trailing}
+			</Inline>
 			{onPress && !control && <Icon name="next" size={16} />}
 		</>
 	)
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
 		gap: space.md,
 		paddingVertical: space.md,
 	},
-	words: { flex: 1 },
+	middle: { columnGap: space.md },
+	words: { flexGrow: 1, flexShrink: 1 },
 })

@@ -14,11 +14,18 @@ export interface SheetProps {
 	children: ReactNode
 }
 
+/** A title that holds long names steps down a size, to leave the controls in view. */
+const LONG_TITLE = 40
+
 export function SheetContent({ title, onClose, children }: Omit<SheetProps, 'open'>): ReactNode {
 	return (
 		<Column gap="lg" style={styles.content}>
-			<Inline>
-				<Text variant="section" heading={2} style={styles.title}>
+			<Inline style={styles.heading}>
+				<Text
+					variant={title.length > LONG_TITLE ? 'card' : 'section'}
+					heading={2}
+					style={styles.title}
+				>
 					{title}
 				</Text>
 				<IconButton icon="close" kind="quiet" label="Close" onPress={onClose} />
@@ -30,5 +37,6 @@ export function SheetContent({ title, onClose, children }: Omit<SheetProps, 'ope
 
 const styles = StyleSheet.create({
 	content: { padding: space.xl, paddingTop: space.sm },
-	title: { flex: 1 },
+	heading: { alignItems: 'flex-start' },
+	title: { flex: 1, paddingTop: space.sm },
 })
