@@ -88,20 +88,19 @@ export class Queue {
 		const heldEdits = new Set<string>()
 		let placeToCome = false
 		for (const write of this.state.get().waiting) {
-			const { closes, takesPlace } = writeNamed(write.name)
-			const closing = !!closes?.(write.args)
+			const { closes, place } = writeNamed(write.name)
 			const edits = write.touches.map((id) => `${write.name} ${id}`)
-			const putOff = passOver?.has(write.key) || (placeToCome && takesPlace?.(write.args))
+			const putOff = passOver?.has(write.key) || (placeToCome && place?.(write.args) === 'takes')
 			const held =
 				putOff ||
 				mentionsAny(write, unready) ||
 				edits.some((edit) => heldEdits.has(edit)) ||
-				(closing && earlier.some((each) => bearsOn(each, write.touches)))
+				(closes?.(write.args) && earlier.some((each) => bearsOn(each, write.touches)))
 			if (!held && laneOf(write) === lane) return write
 			earlier.push(write)
 			for (const id of putOff ? write.touches : write.creates) unready.add(id)
 			for (const edit of edits) heldEdits.add(edit)
-			placeToCome ||= closing
+			placeToCome ||= place?.(write.args) === 'frees'
 		}
 		return undefined
 	}

@@ -40,8 +40,8 @@ export interface Write<Args> {
 	ownLimit?: boolean
 	/** The server takes nothing for the pet afterwards, so earlier writes about it must go first. */
 	closes?(args: Args): boolean
-	/** It may need the place in the free plan that an earlier write which `closes` frees. */
-	takesPlace?(args: Args): boolean
+	/** Of the free plan's places for pets. A write that takes one waits for those that free one. */
+	place?(args: Args): 'takes' | 'frees' | undefined
 	/** An unsent upload whose record it removes is given up. */
 	dropsUploads?: boolean
 }

@@ -14,7 +14,7 @@ export const addPet: Write<NewPet & { id: string }> = {
 	},
 	request: (input) => ({ method: 'POST', url: '/pets', data: input }),
 	summary: (input) => ({ title: `Add ${input.name}`, typed: typedValues(input) }),
-	takesPlace: () => true,
+	place: () => 'takes',
 }
 
 export const editPet: Write<{ id: string; patch: PetPatch }> = {
@@ -32,7 +32,8 @@ export const editPet: Write<{ id: string; patch: PetPatch }> = {
 	}),
 	subject: ({ id }) => ['pets', id],
 	closes: ({ patch }) => patch.archived === true,
-	takesPlace: ({ patch }) => patch.archived === false,
+	place: ({ patch: { archived } }) =>
+		archived ? 'frees' : archived === false ? 'takes' : undefined,
 }
 
 export const deletePet: Write<{ id: string }> = {
@@ -47,5 +48,6 @@ export const deletePet: Write<{ id: string }> = {
 	}),
 	subject: ({ id }) => ['pets', id],
 	closes: () => true,
+	place: () => 'frees',
 	dropsUploads: true,
 }

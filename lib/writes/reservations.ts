@@ -41,4 +41,5 @@ export const sellPet: Write<{ id: string } & Transfer> = {
 		return { title: `Transfer ${petName} to ${buyerName}`, typed: [] }
 	},
 	closes: () => true,
+	place: () => 'frees',
 }

@@ -117,6 +117,7 @@ describeApi('messages and sales on the device', (api) => {
 		const id = randomUUID()
 		await phone.write('addShare', { id, petId, ...invite() })
 		await phone.write('endShare', { id })
+		await phone.write('addPet', { id: randomUUID(), name: 'Milo', species: 'cat' })
 		await phone.write('addEntry', { id: randomUUID(), petId, ...vaccine('Rabies') })
 		await phone.sync()
 		expect(phone.queue().waiting.map(({ name }) => name)).toEqual(['addShare', 'endShare'])
