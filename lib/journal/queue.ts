@@ -44,8 +44,15 @@ const idsIn = ({ args }: QueuedWrite): string[] => JSON.stringify(args).match(UU
 const mentionsAny = (write: QueuedWrite, ids: Set<string>): boolean =>
 	ids.size > 0 && idsIn(write).some((id) => ids.has(id))
 
-const bearsOn = (write: QueuedWrite, ids: string[]): boolean =>
-	[...idsIn(write), ...write.touches].some((id) => ids.includes(id))
+/** Whether it deletes or closes a record that one of the `earlier` writes still needs open. */
+function wouldSpoil(write: QueuedWrite, earlier: QueuedWrite[]): boolean {
+	const { closes, dropsUploads } = writeNamed(write.name)
+	const ended = closes?.(write.args) ? write.touches : dropsUploads && idsIn(write)
+	return (
+		!!ended &&
+		earlier.some((each) => [...idsIn(each), ...each.touches].some((id) => ended.includes(id)))
+	)
+}
 
 function needsAny(write: QueuedWrite, ids: Set<string>): boolean {
 	const spare = writeNamed(write.name).canLack?.(write.args)
@@ -88,14 +95,14 @@ export class Queue {
 		const heldEdits = new Set<string>()
 		let placeToCome = false
 		for (const write of this.state.get().waiting) {
-			const { closes, place } = writeNamed(write.name)
+			const { place } = writeNamed(write.name)
 			const edits = write.touches.map((id) => `${write.name} ${id}`)
 			const putOff = passOver?.has(write.key) || (placeToCome && place?.(write.args) === 'takes')
 			const held =
 				putOff ||
 				mentionsAny(write, unready) ||
 				edits.some((edit) => heldEdits.has(edit)) ||
-				(closes?.(write.args) && earlier.some((each) => bearsOn(each, write.touches)))
+				wouldSpoil(write, earlier)
 			if (!held && laneOf(write) === lane) return write
 			earlier.push(write)
 			for (const id of putOff ? write.touches : write.creates) unready.add(id)

@@ -42,7 +42,7 @@ export interface Write<Args> {
 	closes?(args: Args): boolean
 	/** Of the free plan's places for pets. A write that takes one waits for those that free one. */
 	place?(args: Args): 'takes' | 'frees' | undefined
-	/** An unsent upload whose record it removes is given up. */
+	/** It deletes a record: an unsent upload of it is given up, and other writes about it go first. */
 	dropsUploads?: boolean
 }
 

@@ -107,6 +107,22 @@ describeApi('messages and sales on the device', (api) => {
 		expect(phone.account.sync.uploads.get()).toEqual({})
 	})
 
+	test('deleting a photo does not overtake its message', async () => {
+		const chat = await talking()
+		const { phone, lines } = chat
+		await chat.send({ text: 'One' })
+		await phone.sync()
+		await setAttempts(1000)
+		await chat.sendPhoto()
+		await phone.retry()
+		await phone.write('deleteMedia', { id: lines()[1].message.photoKey })
+		await phone.sync()
+		await setAttempts(0)
+		await phone.sync()
+		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
+		expect(lines()[1]).toMatchObject({ message: { photoKey: null }, delivery: 'sent' })
+	})
+
 	test('a limit on invites holds up the share, and not the pet’s records', async () => {
 		const owner = await api.signIn({ plus: true, name: 'Ann' })
 		const { id: petId } = await owner.addPet()
