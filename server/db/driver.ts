@@ -20,6 +20,8 @@ export type Driver = {
 /** The database could not be reached. The request can be sent again. */
 export class DatabaseAway extends Error {}
 
+export const DISK_FULL = '53100'
+
 /** PostgreSQL's five-character error code, when the error came from the database. */
 export const sqlStateOf = (error: unknown): string | undefined =>
 	error instanceof Error && 'severity' in error && 'code' in error ? String(error.code) : undefined

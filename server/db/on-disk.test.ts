@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 import { lockFolder } from './folder-lock'
 import { openOnDisk } from './on-disk'
 import { compile } from './statement'
-import { runAlone } from './transaction'
+import { callOf, runAlone } from './transaction'
 
 const root = fs.mkdtempSync(join(tmpdir(), 'pet-journal-disk-'))
 // Longer than a socket's path may be.
@@ -69,12 +69,21 @@ test('steady updates are vacuumed and checkpointed away', async () => {
 
 test('a full disk refuses the write, loses nothing, and passes when there is room', async () => {
 	await run('update notes set edits = 7 where id = 200')
+	const openFiles = () => fs.readdirSync('/dev/fd').length
+	const openBefore = openFiles()
 	const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
 		throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' })
 	})
-	const failure = await run('update notes set edits = 8 where id = 200').catch((error) => error)
+	// The commit crashes the database, with a statement of the same batch still to come.
+	const batch = ['begin', 'update notes set edits = 8 where id = 200', 'commit', 'checkpoint']
+	const connection = await driver.connect()
+	const failure = await connection
+		.send(batch.map((text) => callOf(compile(sql.raw(text)))))
+		.catch((error) => error)
+		.finally(connection.release)
 	write.mockRestore()
 	expect(failure.code).toBe('53100')
 	expect(await run('select edits from notes where id = 200')).toEqual([{ edits: 7 }])
 	await run('update notes set edits = 9 where id = 200')
+	expect(openFiles(), 'the crashed one’s are closed').toBeLessThan(openBefore + 50)
 })

@@ -1,7 +1,7 @@
 // Turns anything thrown into the API's one error format.
 import { Refusal, STATUS_OF_CODE, type ErrorCode } from '@pet-journal/core/errors'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import { DatabaseAway, sqlStateOf } from '../db/driver'
+import { DatabaseAway, DISK_FULL, sqlStateOf } from '../db/driver'
 
 export const signedOut = (): Refusal => new Refusal('signed_out', 'Sign in to continue.')
 
@@ -10,6 +10,9 @@ export const noAccess = (): Refusal =>
 	new Refusal('no_access', 'This is no longer available, or is not shared with you.')
 
 export const notFound = (): Refusal => new Refusal('not_found', 'There is nothing at this address.')
+
+export const diskFull = (): Refusal =>
+	new Refusal('unavailable', 'The server is out of disk space. Nothing was saved.')
 
 const unavailable = (): Refusal =>
 	new Refusal('unavailable', 'The server cannot reach its database. Try again in a moment.')
@@ -21,8 +24,7 @@ function fromDatabase(state: string): Refusal | undefined {
 	if (state === '23505') return new Refusal('conflict', 'That already exists.')
 	if (state.startsWith('22'))
 		return new Refusal('invalid', 'A value is outside the range that can be saved.')
-	if (state === '53100')
-		return new Refusal('unavailable', 'The server is out of disk space. Nothing was saved.')
+	if (state === DISK_FULL) return diskFull()
 	// A deadlock, a lack of resources, a timeout or an I/O error: sending it again may work.
 	return /^(40|53|57|58)/.test(state) ? unavailable() : undefined
 }

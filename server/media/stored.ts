@@ -6,6 +6,7 @@ import { and, eq, sql } from 'drizzle-orm'
 import { build, param, privilegedStatement, statement } from '../db/statement'
 import { runAlone } from '../db/transaction'
 import type { Caller } from '../http/caller'
+import { diskFull } from '../http/errors'
 import type { Services } from '../services'
 import { looseFiles } from './tables'
 
@@ -38,10 +39,10 @@ const abandon = statement(
 
 export function storeFailed(cause: unknown): Refusal {
 	const full = (cause as NodeJS.ErrnoException).code === 'ENOSPC'
-	const message = full
-		? 'The server is out of disk space. Nothing was saved.'
-		: 'The server cannot reach its files. Try again in a moment.'
-	return Object.assign(new Refusal('unavailable', message), { cause })
+	const refusal = full
+		? diskFull()
+		: new Refusal('unavailable', 'The server cannot reach its files. Try again in a moment.')
+	return Object.assign(refusal, { cause })
 }
 
 /** Gives the file's id. It is noted as loose first, so a crash at any point leaves nothing for good. */
