@@ -21,6 +21,17 @@ test('an image that is decoded whole is counted by its real layout', async () =>
 	expect(await perPixel(halved)).toBe(4)
 })
 
+test('a 16-bit image, which is turned upright in 8 bits, keeps its colour', async () => {
+	const wide = imageOf().toColourspace('rgb16').withMetadata({ orientation: 6, icc: 'p3' })
+	const bytes = await wide.png().toBuffer()
+	const { data, info } = await sharp((await cleanImage(bytes)).original)
+		.raw()
+		.toBuffer({ resolveWithObject: true })
+	expect([info.width, info.height]).toEqual([40, 60])
+	for (const [channel, teal] of [0, 128, 128].entries())
+		expect(Math.abs(data[channel] - teal)).toBeLessThan(4)
+})
+
 test('one that would take too much memory is refused from its header, with its limit', async () => {
 	const jpeg = await progressive('4:4:4')
 	jpeg.writeUInt16BE(9_000, frameOf(jpeg) + 5)

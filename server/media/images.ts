@@ -61,6 +61,8 @@ export async function cleanImage(bytes: Buffer): Promise<Record<MediaPart, Buffe
 		const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' }).autoOrient()
 		const width = Math.ceil(found.autoOrient.width * Math.sqrt(KEPT_PIXELS / pixels))
 		if (pixels > KEPT_PIXELS) image.resize({ width })
+		// The result has 8 bits in any case, and turning it upright holds a copy of it.
+		if (found.space === 'rgb16') image.pipelineColourspace('srgb')
 		const original = await inTurn(pixels, decoded, () => encode(image, found))
 		const thumbnail = await sharp(original)
 			.resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
