@@ -19,6 +19,8 @@ export type Services = {
 	linkedApps?: LinkedApps
 	/** Those of Apple and Google that are set up for sign-in. */
 	providers?: Providers
+	/** For one account's files, in place of the default. */
+	storageLimitGb?: number
 	/** The stand-in takes code 000000 for any address and has no per-IP limits. */
 	standIn: boolean
 }

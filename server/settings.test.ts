@@ -19,6 +19,7 @@ test('the defaults stay on loopback and trust no proxy', () => {
 
 test.each([
 	['PORT', 'eighty'],
+	['STORAGE_LIMIT_GB', '50GB'],
 	['DATA_KEY', 'secret'],
 	['DATA_KEY', 'changeme'.repeat(8)],
 	['PUBLIC_URL', 'http://pets.example'],

@@ -7,6 +7,7 @@ import { StartupError } from './startup-error'
 
 const PORT_RULE = 'must be a number from 0 to 65535'
 const RATE_RULE = 'must be a number of requests a minute'
+const STORAGE_RULE = 'must be a number of gigabytes above 0, like 50'
 
 const listOf = (item: Pick<RegExp, 'test'>, rule: string): z.ZodType<string[]> =>
 	z
@@ -79,6 +80,7 @@ const environmentSchema = z.object({
 		.min(32, 'must be at least 32 random characters; `openssl rand -hex 32` makes one')
 		.optional(),
 	RATE_LIMIT: z.coerce.number(RATE_RULE).int(RATE_RULE).positive(RATE_RULE).optional(),
+	STORAGE_LIMIT_GB: z.coerce.number(STORAGE_RULE).positive(STORAGE_RULE).optional(),
 	IOS_APP_IDS: listOf(/^[A-Z\d]{10}\.[\w.-]+$/, 'must list ids like ABCDE12345.app.petjournal'),
 	ANDROID_APPS: listOf(
 		/^[\w.]+(:[\da-f]{2}){32}$/i,

@@ -55,7 +55,7 @@ async function restoreFrom(path, machine, { key = dataKey, migrations = undefine
 async function contentsOf(machine) {
 	const contents = {}
 	const tables = await run(machine, `select tablename from pg_tables where schemaname = 'public'`)
-	for (const { tablename } of tables.filter(({ tablename }) => tablename !== 'tombstones')) {
+	for (const { tablename } of tables) {
 		contents[tablename] = await run(
 			machine,
 			`select (to_jsonb(t) - '{changed_in, epoch, home}'::text[])::text collate "C" as row from "${tablename}" t order by 1`,

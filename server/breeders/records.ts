@@ -16,6 +16,7 @@ import { noAccess } from '../http/errors'
 import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route, type Route } from '../http/route'
 import { requirePlus } from '../plans/limits'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { CALLER_ID, changedSince, syncedKind, type Kind } from '../sync/kind'
 import { lockFamily } from './family'
 import { ancestors, litters, matings } from './tables'
@@ -122,6 +123,7 @@ function recordsOf<N extends Name>(name: N, one: string, mapping: Mapping<N>): R
 					lockFamily(caller)
 					const earlier = await find(caller, id)
 					if (earlier) return earlier
+					refuseIfDeleted(caller, name, id)
 					await requirePlus(caller)
 					const record = await rules.create(caller, { ...caller.body, id })
 					await insert(caller, record)

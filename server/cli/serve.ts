@@ -25,6 +25,7 @@ export async function serveFromSettings(): Promise<void> {
 		providers: providersFrom(settings),
 		trustProxy: settings.TRUST_PROXY.join(),
 		rateLimit: settings.RATE_LIMIT,
+		storageLimitGb: settings.STORAGE_LIMIT_GB,
 		standIn: false,
 	})
 }

@@ -14,6 +14,7 @@ import { weekIn } from '../calendar'
 import { build, param, params, privilegedStatement, statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { noAccess } from '../http/errors'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { loadGroup } from './queries'
 import { groups } from './tables'
 
@@ -86,7 +87,10 @@ export async function foundGroup(
 ): Promise<Group> {
 	const [mine, code] = await Promise.all([myGroupIds(caller), drawCode(caller, id)])
 	const [inserted] = await caller.tx.run(insertGroup, { ...code, name, goalM })
-	if (inserted) addMember(caller, id, mine)
+	if (inserted) {
+		refuseIfDeleted(caller, 'groups', id)
+		addMember(caller, id, mine)
+	}
 	// If the id was taken, this finds the caller's earlier group, or nothing of theirs.
 	const group = await loadGroup(caller, id)
 	if (group.ownerId !== caller.userId) throw noAccess()

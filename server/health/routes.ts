@@ -22,6 +22,7 @@ import { noAccess } from '../http/errors'
 import { latestFirst, listPage, type Order, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { Excerpt } from './excerpt'
 import { selectEntries, selectEntry, toEntry } from './queries'
 import { entries } from './tables'
@@ -69,6 +70,9 @@ export const entryRoutes = [
 			const place = { ...input, petId, title: input.title ?? '', nextDue: input.nextDue ?? null }
 			const excerpt = new Excerpt(caller)
 			await Promise.all([excerpt.open('pet', petId), excerpt.readAround(place, 'arriving')])
+			// An unused key shows that it is no repeat: a phone undoes an old delete this way.
+			const mayBeRepeat = !caller.request.headers['idempotency-key']
+			if (mayBeRepeat && !excerpt.entry(input.id)) refuseIfDeleted(caller, 'entries', input.id)
 			excerpt.apply((records, writer) => createEntry(records, writer, input))
 			return excerpt.entry(input.id)
 		},

@@ -9,6 +9,8 @@ create policy removable_from_pet on media for delete using (exists (
 		and (p.role = 'owner' or media.created_by = caller_id())));
 call track_changes('media');
 call track_deletes('media', 'media', 'id', 'pet_id');
+create trigger tombstone_without_pet after delete on media for each row when (old.pet_id is null)
+	execute function leave_tombstone('media', 'id', 'created_by');
 
 alter table loose_files enable row level security;
 

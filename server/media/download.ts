@@ -8,9 +8,12 @@ import { z } from 'zod'
 import { asCaller } from '../http/caller'
 import { noAccess } from '../http/errors'
 import { bearerOf, requireBearer, type Route } from '../http/route'
+import { dropIfStalled, untilGone } from '../http/slow-readers'
+import { networkOf } from '../http/throttle'
 import type { Services } from '../services'
 import { selectMedia, toMediaItem, type MediaRow } from './queries'
 import { readStored } from './stored'
+import { turnsForEach } from './turns'
 
 export const keyParams = z.object({ key: id })
 
@@ -22,13 +25,12 @@ export const BYTES_REPLY = {
 const percentEncoded = (text: string): string =>
 	encodeURIComponent(text).replace(/['()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`)
 
-/** Check access first, and call it outside a transaction. */
-export async function sendMedia(
+async function send(
 	services: Services,
 	reply: FastifyReply,
 	row: MediaRow,
 	part: MediaPart,
-): Promise<FastifyReply> {
+): Promise<void> {
 	if (part === 'thumbnail' && !isImage(row))
 		throw new Refusal('not_found', 'A PDF has no thumbnail.')
 	const bytes = await readStored(services, row, part)
@@ -37,11 +39,31 @@ export async function sendMedia(
 	const disposition = isImage(row)
 		? 'inline'
 		: `attachment; filename*=UTF-8''${percentEncoded(fileNameOf(toMediaItem(services, row)))}`
-	return reply
+	void reply
 		.type(part === 'thumbnail' ? 'image/jpeg' : row.mime)
 		.header('content-disposition', disposition)
 		.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'; sandbox")
 		.send(bytes)
+}
+
+/** A file is in memory whole until it has been read, so one reader's large ones take turns. */
+const LARGE_BYTES = 1024 * 1024
+const inReadersTurn = turnsForEach(5)
+
+/** Check access first, and call it outside a transaction. */
+export async function sendMedia(
+	services: Services,
+	reply: FastifyReply,
+	row: MediaRow,
+	part: MediaPart,
+): Promise<void> {
+	if (part === 'thumbnail' || row.sizeBytes < LARGE_BYTES) return send(services, reply, row, part)
+	const { request } = reply
+	await inReadersTurn(bearerOf(request)?.userId ?? networkOf(request.ip), async () => {
+		if (request.raw.socket.destroyed) return
+		dropIfStalled(reply)
+		await Promise.all([untilGone(reply), send(services, reply, row, part)])
+	})
 }
 
 export const downloadRoute =

@@ -8,14 +8,18 @@ import { requirePet } from '../pets/access'
 import { holdLimit } from '../plans/limits'
 import { countOwnersMedia } from './queries'
 
-/** Throws unless the caller may add `item` to the home with this id. It runs twice for an upload. */
-type Admit = (caller: Caller, id: string, item: NewMedia) => Promise<unknown>
+/**
+ * Throws unless the caller may add `item` to the home with this id. It runs twice for an upload, and
+ * gives the user whose files the item counts among, unless that is the caller.
+ */
+type Admit = (caller: Caller, id: string, item: NewMedia) => Promise<string | void>
 
 /** By the upload's form field, which is also the name of the column in `media`. */
 const HOMES: Record<keyof MediaHome, Admit> = {
 	async petId(caller, petId) {
 		const { ownerId } = await requirePet(caller, petId, 'write')
 		await holdLimit(caller, 'media', ownerId, countOwnersMedia)
+		return ownerId
 	},
 	profileId: admitProfilePhoto,
 	conversationId: admitMessagePhoto,
@@ -26,7 +30,7 @@ const FIELDS = Object.keys(HOMES) as (keyof MediaHome)[]
 /** The one home that an upload names, and the check that goes with it. */
 export function homeOf(item: NewMedia): {
 	home: MediaHome
-	admit(caller: Caller): Promise<unknown>
+	admit(caller: Caller): ReturnType<Admit>
 } {
 	const [field, another] = FIELDS.filter((name) => item[name])
 	if (!field || another)

@@ -3,8 +3,10 @@ import { request } from 'node:http'
 import { MAX_FILE_BYTES } from '@pet-journal/core/media/rules'
 import { sql } from 'drizzle-orm'
 import sharp from 'sharp'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { uploadPhoto } from '../breeders/testing/kennel'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
+import { newMarket } from '../reservations/testing/sales'
 import { describeApi, ok, outcome } from '../testing/harness'
 import { copyMedia } from './queries'
 import { storedNames, storeFile } from './stored'
@@ -153,6 +155,66 @@ describeApi(
 			expect(await ok(send({ petId: second.id, id: first.id }))).toEqual(first)
 			await ok(ann.post('/entitlements', TEST_PURCHASE))
 			expect(await outcome(upload(editor, { petId }))).toBe('201')
+		})
+
+		test('an account’s files stop at its limit, in every home and however fast', async () => {
+			const { breeder, buyer, dam, petId, accepted, sell } = await newMarket(api)
+			const editor = await api.signIn()
+			await api.share(dam.id, editor, 'editor')
+			const sale = await accepted()
+			const homes = [{ conversationId: sale.conversationId }, { profileId: breeder.id }]
+			const { sizeBytes } = await ok(uploadPhoto(breeder, homes[0]))
+			await ok(uploadPhoto(breeder, homes[1]))
+			api.app.services.storageLimitGb = (2 * sizeBytes + 3000) / 1024 ** 3
+			onTestFinished(() => void delete api.app.services.storageLimitGb)
+			const send = (user, petId, size = 1000) => upload(user, { petId, file: pdfOf(size) })
+
+			const pedigree = await ok(send(breeder, petId))
+			const racing = await Promise.all(
+				[breeder, editor, breeder, editor, breeder, editor].map((user) => send(user, dam.id)),
+			)
+			expect(racing.map(({ status }) => status).sort()).toEqual([201, 201, 413, 413, 413, 413])
+			expect((await send(editor, dam.id, 10)).body.error.message).toMatch(/owner’s.*limit of/)
+			for (const home of homes)
+				expect(await outcome(uploadPhoto(breeder, home))).toBe('413 too_large')
+			await ok(breeder.delete(`/media/${racing.find(({ status }) => status === 201).body.id}`))
+			await ok(send(breeder, dam.id))
+
+			await ok(send(buyer, (await buyer.addPet()).id, 2 * sizeBytes + 3000))
+			const { buyerPetId } = await ok(sell(sale, { mediaIds: [pedigree.id] }))
+			expect((await ok(buyer.get(`/pets/${buyerPetId}/media`))).items).toHaveLength(1)
+			expect(await outcome(send(breeder, dam.id, 10)), 'sold, but kept').toBe('413 too_large')
+		})
+
+		test('a reader’s large downloads take turns, which hold up nobody else', async () => {
+			const file = pdfOf(1024 * 1024)
+			const [{ ann, send }, other] = [await owner(), await owner()]
+			const [item, others] = [await ok(send({ file })), await ok(other.send({ file }))]
+			const [fileId, { files }] = [await fileIdOf(item), api.app.services]
+			const { get } = files
+			let [reads, release] = [0, undefined]
+			const released = new Promise((resolve) => (release = resolve))
+			const spy = vi.spyOn(files, 'get').mockImplementation(async (name) => {
+				if (name.startsWith(fileId) && ++reads) await released
+				return get(name)
+			})
+			onTestFinished(() => spy.mockRestore())
+			const url = `${await api.listen()}/media/${item.id}`
+			const headers = { authorization: `Bearer ${ann.token}` }
+			const ask = () =>
+				request(url, { headers })
+					.on('error', () => {})
+					.end()
+			const brokenOff = Array.from({ length: 12 }, ask)
+			await expect.poll(() => reads).toBe(5)
+			expect(file.equals(await download(api, other.ann, `/media/${others.id}`))).toBe(true)
+			expect(reads).toBe(5)
+
+			for (const each of brokenOff) each.destroy()
+			release()
+			const read = async () => Buffer.from(await (await fetch(url, { headers })).arrayBuffer())
+			for (const bytes of await Promise.all(brokenOff.map(read)))
+				expect(file.equals(bytes)).toBe(true)
 		})
 
 		test('a pet’s photo is one of its own images, and is cleared when that goes', async () => {

@@ -11,27 +11,27 @@ import {
 } from '@pet-journal/core/media/schema'
 import type { FastifyRequest } from 'fastify'
 import { fileTypeFromBuffer } from 'file-type'
-import pLimit, { type Limit } from 'p-limit'
+import pLimit from 'p-limit'
 import { z } from 'zod'
 import { build } from '../db/statement'
 import { noAccess } from '../http/errors'
 import { bearerOf, route, type Route } from '../http/route'
 import { SlowDown } from '../http/throttle'
 import type { Services } from '../services'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { readForm } from './form'
 import { homeOf } from './homes'
 import { cleanImage } from './images'
 import { selectMedia, toMediaItem, toMediaValues } from './queries'
 import { Spool } from './spool'
+import { holdStorageLimit } from './storage-limit'
 import { abandonFile, claimFile, storeFile } from './stored'
 import { media } from './tables'
+import { turnsForEach } from './turns'
 
 const MAX_UPLOADS_PER_ACCOUNT = 100
 /** This bounds the memory, and leaves two of Node's four worker threads to the disk. */
 const AT_A_TIME = 2
-
-/** An account's uploads queue among themselves first, so that its burst holds up nobody else. */
-type Sender = { uploads: number; inTurn: Limit }
 
 type StoredFile = Pick<MediaItem, 'mime' | 'sizeBytes'> & { fileId: string }
 
@@ -60,9 +60,12 @@ const record = route({
 		tx.lock(`media:${id}`)
 		const [earlier] = await tx.run(selectMedia, { id })
 		if (earlier) return toMediaItem(caller, earlier)
-		await admit(caller)
+		refuseIfDeleted(caller, 'media', id)
+		const keeperId = (await admit(caller)) ?? userId
 
 		const stored = storedFiles.get(request)
+		// An image's size is not known until it is encoded.
+		await holdStorageLimit(caller, keeperId, stored?.sizeBytes ?? 1)
 		if (!stored) throw new NotStoredYet()
 		const item = createMediaItem({ ...body, ...stored, id }, userId, now.toISOString())
 		const values = toMediaValues(caller, item, home, stored.fileId)
@@ -78,6 +81,7 @@ const record = route({
 })
 
 const inTurn = pLimit(AT_A_TIME)
+const inSendersTurn = turnsForEach(AT_A_TIME)
 
 async function store(services: Services, spool: Spool, { kind }: NewMedia): Promise<StoredFile> {
 	if (spool.size === 0) throw new Refusal('unsupported_type', 'That file is empty.', 'file')
@@ -91,17 +95,18 @@ async function store(services: Services, spool: Spool, { kind }: NewMedia): Prom
 export const uploadRoute: Route = (services) => {
 	const options = record(services)
 	const spools = new WeakMap<FastifyRequest, Spool>()
-	const senders = new Map<string, Sender>()
+	const underWay = new Map<string, number>()
 
-	function senderOf(request: FastifyRequest): Sender {
+	function count(request: FastifyRequest, change: 1 | -1): number {
 		const { userId } = bearerOf(request)!
-		const sender = senders.get(userId) ?? { uploads: 0, inTurn: pLimit(AT_A_TIME) }
-		senders.set(userId, sender)
-		return sender
+		const uploads = (underWay.get(userId) ?? 0) + change
+		if (uploads > 0) underWay.set(userId, uploads)
+		else underWay.delete(userId)
+		return uploads
 	}
 
 	async function finish(request: FastifyRequest): Promise<void> {
-		if (--senderOf(request).uploads === 0) senders.delete(bearerOf(request)!.userId)
+		count(request, -1)
 		await spools.get(request)?.close()
 		const stored = storedFiles.get(request)
 		if (stored) await abandonFile(services, stored.fileId)
@@ -112,7 +117,7 @@ export const uploadRoute: Route = (services) => {
 		schema: { ...options.schema, consumes: ['multipart/form-data'] },
 		async preValidation(request) {
 			try {
-				if (++senderOf(request).uploads > MAX_UPLOADS_PER_ACCOUNT) throw new SlowDown(10)
+				if (count(request, 1) > MAX_UPLOADS_PER_ACCOUNT) throw new SlowDown(10)
 				const spool = await Spool.open()
 				spools.set(request, spool)
 				request.body = await readForm(request, spool)
@@ -127,7 +132,7 @@ export const uploadRoute: Route = (services) => {
 			} catch (error) {
 				if (!(error instanceof NotStoredYet)) throw error
 				const spool = spools.get(request)!
-				const stored = await senderOf(request).inTurn(() =>
+				const stored = await inSendersTurn(bearerOf(request)!.userId, () =>
 					inTurn(store, services, spool, request.body as NewMedia),
 				)
 				storedFiles.set(request, stored)

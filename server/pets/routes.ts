@@ -15,6 +15,7 @@ import { listPage, oldestFirst, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { holdLimit } from '../plans/limits'
 import { requirePetPhoto } from '../media/queries'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { checkAccess, lockPet, requirePet } from './access'
 import {
 	countOtherPets,
@@ -66,8 +67,11 @@ export const petRoutes = [
 				tx.run(selectPet, pet),
 			])
 			if (row?.role !== 'owner') throw noAccess()
-			if (added) await holdFamilyRules(caller, unlinked, { sireId, damId })
-			if (added && !archived) await holdLimit(caller, 'pets', userId, countOtherPets, added)
+			if (added) {
+				refuseIfDeleted(caller, 'pets', id)
+				await holdFamilyRules(caller, unlinked, { sireId, damId })
+				if (!archived) await holdLimit(caller, 'pets', userId, countOtherPets, added)
+			}
 			return toPet(caller, row)
 		},
 	}),

@@ -3,6 +3,7 @@ import { deletionSchema, exportNameOn, ZIP_TYPE } from '@pet-journal/core/privac
 import { dayIn } from '../calendar'
 import { asCaller } from '../http/caller'
 import { bearerOf, requireBearer, route, type Route } from '../http/route'
+import { dropIfStalled } from '../http/slow-readers'
 import { throttled, type Throttle } from '../http/throttle'
 import { readTimeZone } from '../http/time-zone'
 import { BYTES_REPLY } from '../media/download'
@@ -12,8 +13,6 @@ import { exportEntries, type Read } from './export'
 import { zipOf } from './zip'
 
 const EXPORTS: Throttle = { name: 'exports', perAccount: 10, windowS: 3600 }
-/** A reader that has stopped for this long is let go, along with the files read ahead for it. */
-const STALLED_AFTER_MS = 120_000
 
 const exportRoute =
 	(kinds: Kind[]): Route =>
@@ -37,7 +36,7 @@ const exportRoute =
 			const zip = await throttled(services, EXPORTS, { account: bearer.userId }, async () =>
 				zipOf(exportEntries(services, read, kinds)),
 			)
-			reply.raw.setTimeout(STALLED_AFTER_MS, () => reply.raw.destroy())
+			dropIfStalled(reply)
 			return reply
 				.type(ZIP_TYPE)
 				.header('content-disposition', `attachment; filename="${exportNameOn(today)}"`)

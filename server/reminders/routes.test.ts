@@ -1,5 +1,5 @@
 import { addDays } from '@pet-journal/core/dates'
-import { nextCopyIdOf, reminderIdOf } from '@pet-journal/core/reminders/ids'
+import { doseIdOf, nextCopyIdOf, reminderIdOf } from '@pet-journal/core/reminders/ids'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { journalOf } from '../health/testing/journal'
@@ -116,6 +116,17 @@ describeApi('reminders', (api) => {
 		const east = await ok(user.post(url, {}, { 'time-zone': 'Pacific/Kiritimati' }))
 		expect(east).toMatchObject({ title: 'Rabies', nextDue: addDays(east.date, 1) })
 		expect(east.date > west.date).toBe(true)
+	})
+
+	test('Given is refused, and ends, when another pet’s entry has taken its dose’s id', async () => {
+		const { user, add, reminders } = await journalOf(api)
+		await add('2024-01-01', '2025-01-01')
+		const [{ id }] = await reminders()
+		const note = { id: doseIdOf(id), type: 'note', title: 'Limps', date: '2024-01-01' }
+		await ok(user.post(`/pets/${(await user.addPet()).id}/entries`, note))
+		expect(await outcome(user.post(`/reminders/${id}/given`, { date: '2025-01-01' }))).toBe(
+			'409 conflict',
+		)
 	})
 
 	test('an editor ticks any and changes only their own; a viewer only reads', async () => {

@@ -28,6 +28,7 @@ import { noAccess } from '../http/errors'
 import { listPage, type Order, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { type ReminderRow, selectReminder, selectReminders, toReminder } from './queries'
 import { reminders } from './tables'
 import { readDueAt, withDueAt, type ZonedReminder, zonedReminderSchema } from './zoned'
@@ -56,7 +57,9 @@ async function openReminder(caller: Caller, id: string, alsoId?: string): Promis
 async function readDoseId(excerpt: Excerpt, reminder: Reminder, date: string): Promise<string> {
 	for (;;) {
 		const id = givenDoseId(excerpt.records.entries, reminder, date)
-		if (!(await excerpt.readEntry(id)) || reminder.status === 'done') return id
+		// The rule does not see another pet's entry, and would give its id for ever.
+		const isTaken = (await excerpt.readEntry(id))?.petId === reminder.petId
+		if (!isTaken || reminder.status === 'done') return id
 	}
 }
 
@@ -92,6 +95,7 @@ export const reminderRoutes = [
 			const input = { ...fields, dueDate, id: body.id ?? randomUUID() }
 			const excerpt = new Excerpt(caller)
 			await Promise.all([excerpt.open('pet', body.petId), body.id && excerpt.readReminder(body.id)])
+			if (!excerpt.reminder(input.id)) refuseIfDeleted(caller, 'reminders', input.id)
 			excerpt.apply((records, writer) => createReminder(records, writer, input))
 			return withDueAt(excerpt.reminder(input.id), timeZone)
 		},

@@ -14,6 +14,7 @@ import { checkAccess, lockPet } from '../pets/access'
 import { selectPet, toPet } from '../pets/queries'
 import { shares } from '../pets/tables'
 import { holdLimit } from '../plans/limits'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import { CALLER_ID } from '../sync/kind'
 import { queueInviteMail } from './mail'
 import {
@@ -64,6 +65,7 @@ export async function invite(
 		tokenHash: hashToken(caller, token),
 	})
 	if (!inserted) throw noAccess()
+	refuseIfDeleted(caller, 'shares', id)
 	// A browser sends no fragment, so the secret stays out of a proxy's log.
 	queueInviteMail(caller, share, new URL(`/app/invite/${id}#token=${token}`, origin).href)
 	return share

@@ -46,12 +46,19 @@ begin
 		concat_ws('_', 'tombstone', kind, audience_column), target, kind, id_column, audience_column);
 end $$;
 
+-- Under the policies, so it finds only what the caller was told of.
+create function refuse_deleted(of_kind text, wanted uuid) returns void language plpgsql as $$
+begin
+	if exists (select from tombstones where record_id = wanted and kind = of_kind) then
+		raise insufficient_privilege;
+	end if;
+end $$;
+
 -- After a restore, transaction ids from before mean nothing. Every device starts afresh.
 create function start_new_epoch() returns void language plpgsql as $$
 declare
 	target regclass;
 begin
-	delete from tombstones;
 	for target in
 		select attrelid from pg_attribute join pg_class on pg_class.oid = attrelid
 		where attname = 'changed_in' and relkind = 'r' and relnamespace = current_schema()::regnamespace

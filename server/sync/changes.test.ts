@@ -67,7 +67,7 @@ describeApi('GET /changes', (api) => {
 			for (const [step, [what, which]] of [...script, ['refresh', 0]].entries()) {
 				const id = ids[which]
 				const exists = (await ann.get(`/pets/${id}`)).status === 200
-				if (what === 'add') await ann.addPet({ id })
+				if (what === 'add') ids[which] = (await ann.addPet(exists ? { id } : {})).id
 				if (what === 'rename' && exists) await ok(ann.patch(`/pets/${id}`, { name: `Pet ${step}` }))
 				if (what === 'delete' && exists) await ok(ann.delete(`/pets/${id}`))
 				if (what === 'revoke' || what === 'share') await shares[which]?.revoke()

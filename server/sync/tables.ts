@@ -3,7 +3,10 @@ import { users } from '../accounts/tables'
 import { changeStamp } from '../db/columns'
 import { pets } from '../pets/tables'
 
-/** A record that went, told either to one user or to everyone who can see a pet. */
+/**
+ * A record that went, told either to one user or to everyone who can see a pet. It also keeps the
+ * record's create from being applied again, so it never expires.
+ */
 export const tombstones = pgTable(
 	'tombstones',
 	{
@@ -14,5 +17,9 @@ export const tombstones = pgTable(
 		petId: uuid().references(() => pets.id, { onDelete: 'cascade' }),
 		...changeStamp,
 	},
-	(table) => [index().on(table.userId, table.changedIn), index().on(table.petId, table.changedIn)],
+	(table) => [
+		index().on(table.userId, table.changedIn),
+		index().on(table.petId, table.changedIn),
+		index().on(table.recordId),
+	],
 )

@@ -18,6 +18,7 @@ import { noAccess } from '../http/errors'
 import { latestFirst, listPage, pageQuery, pageSchema } from '../http/paging'
 import { idParams, route } from '../http/route'
 import { requirePet } from '../pets/access'
+import { refuseIfDeleted } from '../sync/deleted-ids'
 import {
 	addPets,
 	deleteTrip,
@@ -114,6 +115,7 @@ export const tripRoutes = [
 			const [inserted] = await tx.run(insertTrip, values)
 			// The id was taken: by this same trip, sent before, or by someone else's.
 			if (!inserted) return loadWhole(caller, id)
+			refuseIfDeleted(caller, 'trips', id)
 			tx.defer(savePath, values)
 			tx.defer(addPets, { ...values, petIds: body.petIds })
 			tx.defer(reviewOverlaps, values)
