@@ -83,12 +83,16 @@ export async function startPostgres({ durable = false } = {}) {
 			{ ...options, stdio: 'ignore' },
 		)
 		const exited = once(server, 'exit')
+		const quit = () => server.kill('SIGQUIT')
+		// An interrupted run has no teardown.
+		process.once('exit', quit)
 		while (!(await runSql(url, 'select 1').catch(() => false))) {
 			if (server.exitCode !== null) throw new Error('PostgreSQL stopped as it started.')
 			await sleep(50)
 		}
 		return async () => {
-			server.kill('SIGQUIT')
+			process.off('exit', quit)
+			quit()
 			await exited
 		}
 	}
