@@ -30,7 +30,7 @@ async function send(
 	reply: FastifyReply,
 	row: MediaRow,
 	part: MediaPart,
-): Promise<void> {
+): Promise<FastifyReply> {
 	if (part === 'thumbnail' && !isImage(row))
 		throw new Refusal('not_found', 'A PDF has no thumbnail.')
 	const bytes = await readStored(services, row, part)
@@ -39,7 +39,7 @@ async function send(
 	const disposition = isImage(row)
 		? 'inline'
 		: `attachment; filename*=UTF-8''${percentEncoded(fileNameOf(toMediaItem(services, row)))}`
-	void reply
+	return reply
 		.type(part === 'thumbnail' ? 'image/jpeg' : row.mime)
 		.header('content-disposition', disposition)
 		.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'; sandbox")
@@ -56,7 +56,7 @@ export async function sendMedia(
 	reply: FastifyReply,
 	row: MediaRow,
 	part: MediaPart,
-): Promise<void> {
+): Promise<FastifyReply> {
 	if (part === 'thumbnail' || row.sizeBytes < LARGE_BYTES) return send(services, reply, row, part)
 	const { request } = reply
 	await inReadersTurn(bearerOf(request)?.userId ?? networkOf(request.ip), async () => {
@@ -64,6 +64,7 @@ export async function sendMedia(
 		dropIfStalled(reply)
 		await Promise.all([untilGone(reply), send(services, reply, row, part)])
 	})
+	return reply
 }
 
 export const downloadRoute =
