@@ -159,6 +159,13 @@ test('a half-filled form survives a slip of either back button', async ({ newPer
 	await page.evaluate(() => history.back())
 	await tap('Keep editing')
 	await expect(field('Title')).toHaveValue('Leptospi')
+
+	// Save scrolls back to a next due date that it will not take.
+	await page.setViewportSize({ width: 320, height: 568 })
+	await field('Next due').fill(TODAY)
+	await field('Notes').fill('Left shoulder')
+	await tap('Save')
+	await expect(page.getByText('Next due must be after')).toBeInViewport()
 })
 
 test('Offline entry sync', async ({ newPerson }) => {

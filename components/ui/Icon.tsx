@@ -7,7 +7,6 @@ import { usePalette } from '@/hooks/usePalette'
 const GLYPHS = {
 	back: 'M15 5l-7 7 7 7',
 	next: 'M9 5l7 7-7 7',
-	down: 'M5 9l7 7 7-7',
 	add: 'M12 5v14M5 12h14',
 	close: 'M6 6l12 12M18 6L6 18',
 	check: 'M5 12.5l4.5 4.5L19 7.5',

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
+import { Reveal } from './Field'
 import { Picker } from './Picker'
 
 const ios = Platform.OS === 'ios'
@@ -43,4 +44,19 @@ test('an optional date can be cleared', () => {
 	const { onChange } = open({ value: '2024-03-01', clearable: true })
 	fireEvent.press(screen.getByRole('button', { name: 'Clear born' }))
 	expect(onChange).toHaveBeenCalledWith(null)
+})
+
+test('the screen scrolls to a picker that unfolds in place, and to no other', () => {
+	const reveal = jest.fn()
+	if (!ios) jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue()
+	render(
+		<Reveal value={reveal}>
+			<Picker mode="date" label="Born" value={null} onChange={jest.fn()} />
+		</Reveal>,
+	)
+	const field = screen.getByRole('button', { name: 'Born' })
+	fireEvent(screen.root, 'layout')
+	fireEvent.press(field)
+	fireEvent(screen.root, 'layout')
+	expect(reveal).toHaveBeenCalledTimes(ios ? 1 : 0)
 })

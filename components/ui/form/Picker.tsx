@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { localMoment } from '@pet-journal/core/dates'
-import { type ReactNode, useState } from 'react'
-import { Keyboard, Platform, StyleSheet } from 'react-native'
+import { type ReactNode, use, useRef, useState } from 'react'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { usePreferences } from '@/contexts/PreferencesContext'
 import { usePalette } from '@/hooks/usePalette'
 import { formatDate, formatTime, localDate, localTime } from '@/lib/format'
@@ -10,6 +10,7 @@ import { Button, IconButton } from '../Button'
 import { Icon } from '../Icon'
 import { Tappable } from '../Tappable'
 import { Text } from '../Text'
+import { Reveal } from './Field'
 import { InputBox } from './Input'
 
 export interface PickerProps {
@@ -41,6 +42,8 @@ export function Picker(props: PickerProps): ReactNode {
 	const [unfolded, setUnfolded] = useState(false)
 	const { scheme } = usePreferences()
 	const palette = usePalette()
+	const view = useRef<View>(null)
+	const reveal = use(Reveal)
 
 	const now = read(new Date())
 	const shown = value ?? (min && now < min ? min : max && now > max ? max : now)
@@ -65,7 +68,13 @@ export function Picker(props: PickerProps): ReactNode {
 	}
 
 	return (
-		<>
+		<View
+			ref={view}
+			collapsable={false}
+			style={styles.stack}
+			// Low on a screen, it would unfold out of sight.
+			onLayout={() => unfolded && view.current && reveal?.(view.current)}
+		>
 			<InputBox focused={unfolded} invalid={invalid}>
 				<Tappable
 					aria-label={label}
@@ -99,11 +108,12 @@ export function Picker(props: PickerProps): ReactNode {
 					<Button kind="outline" compact label="Done" onPress={() => finish(shown)} />
 				</>
 			)}
-		</>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
+	stack: { gap: space.xs },
 	value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
 	words: { flex: 1 },
 	picker: { alignSelf: 'center' },
