@@ -1,5 +1,5 @@
 // Files that belong to a record, such as a trip's path or a photo's bytes, and go when it goes.
-import type { Kind } from './kinds'
+import type { Kind, RecordRef } from './kinds'
 import type { QueuedWrite } from './queue'
 import type { Reader } from './tables'
 
@@ -13,6 +13,16 @@ export const recordFile = (kind: Kind, id: string, part: string): string =>
 export const queuedFile = (id: string, part: string): string =>
 	[PREFIX, 'queued', id, part].join('.')
 
+/** As `recordFile`, for one part of a photo that a record shows. It also goes when the photo does. */
+export const shownFile = (under: RecordRef, photoKey: string, part: string): string =>
+	recordFile(...under, `${photoKey}-${part}`)
+
+function isHeld(records: Reader, kind: Kind, id: string, part: string): boolean {
+	const record = records.get(kind, id)
+	const photoKey = /^([\da-f-]{36})-/.exec(part)?.[1]
+	return !!record && (!photoKey || Object.values(record).flat().includes(photoKey))
+}
+
 /** Of the files that no queued or refused write may have to send, those whose record is `held`, or not. */
 function spareFiles(
 	names: string[],
@@ -22,8 +32,8 @@ function spareFiles(
 ): string[] {
 	const needed = new Set(queued.flatMap((write) => write.touches))
 	return names.filter((name) => {
-		const [prefix, kind, id = ''] = name.split('.')
-		return prefix === PREFIX && !needed.has(id) && !!records.get(kind as Kind, id) === held
+		const [prefix, kind, id = '', part = ''] = name.split('.')
+		return prefix === PREFIX && !needed.has(id) && isHeld(records, kind as Kind, id, part) === held
 	})
 }
 

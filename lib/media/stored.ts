@@ -4,7 +4,7 @@ import { fromByteArray } from 'base64-js'
 import pLimit from 'p-limit'
 import { z } from 'zod'
 import type { RecordRef } from '../journal/kinds'
-import { recordFile } from '../journal/record-files'
+import { shownFile } from '../journal/record-files'
 import type { Account } from '../session'
 import { mediaFile, TRANSFER_TIMEOUT_MS } from '../writes/media'
 import { contentTypeOf } from './content-type'
@@ -13,7 +13,7 @@ import type { PickedFile } from './types'
 export interface FileRef {
 	/** An item's `storageKey`, or a `photoKey`. */
 	key: string
-	/** For an item that is not a pet's: the record that shows it. The device keeps it as long. */
+	/** For an item that is not a pet's: the record that shows it. The device keeps it while that does. */
 	under?: RecordRef
 }
 
@@ -34,7 +34,7 @@ export function queueUpload(
 }
 
 const keptAs = ({ key, under }: FileRef, part: MediaPart): string =>
-	under ? recordFile(...under, `${key}-${part}`) : mediaFile(key, part)
+	under ? shownFile(under, key, part) : mediaFile(key, part)
 
 /** Never asks the network. */
 export async function bytesOnDevice(

@@ -59,6 +59,9 @@ export const deleteMedia: Write<{ id: string }> = {
 		unlistProfilePhoto(records, id)
 		const pet = records.get('pets', records.get('media', id)?.petId ?? '')
 		if (pet?.photoKey === id) records.put('pets', { ...pet, photoKey: null })
+		for (const message of pet ? [] : records.list('messages')) {
+			if (message.photoKey === id) records.put('messages', { ...message, photoKey: null })
+		}
 		records.remove('media', id)
 	},
 	request: ({ id }) => ({ method: 'DELETE', url: `/media/${id}` }),

@@ -6,7 +6,7 @@ import { vaccine } from '@pet-journal/server/privacy/testing/life'
 import { newMarket } from '@pet-journal/server/reservations/testing/sales'
 import { describeApi, ok } from '@pet-journal/server/testing/harness'
 import { expect, test } from 'vitest'
-import { queueUpload } from '../media/stored'
+import { queueUpload, readBytes } from '../media/stored'
 import { openConversation } from '../sales'
 import { openPhone } from '../testing/phone'
 import { retrySending, threadLines } from '../thread'
@@ -121,6 +121,27 @@ describeApi('messages and sales on the device', (api) => {
 		await phone.sync()
 		expect(phone.queue()).toEqual({ waiting: [], refused: [] })
 		expect(lines()[1]).toMatchObject({ message: { photoKey: null }, delivery: 'sent' })
+	})
+
+	test('a deleted photo leaves its message at once, and then both devices', async () => {
+		const chat = await talking()
+		const { phone, breeder, lines } = chat
+		await chat.sendPhoto()
+		await phone.retry()
+		const phones = [phone, await openPhone(await api.listen(), breeder.email)]
+		const { id, photoKey } = lines()[0].message
+		const fileCounts = () =>
+			Promise.all(phones.map(async ({ account }) => (await account.vault.files.names()).length))
+		for (const { account } of phones)
+			await readBytes(account, { key: photoKey, under: ['messages', id] }, 'original')
+		await ok(breeder.delete(`${chat.url}/unread`))
+		for (const each of phones) await each.sync()
+		expect(await fileCounts()).toEqual([1, 1])
+
+		await phone.write('deleteMedia', { id: photoKey })
+		expect(lines()[0].message.photoKey).toBeNull()
+		for (const each of phones) await each.sync()
+		expect(await fileCounts()).toEqual([0, 0])
 	})
 
 	test('a limit on invites holds up the share, and not the pet’s records', async () => {

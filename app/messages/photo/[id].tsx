@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { FileView } from '@/components/media/FileView'
 import { Missing } from '@/components/messages/Missing'
-import { attempt, Button, confirm, goBack, toast } from '@/components/ui'
+import { attempt, Button, confirm, goBack } from '@/components/ui'
 import { Page } from '@/components/ui/Page'
 import { BackBar } from '@/components/ui/ScreenHeader'
 import { useAccount } from '@/contexts/AccountContext'
@@ -11,7 +11,7 @@ import { useWrite } from '@/hooks/useWrite'
 
 export default function MessagePhoto(): ReactNode {
 	const message = useRecord('messages', useLocalSearchParams<{ id: string }>().id)
-	const { userId, sync } = useAccount()
+	const { userId } = useAccount()
 	const write = useWrite()
 	if (!message?.photoKey) return <Missing what="Photo" />
 	const back = `/messages/${message.conversationId}` as const
@@ -23,10 +23,10 @@ export default function MessagePhoto(): ReactNode {
 			confirmLabel: 'Delete',
 			danger: true,
 		})
-		if (!sure || !(await attempt(() => write('deleteMedia', { id })))) return
+		if (!sure) return
+		// First, or this screen would say that the photo is missing.
 		goBack(back)
-		await sync.now()
-		if (sync.state.get().trouble) toast('The photo goes once you are back online.')
+		await attempt(() => write('deleteMedia', { id }))
 	}
 
 	const { photoKey, senderId } = message
