@@ -10,6 +10,7 @@ import type { Caller } from '../http/caller'
 import { checkAccess, type PetAccess } from '../pets/access'
 import { myPets } from '../pets/tables'
 import {
+	addDerivedReminder,
 	deleteReminderRow,
 	insertReminder,
 	reminderColumns,
@@ -25,6 +26,7 @@ import {
 	entryColumns,
 	insertEntry,
 	selectEntry,
+	selectPetOfEntry,
 	seriesHashOf,
 	toEntry,
 	toEntryValues,
@@ -132,6 +134,12 @@ export class Excerpt {
 		return row && this.entry(row.id)
 	}
 
+	/** Whether another pet's entry has the id. As in `addDerivedReminder`, that must not block a dose. */
+	async isTakenElsewhere(entryId: string): Promise<boolean> {
+		const [row] = await this.caller.tx.run(selectPetOfEntry, { id: entryId })
+		return !!row && row.petId !== this.#standing.petId
+	}
+
 	async readReminder(id: string): Promise<void> {
 		const [row] = await this.caller.tx.run(selectReminder, { id })
 		if (row) this.#reminders.set(id, toReminder(this.caller, row))
@@ -171,10 +179,10 @@ export class Excerpt {
 		for (const reminder of outcome.reminders) {
 			const read = this.#reminders.get(reminder.id)
 			const before = read?.petId === reminder.petId ? read : undefined
-			tx.defer(
-				before ? updateReminderRow : insertReminder,
-				toReminderValues(caller, reminder, before),
-			)
+			if (before) tx.defer(updateReminderRow, toReminderValues(caller, reminder, before))
+			else if (reminder.sourceEntryId || reminder.untouchedCopy)
+				addDerivedReminder(caller, reminder)
+			else tx.defer(insertReminder, toReminderValues(caller, reminder))
 			this.#reminders.set(reminder.id, reminder)
 		}
 	}

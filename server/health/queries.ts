@@ -2,7 +2,7 @@
 import type { HealthEntry } from '@pet-journal/core/health/schema'
 import { seriesKeyOf } from '@pet-journal/core/health/series'
 import { and, desc, eq, sql } from 'drizzle-orm'
-import { build, param, params, statement, type Values } from '../db/statement'
+import { build, param, params, privilegedStatement, statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { changedForMyPets, syncedKind } from '../sync/kind'
 import { entries } from './tables'
@@ -64,6 +64,11 @@ const byId = eq(entries.id, param('id'))
 export const selectEntry = statement(
 	'entries.get',
 	build.select(entryColumns).from(entries).where(byId),
+)
+
+export const selectPetOfEntry = privilegedStatement(
+	'entries.pet',
+	build.select({ petId: entries.petId }).from(entries).where(byId),
 )
 
 export const selectEntries = statement(

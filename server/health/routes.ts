@@ -73,6 +73,9 @@ export const entryRoutes = [
 			// An unused key shows that it is no repeat: a phone undoes an old delete this way.
 			const mayBeRepeat = !caller.request.headers['idempotency-key']
 			if (mayBeRepeat && !excerpt.entry(input.id)) refuseIfDeleted(caller, 'entries', input.id)
+			// This is how a phone sends a "Given" whose reminder has gone.
+			if (!mayBeRepeat && input.reminder && (await excerpt.isTakenElsewhere(input.id)))
+				input.id = randomUUID()
 			excerpt.apply((records, writer) => createEntry(records, writer, input))
 			return excerpt.entry(input.id)
 		},

@@ -13,7 +13,9 @@ const insertKept = statement(
 	'deleted-entries.insert',
 	build
 		.insert(deletedEntries)
-		.values({ ...params('id', 'petId', 'sealed'), expiresAt: sql`now() + interval '7 days'` }),
+		.values({ ...params('id', 'petId', 'sealed'), expiresAt: sql`now() + interval '7 days'` })
+		// Another pet's deleted entry may have had this id. A phone then undoes from its own copy.
+		.onConflictDoNothing(),
 )
 const deleteKept = statement('deleted-entries.delete', build.delete(deletedEntries).where(byId))
 const takeKept = statement(

@@ -1,6 +1,7 @@
 // Reminders between rows and records.
+import { randomUUID } from 'node:crypto'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
-import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { build, param, params, statement, type Values } from '../db/statement'
 import type { Caller } from '../http/caller'
 import { changedForMyPets, syncedKind } from '../sync/kind'
@@ -62,13 +63,34 @@ const details = params(
 	'doneByName',
 )
 
-export const insertReminder = statement(
-	'reminders.insert',
+const columns = {
+	...details,
+	...params('id', 'petId', 'userId', 'createdBy', 'sealed', 'sourceEntryId'),
+}
+
+export const insertReminder = statement('reminders.insert', build.insert(reminders).values(columns))
+
+const ifTaken = (spare: string, wanted: string, type: SQL): SQL<never> =>
+	sql`case when reminder_id_is_taken(${param('id')}) then ${param(spare)}::${type} else ${param(wanted)} end`
+
+const insertDerived = statement(
+	'reminders.insert-derived',
 	build.insert(reminders).values({
-		...details,
-		...params('id', 'petId', 'userId', 'createdBy', 'sealed', 'sourceEntryId'),
+		...columns,
+		id: ifTaken('spareId', 'id', sql`uuid`),
+		sealed: ifTaken('spareSealed', 'sealed', sql`bytea`),
 	}),
 )
+
+/**
+ * Anyone who has seen a record can work out the ids that follow from it, and use them up. So a
+ * reminder that a rule makes gets a random id if its own is taken.
+ */
+export function addDerivedReminder(caller: Caller, reminder: Reminder): void {
+	const spare = toReminderValues(caller, { ...reminder, id: randomUUID() })
+	const values = toReminderValues(caller, reminder)
+	caller.tx.defer(insertDerived, { ...values, spareId: spare.id, spareSealed: spare.sealed })
+}
 
 export const updateReminderRow = statement(
 	'reminders.update',

@@ -182,9 +182,19 @@ export const reminderRoutes = [
 			const id = body.id ?? (await readDoseId(excerpt, reminder, date))
 			if (excerpt.entry(id)?.petId === reminder.petId) return excerpt.entry(id)
 			const given = { ...body, id, date }
-			await excerpt.readAround(doseFor(source, excerpt.writer, given), 'arriving')
+			const dose = doseFor(source, excerpt.writer, given)
+			const [isTaken] = await Promise.all([
+				excerpt.isTakenElsewhere(id),
+				excerpt.readAround(dose, 'arriving'),
+			])
+			if (isTaken) {
+				// Without the id to go by, another phone's "Given" is known by its day.
+				const earlier = await excerpt.readEntry(reminder.closedByEntryId)
+				if (earlier?.date === date) return earlier
+				given.id = randomUUID()
+			}
 			excerpt.apply((records, writer) => giveDose(records, writer, reminder.id, given))
-			return excerpt.entry(id)
+			return excerpt.entry(given.id)
 		},
 	}),
 	route({
