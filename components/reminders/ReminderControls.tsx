@@ -1,6 +1,6 @@
+import { wasGiven } from '@pet-journal/core/health/given'
 import { mayChange } from '@pet-journal/core/health/records'
 import type { Pet } from '@pet-journal/core/pets/schema'
-import { doseIdOf } from '@pet-journal/core/reminders/ids'
 import { mayUntick } from '@pet-journal/core/reminders/reminders'
 import type { Reminder } from '@pet-journal/core/reminders/schema'
 import type { ReactNode } from 'react'
@@ -25,17 +25,15 @@ export function ReminderControls({ reminder, pet, checking }: Props): ReactNode 
 	const actions = useReminderActions(reminder)
 	const givable = !!useDoseToRepeat(reminder)
 	const dose = useRecord('entries', reminder.closedByEntryId)
+	const source = useRecord('entries', reminder.sourceEntryId)
 	if (pet.readOnly) return null
 
 	if (reminder.status === 'done') {
 		if (mayUntick(pet, userId, reminder)) {
 			return <Button kind="outline" label="Reopen" onPress={actions.untick} />
 		}
-		const wasGiven =
-			!!dose &&
-			[doseIdOf(reminder.id), doseIdOf(reminder.id, dose.date)].includes(dose.id) &&
-			mayChange(pet, userId, dose)
-		return wasGiven && <Button kind="outline" label="Reopen" onPress={() => actions.ungive(dose)} />
+		const undoable = !!dose && wasGiven(dose, reminder, source) && mayChange(pet, userId, dose)
+		return undoable && <Button kind="outline" label="Reopen" onPress={() => actions.ungive(dose)} />
 	}
 
 	const tick = (

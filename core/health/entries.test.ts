@@ -5,7 +5,7 @@ import { reminderIdOf } from '../reminders/ids'
 import { deleteReminder, snoozeReminder } from '../reminders/reminders'
 import { inEveryZone } from '../testing/zones'
 import { keepForUndo, restoreEntry } from './entries'
-import { giveDose } from './given'
+import { giveDose, wasGiven } from './given'
 import { previewEntry } from './preview'
 import { newEntrySchema } from './schema'
 import { idOf, Notebook, OWNER } from './testing/notebook'
@@ -249,6 +249,19 @@ describe('Given', () => {
 		book.run((all, by) => giveDose(all, by, reminderId, { id, date }))
 		expect(book.entries).toHaveLength(doses)
 		expect(book.dueDates).toEqual([next])
+	})
+
+	test.each([
+		['2027-02-04', '2027-02-04'],
+		['2027-02-04', '2027-03-01'],
+		['2027-01-05', '2027-01-07'],
+	])('a dose due %s and given %s is told from one that was typed in', (due, date) => {
+		book.add('2027-01-04', due)
+		const reminder = book.only
+		book.give(date)
+		const [source, dose] = book.entries
+		expect(wasGiven(dose, reminder, source)).toBe(true)
+		expect(wasGiven({ ...dose, id: idOf('typed') }, reminder, source)).toBe(false)
 	})
 
 	test('closes a visit however early, and works again once reopened', () => {

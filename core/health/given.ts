@@ -63,6 +63,12 @@ export function nextDueAfter(source: HealthEntry, date: CalendarDate): CalendarD
 	return (interval && calendarDate.safeParse(addInterval(date, interval)).data) ?? null
 }
 
+/** Whether "Given" on this reminder made the dose, rather than someone typing it in. */
+export const wasGiven = (dose: HealthEntry, reminder: Reminder, source?: HealthEntry): boolean =>
+	[undefined, dose.date, source && turnOf(source, dose.date)].some(
+		(turn) => dose.id === doseIdOf(reminder.id, turn),
+	)
+
 /** The entry that repeats `source`. */
 export const doseAfter = (source: HealthEntry, given: GivenDose): NewEntry & { id: string } => ({
 	...given,
