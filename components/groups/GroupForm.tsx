@@ -1,3 +1,4 @@
+import { inWesternDigits } from '@pet-journal/core/digits'
 import { type Group, type GroupPatch, newGroupSchema } from '@pet-journal/core/groups/schema'
 import { type ReactNode, useState } from 'react'
 import type { Control } from 'react-hook-form'
@@ -18,7 +19,7 @@ const formSchema = z.object({
 	name: newGroupSchema.shape.name,
 	goal: z
 		.string()
-		.overwrite((typed) => typed.normalize('NFKC').replace(/\s/g, ''))
+		.overwrite((typed) => inWesternDigits(typed).replace(/\s/g, ''))
 		.regex(/^(0*[1-9]\d{0,4})?$/, 'Enter a whole number from 1 to 50,000, or leave it empty.')
 		.refine((typed) => !(Number(typed) > 50_000), 'A goal can be at most 50,000.'),
 })
