@@ -16,7 +16,10 @@ export class Backoff {
 	fail(key: string, now: number): void {
 		const earlier = this.failures.get(key) ?? 0
 		this.failures.set(key, earlier + 1)
-		this.restingUntil.set(key, now + Math.min(FIRST_WAIT_MS * 2 ** earlier, LONGEST_WAIT_MS))
+		// One lost reply should not keep a walk off the board.
+		if (earlier === 0) return
+		const wait = Math.min(FIRST_WAIT_MS * 2 ** (earlier - 1), LONGEST_WAIT_MS)
+		this.restingUntil.set(key, now + wait)
 	}
 
 	wake(now: number): void {
@@ -25,5 +28,11 @@ export class Backoff {
 
 	wakeAll(): void {
 		this.restingUntil.clear()
+	}
+
+	/** For failures that were not the uploads' own. */
+	forget(): void {
+		this.failures.clear()
+		this.wakeAll()
 	}
 }

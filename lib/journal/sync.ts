@@ -31,6 +31,7 @@ export class Sync {
 	readonly uploads = new Signal<UploadStates>({})
 	private readonly backoff = new Backoff()
 	private stopped = false
+	private wasOffline = false
 	private uploading?: AbortController
 
 	constructor(
@@ -100,7 +101,10 @@ export class Sync {
 		this.startUploads()
 		const unrefreshed = await troubleOf(this.refresh())
 		// Only while the server answers, so that a day offline does not count as a day of failures.
-		if (unrefreshed !== 'offline') this.backoff.wake(Date.now())
+		const offline = unrefreshed === 'offline'
+		if (!offline && this.wasOffline) this.backoff.forget()
+		else if (!offline) this.backoff.wake(Date.now())
+		this.wasOffline = offline
 		this.startUploads()
 		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
 		return unsent ?? unrefreshed
