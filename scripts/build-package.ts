@@ -1,57 +1,10 @@
 // Builds what the npm package holds: the web app, and the server as a bundle with its libraries.
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import path from 'node:path'
-import { build } from 'esbuild'
-import { dependencies } from '../package.json'
 import { buildWeb, DIST } from './bundles'
-import { ROOT, runScript } from './processes'
-
-/** Bundled CommonJS libraries still call `require` for Node's own modules. */
-const REQUIRE = `import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);`
-
-/** Their licences ask that a copy of the code comes with the notice. */
-function licencesOf(inputs: string[]): string {
-	const packages = inputs.flatMap((file) => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(file) ?? [])
-	return [...new Set(packages)]
-		.sort()
-		.flatMap((folder) => [
-			`# ${folder.split('node_modules/').at(-1)}`,
-			...readdirSync(path.join(ROOT, folder))
-				.filter((name) => /^(licen[cs]e|notice)/i.test(name))
-				.map((name) => readFileSync(path.join(ROOT, folder, name), 'utf8')),
-		])
-		.join('\n\n')
-}
-
-// The bundle sits directly in dist/, where the server's paths to `migrations` and `../dist/web` hold.
-async function bundleServer(): Promise<void> {
-	for (const name of readdirSync(DIST).filter((name) => /^(server|migrations)/.test(name)))
-		rmSync(path.join(DIST, name), { recursive: true })
-	const { metafile } = await build({
-		absWorkingDir: ROOT,
-		entryPoints: { server: 'server/main.ts' },
-		outdir: DIST,
-		outExtension: { '.js': '.mjs' },
-		chunkNames: 'server-[hash]',
-		bundle: true,
-		splitting: true,
-		format: 'esm',
-		platform: 'node',
-		target: 'node20',
-		// The log names an error by its class.
-		keepNames: true,
-		// These load native code and WebAssembly from their own folders.
-		external: Object.keys(dependencies),
-		banner: { js: REQUIRE },
-		metafile: true,
-	})
-	writeFileSync(path.join(DIST, 'server-licences.txt'), licencesOf(Object.keys(metafile.inputs)))
-	cpSync(path.join(ROOT, 'server/db/migrations'), path.join(DIST, 'migrations'), {
-		recursive: true,
-	})
-}
+import { runScript } from './processes'
+import { bundleServer } from './server-bundle'
 
 runScript(async () => {
 	await buildWeb()
-	await bundleServer()
+	// Directly in dist/, where the server's path to `../dist/web` holds.
+	await bundleServer(DIST)
 })

@@ -8,7 +8,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib'
 import { ROOT, run } from './processes'
 
 export const DIST = path.join(ROOT, 'dist')
-const WEB_BUILD = path.join(DIST, 'web')
+export const WEB_BUILD = path.join(DIST, 'web')
 const WEB_STAMP = path.join(DIST, 'web.sha256')
 
 const SOURCES = [

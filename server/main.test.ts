@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { fromSource, launch, SERVER, temporaryFolder } from './testing/programs'
+import { COMMAND, fromSource, launch, SERVER, temporaryFolder } from './testing/programs'
 
 const email = 'ann@example.com'
 
@@ -23,7 +23,7 @@ test(
 		const { cursor } = await first.call('/changes', undefined, token)
 		await first.ended('SIGKILL')
 
-		const second = launch(SERVER, { DATA_DIR })
+		const second = launch(COMMAND, { DATA_DIR })
 		expect((await second.call('/pets', undefined, token)).items).toEqual([pet])
 		expect((await second.call(`/changes?since=${cursor}`, undefined, token)).reset).toBe(false)
 		expect((await second.ended('SIGTERM')).status).toBe(0)

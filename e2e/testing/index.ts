@@ -1,5 +1,7 @@
 // The `test` that browser tests import. Each worker has a real server, and each test its own people.
 import { test as base, expect } from '@playwright/test'
+import { WEB_BUILD } from '../../scripts/bundles'
+import { END_WITH_PARENT } from '../../scripts/processes'
 import { createAccount, openPhone, signIn } from './people'
 import type { Account, AccountOptions, Phone, PhoneOptions } from './people'
 import { startServer, type Server } from './server'
@@ -26,7 +28,10 @@ export const test = base.extend<Fixtures, { server: Server }>({
 	server: [
 		// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
 		async ({}, use) => {
-			const server = await startServer()
+			const server = await startServer({ WEB_DIR: WEB_BUILD }, [
+				...END_WITH_PARENT,
+				process.env.SERVER_BUNDLE!,
+			])
 			await use(server)
 			await server.stop()
 		},

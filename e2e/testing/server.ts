@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { createInterface } from 'node:readline'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { unpackEmbeddedImage } from '@pet-journal/server/testing/quick-start'
 import { NODE_ARGS, ROOT } from '../../scripts/processes'
 
 const PATIENCE_MS = 90_000
@@ -28,6 +29,7 @@ export async function startServer(
 	nodeArgs = [...NODE_ARGS, 'server/main.ts'],
 ) {
 	const dataDir = await mkdtemp(path.join(tmpdir(), 'pet-journal-server-'))
+	if (!settings.DATABASE_URL) await unpackEmbeddedImage(dataDir)
 	const unread: string[] = []
 	let child: ChildProcess
 	const isRunning = () => child.exitCode === null && child.signalCode === null

@@ -7,6 +7,7 @@ import { formOf, imageOf, pdfOf } from '../media/testing/uploads'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
 import { createPostgresDatabase, DATABASES } from '../testing/harness'
 import { launch, SERVER, temporaryFolder } from '../testing/programs'
+import { unpackEmbeddedImage } from '../testing/quick-start'
 import { PAST_WEEK, walk } from '../trips/testing/walks'
 
 const ROUNDS = Number(process.env.KILL_ROUNDS ?? 2)
@@ -128,6 +129,7 @@ test.each(DATABASES)(
 	async (database) => {
 		const settings = { DATA_DIR: temporaryFolder() }
 		if (database === 'postgres') settings.DATABASE_URL = await createPostgresDatabase()
+		else await unpackEmbeddedImage(settings.DATA_DIR)
 		const rounds = []
 		let server = launch(SERVER, settings)
 		for (let number = 0; number < ROUNDS; number++) {

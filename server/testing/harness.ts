@@ -21,6 +21,7 @@ import { TEST_PURCHASE } from '../plans/testing/purchase'
 // It declares what `inject` gives.
 import type {} from './global-setup'
 import { runSql } from './postgres-server'
+import { EMBEDDED_IMAGE } from './quick-start'
 
 export type DatabaseKind = 'embedded' | 'postgres'
 export const DATABASES = (['embedded', 'postgres'] as const).filter(
@@ -99,7 +100,7 @@ export async function createPostgresDatabase(): Promise<string> {
 
 export const openTestDatabase = async (kind: DatabaseKind) =>
 	kind === 'embedded'
-		? openInMemory(new Blob([readFileSync(inject('embeddedImage'))]))
+		? openInMemory(new Blob([readFileSync(EMBEDDED_IMAGE)]))
 		: openPostgres(await createPostgresDatabase())
 
 export class TestApi {

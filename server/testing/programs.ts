@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { onTestFinished, vi } from 'vitest'
+import { inject, onTestFinished, vi } from 'vitest'
 
 export const fromSource = (entry: string) => [
 	process.execPath,
@@ -13,8 +13,11 @@ export const fromSource = (entry: string) => [
 	join(import.meta.dirname, '..', entry),
 ]
 
-/** The `pet-journal` command of this checkout. */
-export const SERVER = [join(import.meta.dirname, '../../bin/pet-journal.mjs')]
+/** The `pet-journal` command of this checkout, which runs the source. */
+export const COMMAND = [join(import.meta.dirname, '../../bin/pet-journal.mjs')]
+
+/** The same, bundled as in the package. */
+export const SERVER = [process.execPath, inject('serverBundle')]
 
 export function temporaryFolder(): string {
 	const folder = mkdtempSync(join(tmpdir(), 'pet-journal-test-'))
