@@ -6,6 +6,7 @@
 //   WEB_BASE_PATH        set by the web build alone, to /app: the API has the server's root
 import type { ExpoConfig } from 'expo/config'
 import { type ConfigPlugin, withGradleProperties, withInfoPlist } from 'expo/config-plugins'
+import { version } from './package.json'
 
 const VARIANTS: Record<string, { name: string; id: string }> = {
 	development: { name: 'Pet Journal Dev', id: 'app.petjournal.dev' },
@@ -64,7 +65,7 @@ const withAnAddress: ConfigPlugin = (base) => {
 const config: ExpoConfig = {
 	name: variant.name,
 	slug: 'pet-journal',
-	version: '1.0.0',
+	version,
 	scheme: 'petjournal',
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
