@@ -1,10 +1,10 @@
 // Installs the package outside the checkout, both ways, and works it as an operator would.
 import { execFile } from 'node:child_process'
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs'
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { beforeAll, expect, test } from 'vitest'
-import { version } from '../package.json'
+import packageJson, { version } from '../package.json'
 import { imageOf } from '../server/media/testing/uploads'
 import { createPostgresDatabase } from '../server/testing/harness'
 import { launch, temporaryFolder } from '../server/testing/programs'
@@ -35,10 +35,9 @@ async function expectToServe(installed, server) {
 }
 
 test('an operator installs only what the bundled server loads', () => {
-	const { dependencies } = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'))
 	const server = JSON.parse(readFileSync(path.join(ROOT, 'server/package.json'), 'utf8'))
 	expect(server.dependencies, 'The app’s libraries go in devDependencies').toMatchObject(
-		dependencies,
+		packageJson.dependencies,
 	)
 })
 
@@ -95,6 +94,13 @@ test('a git URL installs to a command that serves', async () => {
 	// The working tree as it is, with its web build so that the install need not make another.
 	await git('add', '--all')
 	await git('add', '--force', 'dist/web', 'dist/web.sha256')
+	// With that made, Expo and the test tools would go unused, and they take a minute to install.
+	const { devDependencies, ...manifest } = packageJson
+	const { esbuild, tsx } = devDependencies
+	const lean = path.join(cwd, 'lean.json')
+	writeFileSync(lean, JSON.stringify({ ...manifest, devDependencies: { esbuild, tsx } }))
+	const blob = (await git('hash-object', '-w', lean)).stdout.trim()
+	await git('update-index', '--cacheinfo', `100644,${blob},package.json`)
 	await git(
 		'-c',
 		'user.name=Test',
@@ -108,7 +114,7 @@ test('a git URL installs to a command that serves', async () => {
 	)
 
 	await run(cwd, 'npm', ...INSTALL, '--prefix', cwd, `git+file://${repository}`)
-	expect(existsSync(path.join(cwd, 'node_modules/expo'))).toBe(false)
+	expect(existsSync(path.join(cwd, 'node_modules/esbuild'))).toBe(false)
 	const settings = { DATABASE_URL: await createPostgresDatabase() }
 	const server = launch([path.join(cwd, 'node_modules/.bin/pet-journal')], settings, { cwd })
 	await expectToServe(path.join(cwd, 'node_modules/pet-journal'), server)

@@ -1,18 +1,48 @@
 // Once per vitest run: starts PostgreSQL, and prepares what servers start from.
+import { readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { PGlite } from '@electric-sql/pglite'
 import type { TestProject } from 'vitest/node'
-import { runSql, startPostgres } from './postgres-server'
-import { bundleForThisRun, makeEmbeddedImage } from './quick-start'
+import { embeddedDriver } from '../db/embedded'
+import { migrate } from '../db/migrate'
+import { openPostgres } from '../db/postgres'
+import { createDatabase, runSql, startPostgres } from './postgres-server'
+import {
+	bundleForThisRun,
+	makeEmbeddedImage,
+	EMBEDDED_IMAGE,
+	folderForThisRun,
+} from './quick-start'
 
 declare module 'vitest' {
 	interface ProvidedContext {
 		postgresUrl: string
 		serverBundle: string
+		migratedImage: string
 	}
+}
+
+/** Migrating takes longer than most suites do, so each starts from a copy of one of these. */
+async function makeMigratedImage() {
+	await makeEmbeddedImage()
+	const pglite = await PGlite.create({ loadDataDir: new Blob([readFileSync(EMBEDDED_IMAGE)]) })
+	await migrate(await embeddedDriver(async () => pglite))
+	await pglite.exec('checkpoint')
+	const path = join(folderForThisRun(), 'migrated.tar')
+	writeFileSync(path, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()))
+	await pglite.close()
+	return path
+}
+
+async function makeMigratedTemplate(serverUrl: string) {
+	const driver = openPostgres(await createDatabase(serverUrl, 'migrated'))
+	await migrate(driver)
+	await driver.close()
 }
 
 export default async function setUp(project: TestProject) {
 	project.provide('serverBundle', await bundleForThisRun())
-	await makeEmbeddedImage()
+	project.provide('migratedImage', await makeMigratedImage())
 	if (process.env.TEST_DB === 'embedded') return
 	const postgres = await startPostgres()
 	// The server runs as an ordinary owner, as it would for an operator, and not as a superuser.
@@ -20,6 +50,7 @@ export default async function setUp(project: TestProject) {
 		postgres.url,
 		'create role pet_journal_user nologin; create role journal login createrole in role pet_journal_user',
 	)
+	await makeMigratedTemplate(postgres.url)
 	project.provide('postgresUrl', postgres.url)
 	return postgres.stop
 }

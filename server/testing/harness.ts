@@ -20,7 +20,7 @@ import { entitlements } from '../plans/tables'
 import { TEST_PURCHASE } from '../plans/testing/purchase'
 // It declares what `inject` gives.
 import type {} from './global-setup'
-import { runSql } from './postgres-server'
+import { createDatabase } from './postgres-server'
 import { EMBEDDED_IMAGE } from './quick-start'
 
 export type DatabaseKind = 'embedded' | 'postgres'
@@ -91,17 +91,18 @@ export async function outcome(pending: Reply | Promise<Reply>): Promise<string> 
 	return [status, body?.error?.code].filter(Boolean).join(' ')
 }
 
-/** The address of a new, empty database on this run's PostgreSQL server. */
-export async function createPostgresDatabase(): Promise<string> {
-	const name = `test_${randomBytes(6).toString('hex')}`
-	await runSql(inject('postgresUrl'), `create database ${name} owner journal`)
-	return Object.assign(new URL(inject('postgresUrl')), { username: 'journal', pathname: name }).href
-}
+/** The address of a new database on this run's PostgreSQL server, empty unless `migrated`. */
+export const createPostgresDatabase = ({ migrated = false } = {}) =>
+	createDatabase(
+		inject('postgresUrl'),
+		`test_${randomBytes(6).toString('hex')}`,
+		migrated ? 'migrated' : undefined,
+	)
 
-export const openTestDatabase = async (kind: DatabaseKind) =>
+export const openTestDatabase = async (kind: DatabaseKind, { migrated = false } = {}) =>
 	kind === 'embedded'
-		? openInMemory(new Blob([readFileSync(EMBEDDED_IMAGE)]))
-		: openPostgres(await createPostgresDatabase())
+		? openInMemory(new Blob([readFileSync(migrated ? inject('migratedImage') : EMBEDDED_IMAGE)]))
+		: openPostgres(await createPostgresDatabase({ migrated }))
 
 export class TestApi {
 	app!: App
@@ -114,7 +115,7 @@ export class TestApi {
 
 	async start(options: Partial<AppOptions> = {}) {
 		this.app = await createApp({
-			driver: options.driver ?? (await openTestDatabase(this.database)),
+			driver: options.driver ?? (await openTestDatabase(this.database, { migrated: true })),
 			dataKey: randomBytes(32),
 			files: filesInMemory(),
 			mailer: { send: async (mail) => void this.mails.push(mail) },

@@ -59,6 +59,12 @@ export async function runSql(url: string, text: string) {
 	}
 }
 
+/** Gives the address at which its owner, the role `journal`, reaches it. */
+export async function createDatabase(serverUrl: string, name: string, template = 'template1') {
+	await runSql(serverUrl, `create database ${name} owner journal template ${template}`)
+	return Object.assign(new URL(serverUrl), { username: 'journal', pathname: name }).href
+}
+
 /** `url` is the superuser's. Pass `durable` to keep fsync on, as a benchmark should. */
 export async function startPostgres({ durable = false } = {}) {
 	const binaries = findBinaries()

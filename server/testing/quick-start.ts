@@ -30,11 +30,16 @@ export async function unpackEmbeddedImage(dataDir: string) {
 	execFileSync('tar', ['-xf', EMBEDDED_IMAGE, '-C', folder], { stdio: 'pipe' })
 }
 
-/** Gives the path of this run's own bundle of the server. It is removed when the process ends. */
-export async function bundleForThisRun() {
+/** It is removed when the process ends. */
+export function folderForThisRun() {
 	mkdirSync(CACHE, { recursive: true })
-	const folder = mkdtempSync(join(CACHE, 'server-'))
+	const folder = mkdtempSync(join(CACHE, 'run-'))
 	process.once('exit', () => rmSync(folder, { recursive: true }))
+	return folder
+}
+
+export async function bundleForThisRun() {
+	const folder = folderForThisRun()
 	await bundleServer(folder)
 	return join(folder, 'server.mjs')
 }
