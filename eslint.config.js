@@ -65,6 +65,10 @@ const IO_GLOBALS = [
 	'window',
 ]
 
+const REACT_RULES = expo
+	.flatMap(({ rules = {} }) => Object.keys(rules))
+	.filter((name) => name.startsWith('react'))
+
 module.exports = defineConfig([
 	globalIgnores([
 		'.cache',
@@ -162,9 +166,9 @@ module.exports = defineConfig([
 		},
 	},
 	{
-		// Outside React, `use` and `useThing` are ordinary names.
+		// Outside React, `use` and `useThing` are ordinary names, and these rules only cost time.
 		files: ['{bench,core,e2e,scripts,server}/**'],
-		rules: { 'react-hooks/rules-of-hooks': 'off' },
+		rules: Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
 	},
 	{ files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ])

@@ -28,8 +28,10 @@ export async function expectAccessible(page: Page) {
 	await inBothSchemes(page, async (scheme) => {
 		// Only colours differ in the dark.
 		const runOnly = scheme === 'dark' ? COLOUR_RULES : WCAG_AA
+		// The builder would send and compile all of axe again, twice for each check.
+		const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined
 		// Legacy mode works in the page itself; the default opens a second page for every check.
-		const { violations } = await new AxeBuilder({ page })
+		const { violations } = await new AxeBuilder({ page, axeSource })
 			.options({ runOnly, resultTypes: ['violations'] })
 			.setLegacyMode()
 			.analyze()
