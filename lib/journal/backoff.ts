@@ -7,8 +7,9 @@ const LONGEST_WAIT_MS = 3_600_000
 export class Backoff {
 	private readonly failures = new Map<string, number>()
 	private readonly restingUntil = new Map<string, number>()
+	private inOutage = false
 
-	/** Whether it rests. That lasts until `wake` finds its time up. */
+	/** Whether it rests. That lasts until `afterRefresh` finds its time up. */
 	has(key: string): boolean {
 		return this.restingUntil.has(key)
 	}
@@ -22,17 +23,18 @@ export class Backoff {
 		this.restingUntil.set(key, now + wait)
 	}
 
-	wake(now: number): void {
-		for (const [key, until] of this.restingUntil) if (until <= now) this.restingUntil.delete(key)
+	/** Uploads wake only while the server answers, and failures during an outage were not their own. */
+	afterRefresh(answered: boolean, now: number): void {
+		if (answered && this.inOutage) {
+			this.failures.clear()
+			this.wakeAll()
+		} else if (answered) {
+			for (const [key, until] of this.restingUntil) if (until <= now) this.restingUntil.delete(key)
+		}
+		this.inOutage = !answered
 	}
 
 	wakeAll(): void {
 		this.restingUntil.clear()
-	}
-
-	/** For failures that were not the uploads' own. */
-	forget(): void {
-		this.failures.clear()
-		this.wakeAll()
 	}
 }

@@ -31,7 +31,6 @@ export class Sync {
 	readonly uploads = new Signal<UploadStates>({})
 	private readonly backoff = new Backoff()
 	private stopped = false
-	private wasOffline = false
 	private uploading?: AbortController
 
 	constructor(
@@ -100,11 +99,7 @@ export class Sync {
 		const unsent = await troubleOf(this.sendRecords())
 		this.startUploads()
 		const unrefreshed = await troubleOf(this.refresh())
-		// Only while the server answers, so that a day offline does not count as a day of failures.
-		const offline = unrefreshed === 'offline'
-		if (!offline && this.wasOffline) this.backoff.forget()
-		else if (!offline) this.backoff.wake(Date.now())
-		this.wasOffline = offline
+		this.backoff.afterRefresh(unrefreshed !== 'offline', Date.now())
 		this.startUploads()
 		if (unrefreshed && !this.stopped) await troubleOf(this.journal.dropLapsed())
 		return unsent ?? unrefreshed
