@@ -44,11 +44,8 @@ const typed = (label: string, max: number): z.ZodString =>
 		.trim()
 		// Text of which nothing would show is blank.
 		.overwrite((text) => (/[^\s\p{Cf}]/u.test(text) ? text : ''))
-		// Counted in code points, so that an emoji is not two characters.
-		.refine(
-			(text) => text.length <= max || (text.length <= max * 2 && [...text].length <= max),
-			`${label} can be at most ${max} characters.`,
-		)
+		// zod counts code points, so an emoji is not two characters.
+		.max(max, `${label} can be at most ${max} characters.`)
 		// PostgreSQL cannot hold NUL, and half a surrogate pair does not survive UTF-8.
 		.refine((text) => !/[\0\p{Cs}]/u.test(text), `${label} has a character that cannot be saved.`)
 

@@ -145,7 +145,10 @@ describeApi(
 		test('/openapi.json describes bodies, replies and who may call', async () => {
 			const { paths } = await ok(api.signedOut.get('/openapi.json'))
 			const { requestBody, responses, security } = paths['/pets'].post
-			expect(requestBody.content['application/json'].schema.required).toEqual(['name', 'species'])
+			expect(requestBody.content['application/json'].schema).toMatchObject({
+				required: ['name', 'species'],
+				properties: { name: { minLength: 1, maxLength: 40 } },
+			})
 			expect(responses[201].content['application/json'].schema.properties).toHaveProperty(
 				'readOnly',
 			)
