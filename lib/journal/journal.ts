@@ -178,11 +178,11 @@ export class Journal {
 		return creates.some((id) => KINDS.some((kind) => this.records.get(kind, id)))
 	}
 
-	/** What the user deletes before it is uploaded is never sent, unless a buyer is to get a copy. */
+	/** What the user deletes before it is uploaded is never sent, unless someone is to get a copy. */
 	private isUnwanted(upload: QueuedWrite): boolean {
-		const isSold = (): boolean =>
-			this.queue.dependingOn(upload).some(({ name }) => name === 'sellPet')
-		return !this.isShown(upload) && !isSold()
+		const isCopied = (): boolean =>
+			this.queue.dependingOn(upload).some(({ name }) => writeNamed(name).copiesUploads)
+		return !this.isShown(upload) && !isCopied()
 	}
 
 	/** A settled write leaves the queue only once the cache that includes it is stored. */

@@ -44,6 +44,8 @@ export interface Write<Args> {
 	place?(args: Args): 'takes' | 'frees' | undefined
 	/** It deletes a record: an unsent upload of it is given up, and other writes about it go first. */
 	dropsUploads?: boolean
+	/** It gives someone else a copy of the files that it names, so their uploads are never given up. */
+	copiesUploads?: boolean
 }
 
 export function mustGet<K extends Kind>(records: Reader, kind: K, id: string): Records[K] {

@@ -42,4 +42,5 @@ export const sellPet: Write<{ id: string } & Transfer> = {
 	},
 	closes: () => true,
 	place: () => 'frees',
+	copiesUploads: true,
 }

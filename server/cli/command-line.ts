@@ -73,6 +73,7 @@ Every command reads its settings from the environment:
   DATA_DIR                     The embedded database, files and key. Default ./data
   DATABASE_URL                 Use this PostgreSQL server instead
   S3_URL                       Keep files in this bucket instead
+  STORAGE_LIMIT_GB             What one account's files may total. Default 50
   DATA_KEY                     The encryption key, instead of DATA_DIR/data-key
   SMTP_URL                     Send mail through it, instead of printing codes
   PUBLIC_URL                   The https address of a public server
