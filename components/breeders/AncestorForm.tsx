@@ -43,13 +43,15 @@ export function AncestorForm({ ancestor }: { ancestor: Ancestor }): ReactNode {
 			form={form}
 			editing={id}
 			save={(typed) => write('editAncestor', { id, patch: changedFields(opened, typed) })}
+			actions={(release) => (
+				<RowGroup>
+					<DeleteRow kind="ancestors" id={id} release={release} />
+				</RowGroup>
+			)}
 		>
 			<PlusNotice />
 			<AncestorFields control={form.control} />
 			<ChoiceField control={form.control} name="sex" label="Sex" options={SEX_OPTIONS} segmented />
-			<RowGroup>
-				<DeleteRow kind="ancestors" id={id} />
-			</RowGroup>
 		</FormScreen>
 	)
 }

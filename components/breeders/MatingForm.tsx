@@ -45,27 +45,29 @@ export function MatingForm({ mating }: { mating?: Mating }): ReactNode {
 					? write('editMating', { id: opened.id, patch: changedFields(opened, typed) })
 					: write('addMating', { ...typed, id: newId() })
 			}
+			actions={(release) =>
+				opened && (
+					<RowGroup>
+						<Row
+							emoji="🧺"
+							title={litter ? 'Open the litter' : 'Register the litter'}
+							onPress={() =>
+								router.push(
+									litter
+										? `/breeding/litters/${litter.id}`
+										: `/breeding/litters/new?matingId=${opened.id}`,
+								)
+							}
+						/>
+						<DeleteRow kind="matings" id={opened.id} release={release} />
+					</RowGroup>
+				)
+			}
 		>
 			<PlusNotice />
 			<PairFields control={form.control} />
 			<DateField control={form.control} name="date" label="Date" max={today} />
 			<TextField control={form.control} name="notes" label="Notes" multiline optional />
-			{opened && (
-				<RowGroup>
-					<Row
-						emoji="🧺"
-						title={litter ? 'Open the litter' : 'Register the litter'}
-						onPress={() =>
-							router.push(
-								litter
-									? `/breeding/litters/${litter.id}`
-									: `/breeding/litters/new?matingId=${opened.id}`,
-							)
-						}
-					/>
-					<DeleteRow kind="matings" id={opened.id} />
-				</RowGroup>
-			)}
 		</FormScreen>
 	)
 }

@@ -2,7 +2,7 @@ import { type Href, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { NotHere } from '@/components/shell/NotHere'
 import { attempt, confirm, goBack, Row, toast } from '@/components/ui'
-import { useRecord } from '@/hooks/useRecords'
+import { useSubject } from '@/hooks/useSubject'
 import { useWrite } from '@/hooks/useWrite'
 import type { Records } from '@/lib/journal/kinds'
 
@@ -33,21 +33,28 @@ export function WithBreedingRecord<K extends BreedingKind>(props: {
 	kind: K
 	children: (record: Records[K]) => ReactNode
 }): ReactNode {
-	const record = useRecord(props.kind, useLocalSearchParams<{ id: string }>().id)
+	const record = useSubject(props.kind, useLocalSearchParams<{ id: string }>().id)
 	if (record) return props.children(record)
 	const { noun, list } = KINDS[props.kind]
 	const what = noun.charAt(0).toUpperCase() + noun.slice(1)
 	return <NotHere what={what} list={[list, props.kind]} />
 }
 
-export function DeleteRow({ kind, id }: { kind: BreedingKind; id: string }): ReactNode {
+interface DeleteProps {
+	kind: BreedingKind
+	id: string
+	/** In a form, spares the user the question about unsaved changes. */
+	release?: () => void
+}
+
+export function DeleteRow({ kind, id, release }: DeleteProps): ReactNode {
 	const write = useWrite()
 	const { noun, list, loss, write: deletion } = KINDS[kind]
 	async function remove(): Promise<void> {
 		const question = { title: `Delete this ${noun}?`, message: loss, confirmLabel: 'Delete' }
 		if (!(await confirm({ ...question, danger: true }))) return
-		// Deleting first takes away the form, and with it the question about unsaved changes.
 		if (!(await attempt(() => write(deletion, { id })))) return
+		release?.()
 		goBack(list)
 		toast(`The ${noun} was deleted.`)
 	}

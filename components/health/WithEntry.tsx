@@ -4,7 +4,8 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { WithPet } from '@/components/pets/WithPet'
 import { NotHere } from '@/components/shell/NotHere'
-import { useLastSeen, useRecord } from '@/hooks/useRecords'
+import { useLastSeen } from '@/hooks/useRecords'
+import { useSubject } from '@/hooks/useSubject'
 
 interface Props {
 	/** Goes on showing the screen if the entry is deleted while it is open. */
@@ -14,7 +15,7 @@ interface Props {
 
 /** For a screen about the entry that the route names: draws it, or says that it is gone. */
 export function WithEntry({ outlast, children }: Props): ReactNode {
-	const current = useRecord('entries', useLocalSearchParams<{ id: string }>().id)
+	const current = useSubject('entries', useLocalSearchParams<{ id: string }>().id)
 	const lastSeen = useLastSeen(current)
 	const entry = outlast ? lastSeen : current
 	if (entry) return <WithPet id={entry.petId}>{(pet) => children(entry, pet)}</WithPet>

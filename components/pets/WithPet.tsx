@@ -1,7 +1,7 @@
 import type { Pet } from '@pet-journal/core/pets/schema'
 import type { ReactNode } from 'react'
 import { NotHere } from '@/components/shell/NotHere'
-import { useRecord } from '@/hooks/useRecords'
+import { useSubject } from '@/hooks/useSubject'
 
 /** For a screen about one pet: draws it, or says that the pet is not in this journal. */
 export function WithPet({
@@ -11,7 +11,7 @@ export function WithPet({
 	id?: string
 	children: (pet: Pet) => ReactNode
 }): ReactNode {
-	const pet = useRecord('pets', id)
+	const pet = useSubject('pets', id)
 	if (pet) return children(pet)
 	return (
 		<NotHere

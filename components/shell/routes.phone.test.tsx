@@ -4,6 +4,7 @@ import { router } from 'expo-router'
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 import { AccessibilityInfo, Alert, AppState, Platform } from 'react-native'
 import { redirectSystemPath } from '@/app/+native-intent'
+import { clearDrafts } from '@/components/ui/form/useDraft'
 import { session } from '@/lib/app-session'
 import { device } from '@/lib/device'
 import { recorderOf } from '@/lib/trips/app-recorder'
@@ -79,6 +80,7 @@ let complaints
 beforeEach(async () => {
 	jest.useFakeTimers()
 	complaints = []
+	clearDrafts()
 	for (const level of ['error', 'warn'] as const)
 		jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')))
 	await leaveSignedIn(device, ids.me)
@@ -139,7 +141,7 @@ async function step(action) {
 }
 const field = (label) => screen.getByLabelText(label)
 const type = (label, text) => step(() => fireEvent.changeText(field(label), text))
-const press = (name) => step(() => fireEvent.press(screen.getByRole('button', { name })))
+const press = (name) => step(() => void fireEvent.press(screen.getByRole('button', { name })))
 
 const endSession = () =>
 	step(() => {
@@ -206,6 +208,44 @@ describe('typed text', () => {
 		await step(() => journal.keep('conversations', { ...conversation, blockedByOther: true }))
 		expect(field('Message')).toHaveDisplayValue('Saturday?')
 		expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+	})
+
+	test.each([
+		[`/entries/new?petId=${ids.dam}`, 'Title', 'pets', ids.dam, 'Save'],
+		[`/entries/${ids.vaccine}/edit`, 'Notes', 'pets', ids.dam, 'Save'],
+		[`/pets/${ids.dam}/edit`, 'Breed', 'pets', ids.dam, 'Save'],
+		[`/reminders/${ids.reminder}/edit`, 'Title', 'pets', ids.dam, 'Save'],
+		[`/breeding/matings/${ids.mating}`, 'Notes', 'matings', ids.mating, 'Save'],
+		[`/breeding/ancestors/${ids.ancestor}`, 'Name', 'ancestors', ids.ancestor, 'Save'],
+		[`/messages/${ids.conversation}`, 'Message', 'conversations', ids.conversation, 'Send'],
+	])(
+		'in %s stays when its record goes, and saving says why',
+		async (link, label, kind, id, save) => {
+			const { journal } = await open(link)
+			await type(label, 'Left ear')
+			await step(() => journal.drop([kind, id]))
+			await press(save)
+			expect(field(label)).toHaveDisplayValue('Left ear')
+			expect(screen.getByText('This was deleted, or is no longer shared with you.')).toBeVisible()
+			expect(journal.queue.all().filter(({ name }) => name !== 'readMessages')).toEqual([])
+		},
+	)
+
+	test('is all that keeps a lost pet’s form open', async () => {
+		const { journal } = await open(`/entries/${ids.vaccine}/edit`)
+		await step(() => journal.drop(['pets', ids.dam]))
+		expect(screen.getByText('This entry is not here')).toBeVisible()
+	})
+
+	test('is not asked about once its record is deleted from the form', async () => {
+		const alert = jest.spyOn(Alert, 'alert').mockClear()
+		await open('/breeding/matings')
+		await step(() => router.push(`/breeding/matings/${ids.mating}`))
+		await type('Notes', 'Second try')
+		await press(/Delete mating/)
+		await step(() => alert.mock.lastCall[2].find(({ text }) => text === 'Delete').onPress())
+		expect(alert).toHaveBeenCalledTimes(1)
+		expect(screen).toHavePathname('/breeding/matings')
 	})
 })
 

@@ -8,7 +8,7 @@ import { useAccount } from '@/contexts/AccountContext'
 export default function EditEntry(): ReactNode {
 	const { userId } = useAccount()
 	return (
-		<WithEntry outlast>
+		<WithEntry>
 			{(entry, pet) => (
 				<IfAllowed allowed={mayChange(pet, userId, entry)} otherwise={`/entries/${entry.id}`}>
 					<EntryForm pet={pet} entry={entry} />

@@ -5,13 +5,13 @@ import { ReminderForm } from '@/components/reminders/ReminderForm'
 import { WithReminder } from '@/components/reminders/WithReminder'
 import { IfAllowed } from '@/components/shell/IfAllowed'
 import { useAccount } from '@/contexts/AccountContext'
-import { useLastSeen, useRecord } from '@/hooks/useRecords'
+import { useSubject } from '@/hooks/useSubject'
 
 export default function EditReminder(): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>()
 	const { userId } = useAccount()
 	return (
-		<WithReminder reminder={useLastSeen(useRecord('reminders', id))}>
+		<WithReminder reminder={useSubject('reminders', id)}>
 			{(reminder, pet) => (
 				<IfAllowed allowed={mayChange(pet, userId, reminder)} otherwise={`/reminders/${id}`}>
 					<ReminderForm pets={[pet]} reminder={reminder} />

@@ -23,6 +23,8 @@ interface Props<Typed extends FieldValues, Saved> {
 	save(values: Saved): Promise<void | false>
 	/** Where to go once it is saved, if not back. */
 	onward?: Href
+	/** Rows under the fields. One that ends the form, as Delete does, calls `release` first. */
+	actions?: (release: () => void) => ReactNode
 	children: ReactNode
 }
 
@@ -30,7 +32,8 @@ interface Props<Typed extends FieldValues, Saved> {
 export function FormScreen<Typed extends FieldValues, Saved>(
 	props: Props<Typed, Saved>,
 ): ReactNode {
-	const { form, editing = '', unsaved, saveLabel = 'Save', save, onward, ...screen } = props
+	const { form, editing = '', unsaved, saveLabel = 'Save', save, onward, ...rest } = props
+	const { actions, children, ...screen } = rest
 	const { isDirty, isSubmitting } = form.formState
 	const dropDraft = useFormDraft(`${screen.title} ${editing}`, form)
 	const release = useLeaveGuard(isDirty || !!unsaved, dropDraft)
@@ -50,6 +53,9 @@ export function FormScreen<Typed extends FieldValues, Saved>(
 					<Button label={saveLabel} busy={isSubmitting} onPress={submit} />
 				</>
 			}
-		/>
+		>
+			{children}
+			{actions?.(release)}
+		</Screen>
 	)
 }
