@@ -11,5 +11,10 @@ export default defineConfig({
 	timeout: 120_000,
 	expect: { timeout: 20_000 },
 	reporter: 'list',
-	use: { launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+	use: {
+		// A test's page is gone before optimising its code has paid off.
+		launchOptions: launchOptions('--js-flags=--no-opt --no-maglev'),
+		actionTimeout: 30_000,
+		screenshot: 'only-on-failure',
+	},
 })

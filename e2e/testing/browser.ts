@@ -7,13 +7,15 @@ const DAY_MS = 86_400_000
 const UNWANTED_FEATURES = [
 	// Each new window would start two renderers for its address bar, at a second of processor time.
 	...['WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'WebUIOmniboxPopup'],
+	// And one more to keep in reserve.
+	'SpareRendererForSitePerProcess',
 	// Chromium reads only the last such list, so these are repeated from Playwright's own.
 	...['AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync'],
 	...['DestroyProfileOnBrowserClose', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
 	...['OptimizationHints', 'PaintHolding', 'PreconnectToSearch'],
 ]
 
-export const launchOptions = (): LaunchOptions => ({
+export const launchOptions = (...extra: string[]): LaunchOptions => ({
 	executablePath: findChromium(),
 	args: [
 		'--disable-background-networking',
@@ -23,6 +25,7 @@ export const launchOptions = (): LaunchOptions => ({
 		'--disable-quic',
 		'--disable-sync',
 		'--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+		...extra,
 	],
 })
 

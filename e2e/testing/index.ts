@@ -1,4 +1,5 @@
 // The `test` that browser tests import. Each worker has a real server, and each test its own people.
+import { SHORT_LIVED } from '@pet-journal/server/testing/quick-start'
 import { test as base, expect } from '@playwright/test'
 import { WEB_BUILD } from '../../scripts/bundles'
 import { END_WITH_PARENT } from '../../scripts/processes'
@@ -29,6 +30,7 @@ export const test = base.extend<Fixtures, { server: Server }>({
 		// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here
 		async ({}, use) => {
 			const server = await startServer({ WEB_DIR: WEB_BUILD }, [
+				SHORT_LIVED,
 				...END_WITH_PARENT,
 				process.env.SERVER_BUNDLE!,
 			])

@@ -27,6 +27,11 @@ async function makeMigratedImage() {
 	await makeEmbeddedImage()
 	const pglite = await PGlite.create({ loadDataDir: new Blob([readFileSync(EMBEDDED_IMAGE)]) })
 	await migrate(await embeddedDriver(async () => pglite))
+	// They are two thirds of the files that each suite unpacks.
+	for (const name of ['template0', 'template1']) {
+		await pglite.exec(`alter database ${name} is_template false`)
+		await pglite.exec(`drop database ${name}`)
+	}
 	await pglite.exec('checkpoint')
 	const path = join(folderForThisRun(), 'migrated.tar')
 	writeFileSync(path, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()))
