@@ -4,9 +4,14 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 const ESM_PACKAGES = ['@gorhom', '@noble', 'uuid']
 const [untransformed, ...babelItself] = transformIgnorePatterns
 
+const SCRIPTS = '\\.[jt]sx?$'
+const babelOptions = (platform) =>
+	require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS][1]
+
 const phone = (platform) => ({
 	preset: `jest-expo/${platform}`,
 	displayName: platform,
+	transform: { [SCRIPTS]: ['<rootDir>/testing/phone-transform.js', babelOptions(platform)] },
 	testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
 	modulePathIgnorePatterns: ['<rootDir>/(\\.cache|android|data|dist|ios)/'],
 	resolver: 'react-native-worklets/jest/resolver.js',

@@ -5,7 +5,7 @@ import { render, screen } from '@testing-library/react-native'
 import * as Crypto from 'expo-crypto'
 import { File, Paths } from 'expo-file-system'
 import * as SecureStore from 'expo-secure-store'
-import { Text } from 'react-native'
+import { Platform, Text } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -22,6 +22,10 @@ test('sealed data is standard AES-GCM, and another key cannot open it', async ()
 	expect(new TextDecoder().decode(await Crypto.aesDecryptAsync(stored, sameKey))).toBe('Мурка')
 	const otherKey = await Crypto.AESEncryptionKey.generate()
 	await expect(Crypto.aesDecryptAsync(stored, otherKey)).rejects.toThrow()
+})
+
+test('each platform gets the code that was compiled for it', () => {
+	expect(process.env.EXPO_OS).toBe(Platform.OS)
 })
 
 test('ids are random and digests are real', async () => {

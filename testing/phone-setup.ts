@@ -41,8 +41,6 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 	jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}))
 }
 
-require('react-native-reanimated').setUpTests()
-
 beforeEach(async () => {
 	await require('@react-native-async-storage/async-storage').clear()
 	require('./native-keychain').items.clear()
