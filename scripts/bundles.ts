@@ -5,6 +5,7 @@ import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promise
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { minify } from 'oxc-minify'
 import { ROOT, run } from './processes'
 
 export const DIST = path.join(ROOT, 'dist')
@@ -50,6 +51,17 @@ function hashSources(): string {
 	return hash.digest('hex')
 }
 
+/** Metro minifies each module alone. All at once is smaller, and takes a second and not a minute. */
+async function minifyScript(file: string): Promise<void> {
+	const { code, errors } = await minify(file, await readFile(file, 'utf8'), {
+		// The syntax that it may bring in. What the source has stays.
+		compress: { target: 'es2020' },
+		codegen: { removeWhitespace: true, asciiOnly: true, legalComments: 'eof' },
+	})
+	if (errors[0]) throw new Error(`${path.basename(file)} cannot be minified: ${errors[0].message}`)
+	await writeFile(file, code)
+}
+
 async function precompress(file: string): Promise<void> {
 	const bytes = await readFile(file)
 	// Quality 11 takes ten times as long for a few per cent.
@@ -70,14 +82,15 @@ export async function buildWeb(label?: string): Promise<void> {
 	const isBuilt = existsSync(WEB_BUILD) && existsSync(WEB_STAMP)
 	if (isBuilt && readFileSync(WEB_STAMP, 'utf8') === sources) return
 
-	console.log('Building the web app. This takes a minute or two…')
+	console.log('Building the web app. This takes about a minute…')
 	await inScratchFolder(async (folder) => {
 		const fresh = path.join(folder, 'web')
-		await run('expo', ['export', '--platform', 'web', '--output-dir', fresh], {
+		await run('expo', ['export', '--platform', 'web', '--output-dir', fresh, '--no-minify'], {
 			env: WEB_ENV,
 			label,
 		})
 		const texts = filesAt(fresh).filter((file) => COMPRESSIBLE.test(file))
+		await Promise.all(texts.filter((file) => file.endsWith('.js')).map(minifyScript))
 		await Promise.all(texts.map(precompress))
 		await rm(WEB_STAMP, { force: true })
 		if (existsSync(WEB_BUILD)) await rename(WEB_BUILD, path.join(folder, 'old'))
@@ -86,16 +99,29 @@ export async function buildWeb(label?: string): Promise<void> {
 	})
 }
 
-/** Proves that the app bundles for a phone, which catches imports that only the web accepts. */
-export function exportPhoneBundle(platform: 'ios' | 'android', label: string): Promise<void> {
-	// Compiling one shows that Hermes takes the syntax. It ships no compiler for Arm Linux.
-	const compiles =
-		platform === 'android' && (process.platform !== 'linux' || process.arch === 'x64')
-	const bytecode = compiles ? [] : ['--no-bytecode', '--no-minify']
-	return inScratchFolder((folder) =>
-		run('expo', ['export', '--platform', platform, '--output-dir', folder, ...bytecode], {
-			env: EXPO_ENV,
-			label,
-		}),
-	)
+/** Hermes ships no compiler for Arm Linux. */
+const HERMES_BUILDS: Record<string, string> = {
+	'darwin arm64': 'osx-bin',
+	'darwin x64': 'osx-bin',
+	'linux x64': 'linux64-bin',
+}
+
+/**
+ * Proves that the app bundles for both phones, which catches imports that only the web accepts, and
+ * that Hermes takes the syntax. Expo's own call of Hermes would spend most of its time optimising.
+ */
+export function exportPhoneBundles(label: string): Promise<void> {
+	return inScratchFolder(async (folder) => {
+		const options = ['--platform=ios', '--platform=android', '--no-bytecode', '--no-minify']
+		await run('expo', ['export', '--output-dir', folder, ...options], { env: EXPO_ENV, label })
+
+		const build = HERMES_BUILDS[`${process.platform} ${process.arch}`]
+		if (!build) return console.log(`[${label}] Hermes has no compiler for this machine.`)
+		const hermes = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', build, 'hermesc')
+		const { fileMetadata } = JSON.parse(await readFile(path.join(folder, 'metadata.json'), 'utf8'))
+		for (const platform of ['ios', 'android']) {
+			const bundle = path.join(folder, fileMetadata[platform].bundle)
+			await run(hermes, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle], { label })
+		}
+	})
 }

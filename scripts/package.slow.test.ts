@@ -96,9 +96,12 @@ test('a git URL installs to a command that serves', async () => {
 	await git('add', '--force', 'dist/web', 'dist/web.sha256')
 	// With that made, Expo and the test tools would go unused, and they take a minute to install.
 	const { devDependencies, ...manifest } = packageJson
-	const { esbuild, tsx } = devDependencies
+	const builders = ['esbuild', 'oxc-minify', 'tsx'].map((name) => [name, devDependencies[name]])
 	const lean = path.join(cwd, 'lean.json')
-	writeFileSync(lean, JSON.stringify({ ...manifest, devDependencies: { esbuild, tsx } }))
+	writeFileSync(
+		lean,
+		JSON.stringify({ ...manifest, devDependencies: Object.fromEntries(builders) }),
+	)
 	const blob = (await git('hash-object', '-w', lean)).stdout.trim()
 	await git('update-index', '--cacheinfo', `100644,${blob},package.json`)
 	await git(

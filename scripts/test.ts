@@ -2,7 +2,7 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { availableParallelism, tmpdir } from 'node:os'
 import path from 'node:path'
-import { buildWeb, exportPhoneBundle } from './bundles'
+import { buildWeb, exportPhoneBundles } from './bundles'
 import { run, runScript } from './processes'
 import { requirePackages, type SystemPackage } from './programs'
 import { countJestReport, countPlaywrightReport, settle, type Tally } from './tally'
@@ -58,6 +58,8 @@ const STEPS: Step[] = [
 			}),
 		count: countJestReport,
 	},
+	{ name: 'bundles', speed: 'slow', run: exportPhoneBundles },
+	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
 	{
 		name: 'operating',
 		speed: 'slow',
@@ -68,9 +70,6 @@ const STEPS: Step[] = [
 		},
 		count: countJestReport,
 	},
-	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
-	{ name: 'ios', speed: 'slow', run: (label) => exportPhoneBundle('ios', label) },
-	{ name: 'android', speed: 'slow', run: (label) => exportPhoneBundle('android', label) },
 ]
 
 function chooseSteps(words: string[]): Step[] {
