@@ -36,6 +36,13 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default,
 )
+// The test renderer has no native views for the sheet to find, which it would warn about.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
+// The app is a build of its own, and jest-expo would pass for Expo Go.
+jest.mock('../node_modules/expo/src/environment/ExpoGo', () => ({
+	isRunningInExpoGo: () => false,
+	getExpoGoProjectConfig: () => null,
+}))
 // Android's date and time dialogs, which a test answers through `DateTimePickerAndroid.open`.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
 	jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}))

@@ -28,8 +28,6 @@ jest.mock('react-native-maps', () => ({
 	Marker: 'Marker',
 	Polyline: 'Polyline',
 }))
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
-// Outside a real build, expo-location warns that it cannot work in the background.
 jest.mock('expo-location', () => ({
 	...jest.requireActual('expo-location'),
 	...require('@/lib/trips/testing/native-location').location,

@@ -6,8 +6,6 @@ import { Alert, BackHandler, Keyboard, StyleSheet } from 'react-native'
 import { PlatformRoot } from '@/components/shell/PlatformRoot'
 import { Button, confirm, Input, Sheet, toast } from '.'
 
-// The test renderer has no native views for the sheet to find, which it would warn about.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }))
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }))
 beforeEach(() => useIsFocused.mockReturnValue(true))
 jest.useFakeTimers()
