@@ -168,6 +168,24 @@ test('a half-filled form survives a slip of either back button', async ({ newPer
 	await expect(page.getByText('Next due must be after')).toBeInViewport()
 })
 
+test('a half-filled form outlasts its pet, and Save says why it fails', async ({ newPerson }) => {
+	const { page, api, petId, tap, field, shown } = await openPet(newPerson)
+	await tap('Add health entry')
+	await field('Title').fill('Leptospirosis')
+	await api.delete(`/pets/${petId}`)
+	await page.clock.fastForward(31_000)
+	// On the pet's own screen, beneath the form.
+	await expect(page.getByText('This pet is not here')).toBeAttached()
+
+	await tap('Save')
+	await expect(shown('This was deleted, or is no longer shared with you.')).toBeVisible()
+	await expect(field('Title')).toHaveValue('Leptospirosis')
+	await photograph(page, 'entry-without-pet')
+	await tap('Back')
+	await tap('Discard')
+	await expect(shown('This pet is not here')).toBeVisible()
+})
+
 test('Offline entry sync', async ({ newPerson }) => {
 	const first = await openPet(newPerson)
 	const second = await newPerson({ email: first.email, now })
