@@ -5,7 +5,9 @@ const babelJest = require('babel-jest')
 const compiled = new Map()
 
 exports.createTransformer = (options) => {
-	const babel = babelJest.createTransformer(options)
+	// As Metro does. Without an engine, the preset would rewrite everything for a far older one.
+	const caller = { ...options.caller, engine: 'hermes' }
+	const babel = babelJest.createTransformer({ ...options, caller })
 	return {
 		...babel,
 		process(source, path, context) {
