@@ -3,8 +3,6 @@ import { EXPO_ENV } from './bundles'
 import { run, runScript } from './processes'
 
 const CHECKS: [name: string, command: string, ...args: string[]][] = [
-	// Without the generated route types, any string would pass as a link.
-	['route types', 'expo', 'customize', 'tsconfig.json'],
 	['types', 'tsc', '--noEmit'],
 	['lint rules', 'eslint', '--max-warnings=0', '.'],
 	['formatting', 'prettier', '--check', '--log-level=warn', '.'],
@@ -13,9 +11,12 @@ const CHECKS: [name: string, command: string, ...args: string[]][] = [
 
 runScript(async () => {
 	const failed: string[] = []
-	for (const [name, command, ...args] of CHECKS) {
-		console.log(`Checking ${name}…`)
-		await run(command, args, { env: EXPO_ENV }).catch(() => failed.push(name))
+	const check = ([label, command, ...args]: (typeof CHECKS)[number]): Promise<unknown> => {
+		console.log(`Checking ${label}…`)
+		return run(command, args, { env: EXPO_ENV, label }).catch(() => failed.push(label))
 	}
+	// Without the generated route types, any string would pass as a link.
+	await check(['route types', 'expo', 'customize', 'tsconfig.json'])
+	await Promise.all(CHECKS.map(check))
 	if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}.`)
 })

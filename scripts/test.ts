@@ -59,7 +59,6 @@ const STEPS: Step[] = [
 		count: countJestReport,
 	},
 	{ name: 'bundles', speed: 'slow', run: exportPhoneBundles },
-	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
 	{
 		name: 'operating',
 		speed: 'slow',
@@ -70,6 +69,8 @@ const STEPS: Step[] = [
 		},
 		count: countJestReport,
 	},
+	// Last, since its checks run side by side and so fill a lane that has emptied.
+	{ name: 'lint', speed: 'fast', run: (label) => run('bash', ['lint.sh'], { label }) },
 ]
 
 function chooseSteps(words: string[]): Step[] {
