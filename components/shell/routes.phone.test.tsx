@@ -28,10 +28,6 @@ jest.mock('react-native-maps', () => ({
 	Marker: 'Marker',
 	Polyline: 'Polyline',
 }))
-jest.mock('expo-location', () => ({
-	...jest.requireActual('expo-location'),
-	...require('@/lib/trips/testing/native-location').location,
-}))
 
 /** What fills a route's parameter, by the folder that it is in. */
 const PARAMETERS = {
